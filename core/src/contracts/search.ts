@@ -1,0 +1,15 @@
+import { z } from 'zod';
+import { CardBase } from './card-base';
+import { ListingSummary } from './listing';
+import { SearchQuery } from './query';
+
+export const ListingsCard = CardBase.extend({
+  type: z.literal('listings'),
+  queryParams: SearchQuery,
+  data: z.object({ listings: z.array(ListingSummary) }),
+});
+export type ListingsCard = z.infer<typeof ListingsCard>;
+
+/** `POST /listings/search`: one page of a search's matches. */
+export const SearchRequest = z.object({ query: SearchQuery, cursor: z.string().max(20).optional() });
+export type SearchRequest = z.infer<typeof SearchRequest>;

@@ -1,0 +1,11 @@
+/** "a, b and c" */
+export function joinWords(words: readonly string[], conjunction: 'and' | 'or' = 'and') {
+  if (words.length < 2) return words.join('');
+  return `${words.slice(0, -1).join(', ')} ${conjunction} ${words.slice(-1).join('')}`;
+}
+
+export const capitalize = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** Makes an agent's or a listing's words safe to place in a Markdown reply. */
+export const escapeMarkdown = (text: string) =>
+  text.replaceAll(/\s+/g, ' ').replaceAll(/[\\`*_[\]<>|~]|&(?=#?\w+;)/g, '\\$&');

@@ -1,0 +1,23 @@
+import type { Point } from '../contracts';
+
+export const EARTH_RADIUS_MILES = 3958.8;
+
+const RADIANS = Math.PI / 180;
+
+/** Great-circle distance. */
+export function milesBetween(a: Point, b: Point) {
+  const haversine =
+    Math.sin(((b.lat - a.lat) * RADIANS) / 2) ** 2 +
+    Math.cos(a.lat * RADIANS) * Math.cos(b.lat * RADIANS) * Math.sin(((b.lng - a.lng) * RADIANS) / 2) ** 2;
+  return 2 * EARTH_RADIUS_MILES * Math.asin(Math.sqrt(haversine));
+}
+
+/** A box that holds the whole circle, for an index to narrow a search before distances are computed. */
+export function boxAround({ lat, lng }: Point, miles: number) {
+  const dLat = (1.01 * miles) / EARTH_RADIUS_MILES / RADIANS;
+  const dLng = dLat / Math.cos(lat * RADIANS);
+  return { south: lat - dLat, north: lat + dLat, west: lng - dLng, east: lng + dLng };
+}
+
+export const pointOf = ({ lat, lng }: { lat: number | null; lng: number | null }): Point | null =>
+  lat === null || lng === null ? null : { lat, lng };
