@@ -4,6 +4,7 @@ export * from './card-base';
 export * from './common';
 export * from './conversation';
 export * from './criteria';
+export * from './estimate';
 export * from './listing';
 export * from './query';
 export * from './search';

@@ -1,4 +1,5 @@
 export * from './dates';
+export * from './estimates';
 export * from './listings';
 export * from './numbers';
 export * from './text';

@@ -1,0 +1,25 @@
+import type { AdjustmentKind, NoEstimateReason } from '../contracts';
+
+export const ADJUSTMENT_LABELS: Record<AdjustmentKind, string> = {
+  market: 'Market change since sale',
+  location: 'Location',
+  type: 'Property type',
+  size: 'Living area',
+  lot: 'Lot size',
+  age: 'Age',
+  rooms: 'Beds and baths',
+  garage: 'Garage',
+  pool: 'Pool',
+  waterfront: 'Waterfront',
+  view: 'View',
+  condition: 'Condition',
+  features: 'Stories, basement and fireplace',
+  agent: "Agent's adjustment",
+};
+
+export const NO_ESTIMATE_MESSAGES: Record<NoEstimateReason, string> = {
+  tooFewSales: 'This MLS has too few closed sales to fit and test an estimated sale price.',
+  notFitted: "The estimated sale price is not ready yet: its rates are being fitted to this MLS's sales.",
+  noSimilarSales: 'There are too few sales of homes like this one in its area for an estimated sale price.',
+  allExcluded: 'Include at least one comp to see an estimated sale price.',
+};
