@@ -6,5 +6,6 @@ export * from './conversation';
 export * from './criteria';
 export * from './estimate';
 export * from './listing';
+export * from './photos';
 export * from './query';
 export * from './search';

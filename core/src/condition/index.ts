@@ -1,0 +1,3 @@
+export * from './grades';
+export * from './home';
+export * from './labels';
