@@ -1,0 +1,14 @@
+const UNTRANSPILED =
+  'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|gifted-charts-core|@ronradtke|@shopify|@gorhom|react-error-boundary';
+
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/test'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED})`, '/node_modules/@react-native/babel-preset/'],
+});
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };

@@ -1,0 +1,63 @@
+import { AxiosError, type AxiosRequestConfig, create, isAxiosError } from 'axios';
+import { SERVER_URL } from '@/config/serverUrl';
+import { useConnectionStore } from '@/stores/connectionStore';
+import { useSessionStore } from '@/stores/sessionStore';
+import { type ApiError, refusal, timedOut, unreachable } from './errors';
+
+export const TIMEOUT_MS = 15_000;
+
+const http = create({
+  baseURL: SERVER_URL,
+  timeout: TIMEOUT_MS,
+  transitional: { clarifyTimeoutError: true },
+});
+
+/** Photo and download addresses may be relative to the server. */
+export const absoluteUrl = (url: string) => http.getUri({ url });
+
+export const authHeaders = (token = useSessionStore.getState().token): Record<string, string> =>
+  token ? { Authorization: `Bearer ${token}` } : {};
+
+/** Acts on the failures that concern the whole app, unless they belong to an earlier session. */
+export function noteFailure(error: ApiError, token: string | null) {
+  useConnectionStore.setState({ serverReachable: error.code !== 'unreachable' });
+  const { token: current, user, setUser } = useSessionStore.getState();
+  if (token !== current) return;
+  if (error.code === 'unauthorized') useSessionStore.setState({ token: null, user: null });
+  if (error.code === 'locked' && user?.mlsStatus === 'verified') setUser({ ...user, mlsStatus: 'expired' });
+}
+
+function toApiError(error: AxiosError) {
+  if (error.response) return refusal(error.response.data);
+  return error.code === AxiosError.ETIMEDOUT ? timedOut() : unreachable();
+}
+
+async function call<Reply>(config: AxiosRequestConfig): Promise<Reply> {
+  const { token } = useSessionStore.getState();
+  try {
+    const { data } = await http.request<Reply>({ ...config, headers: authHeaders(token) });
+    useConnectionStore.setState({ serverReachable: true });
+    return data;
+  } catch (error) {
+    if (!isAxiosError(error)) throw error;
+    const failure = toApiError(error);
+    noteFailure(failure, token);
+    throw failure;
+  }
+}
+
+type Options = Pick<AxiosRequestConfig, 'timeout' | 'onUploadProgress'>;
+
+const withBody =
+  (method: string) =>
+  <Reply = undefined>(url: string, data: unknown = {}, options?: Options) =>
+    call<Reply>({ method, url, data, ...options });
+
+/** Each call resolves to the reply's body, or rejects with an ApiError. */
+export const api = {
+  get: <Reply>(url: string, params?: object) => call<Reply>({ url, params }),
+  post: withBody('post'),
+  put: withBody('put'),
+  patch: withBody('patch'),
+  delete: <Reply = undefined>(url: string) => call<Reply>({ method: 'delete', url }),
+};

@@ -1,0 +1,28 @@
+import { ErrorBody, type ErrorCode } from '@mls/core/contracts';
+
+/** Why a call failed. Its message is fit to show. */
+export class ApiError extends Error {
+  constructor(
+    readonly code: ErrorCode | 'unreachable' | 'timedOut',
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+export const unreachable = () =>
+  new ApiError('unreachable', 'Can’t reach the server. Check your connection.');
+
+export const timedOut = () => new ApiError('timedOut', 'The server took too long to answer.');
+
+/** A proxy in front of the server may answer with a page of its own. */
+export function refusal(body: unknown) {
+  const { data } = ErrorBody.safeParse(body);
+  return new ApiError(data?.code ?? 'unavailable', data?.message ?? 'The server couldn’t answer just now.');
+}
+
+export const hasCode = (error: unknown, code: ApiError['code']) =>
+  error instanceof ApiError && error.code === code;
+
+export const messageOf = (error: unknown) =>
+  error instanceof ApiError ? error.message : 'Something went wrong. Try again.';

@@ -1,0 +1,40 @@
+import type { ListingsCard } from '@mls/core/contracts';
+import { countOf, formatNumber } from '@mls/core/format';
+import { useNavigation } from '@react-navigation/native';
+import { ListingRow } from '@/components/listings/ListingRow';
+import { Button, Stack } from '@/components/ui';
+import { cardAddress } from '@/navigation/routes';
+import { CardFrame } from './CardFrame';
+import type { CardProps } from './types';
+
+const SHOWN = 5;
+
+export function ListingsCardView({ card, message }: CardProps<ListingsCard>) {
+  const navigation = useNavigation();
+  const shown = card.data.listings.slice(0, SHOWN);
+  const count = Math.min(card.total, card.queryParams.limit ?? card.total);
+  return (
+    <CardFrame
+      card={card}
+      title={countOf(count, 'listing')}
+      actions={
+        <>
+          {count > shown.length && (
+            <Button
+              kind="secondary"
+              compact
+              label={`See all ${formatNumber(count)}`}
+              onPress={() => navigation.navigate('Matches', cardAddress(message, card))}
+            />
+          )}
+        </>
+      }
+    >
+      <Stack>
+        {shown.map((listing) => (
+          <ListingRow key={listing.listingKey} listing={listing} />
+        ))}
+      </Stack>
+    </CardFrame>
+  );
+}

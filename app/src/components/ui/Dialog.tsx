@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, size, space, themedStyles } from '@/theme';
+import { Button } from './Button';
+import { InSheet } from './Sheet';
+import { Inline } from './Stack';
+import { ErrorNotice } from './States';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  text?: string;
+  children?: ReactNode;
+  action?: { label: string; onPress: () => void; busy?: boolean; danger?: boolean };
+  error?: unknown;
+  onClose: () => void;
+}
+
+/** A question or a short form over the screen. It is open while it is mounted. */
+export function Dialog({ title, text, children, action, error, onClose }: Props) {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal transparent statusBarTranslucent animationType="fade" aria-label={title} onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <View style={[styles.dialog, { marginTop: top + space.lg, marginBottom: bottom + space.lg }]}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <Text role="heading" variant="heading">
+              {title}
+            </Text>
+            {text !== undefined && (
+              <Text variant="body" tone="secondary">
+                {text}
+              </Text>
+            )}
+            <InSheet value={false}>{children}</InSheet>
+            <ErrorNotice error={error} />
+            <Inline gap="sm" wrap>
+              <Button kind="secondary" label="Cancel" onPress={onClose} style={styles.button} />
+              {action && (
+                <Button {...action} kind={action.danger ? 'danger' : 'primary'} style={styles.button} />
+              )}
+            </Inline>
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.gutter,
+    backgroundColor: colors.scrim,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: size.form,
+    flexShrink: 1,
+    borderRadius: radius.bubble,
+    backgroundColor: colors.page,
+  },
+  content: { gap: space.lg, padding: space.xl },
+  button: { flexGrow: 1 },
+}));

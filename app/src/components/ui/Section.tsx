@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+import { Stack } from './Stack';
+import { Text } from './Text';
+
+export function Section({ title, children }: { title: string; children: ReactNode }) {
+  return (
+    <Stack gap="sm">
+      <Text role="heading" variant="label" tone="secondary">
+        {title}
+      </Text>
+      <Stack>{children}</Stack>
+    </Stack>
+  );
+}

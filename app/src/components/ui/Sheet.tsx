@@ -1,0 +1,116 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { createContext, type ReactNode, useEffect, useRef } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDismissKey } from '@/hooks/useDismissKey';
+import { radius, size, space, themedStyles } from '@/theme';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+const SNAP_POINTS = ['94%'];
+
+export const InSheet = createContext(false);
+
+interface Props {
+  title: string;
+  /** Stays under the title while the children scroll. */
+  pinned?: ReactNode;
+  /** Stays at the foot. */
+  footer?: ReactNode;
+  children: ReactNode;
+  onClose: () => void;
+}
+
+/** A tall bottom sheet, open while it is mounted. It draws at the root, above every screen. */
+export function Sheet({ title, pinned, footer, children, onClose }: Props) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sheet = useRef<BottomSheetModal>(null);
+  const dismiss = () => sheet.current?.dismiss();
+  useEffect(() => sheet.current?.present(), []);
+  useDismissKey(dismiss);
+
+  return (
+    <BottomSheetModal
+      ref={sheet}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      snapPoints={SNAP_POINTS}
+      enableDynamicSizing={false}
+      topInset={insets.top}
+      stackBehavior="push"
+      keyboardBlurBehavior="restore"
+      backdropComponent={Backdrop}
+      backgroundComponent={null}
+      handleComponent={null}
+      onDismiss={onClose}
+    >
+      <InSheet value>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          style={[styles.sheet, { paddingBottom: insets.bottom }]}
+        >
+          <View style={styles.handle} />
+          <View style={styles.header}>
+            <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="close" label="Close" onPress={dismiss} />
+          </View>
+          {pinned && <View style={styles.pinned}>{pinned}</View>}
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </BottomSheetScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </View>
+      </InSheet>
+    </BottomSheetModal>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
+}
+
+const useStyles = themedStyles((colors) => ({
+  sheet: {
+    flex: 1,
+    width: '100%',
+    maxWidth: size.content,
+    alignSelf: 'center',
+    borderTopLeftRadius: radius.bubble,
+    borderTopRightRadius: radius.bubble,
+    backgroundColor: colors.page,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: size.chip,
+    height: space.xs,
+    marginTop: space.sm,
+    borderRadius: radius.pill,
+    backgroundColor: colors.outline,
+  },
+  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.gutter, paddingRight: space.sm },
+  title: { flex: 1 },
+  pinned: {
+    paddingHorizontal: space.gutter,
+    paddingBottom: space.md,
+    borderBottomWidth: size.line,
+    borderColor: colors.border,
+  },
+  content: { gap: space.lg, padding: space.gutter },
+  footer: {
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.md,
+    borderTopWidth: size.line,
+    borderColor: colors.border,
+  },
+}));

@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { messageOf } from '@/api/errors';
+import { size, space, useTheme } from '@/theme';
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Notice } from './Notice';
+import { Text } from './Text';
+
+export function Loading({ label = 'Loading' }: { label?: string }) {
+  return (
+    <View style={styles.state}>
+      <ActivityIndicator aria-label={label} color={useTheme().colors.accent} />
+    </View>
+  );
+}
+
+interface EmptyProps {
+  icon: IconName;
+  title: string;
+  /** What to do next. */
+  text: string;
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, title, text, children }: EmptyProps) {
+  return (
+    <View style={styles.state}>
+      <Icon name={icon} tone="faint" size={size.iconLarge} />
+      <Text role="heading" variant="heading" align="center">
+        {title}
+      </Text>
+      <Text variant="small" tone="secondary" align="center" style={styles.text}>
+        {text}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+interface ErrorProps {
+  error: unknown;
+  onRetry: () => unknown;
+}
+
+/** Fills a screen that has nothing else to show. */
+export function ErrorState({
+  error,
+  onRetry,
+  title = 'Couldn’t load this',
+}: ErrorProps & { title?: string }) {
+  return (
+    <EmptyState icon="alert-circle-outline" title={title} text={messageOf(error)}>
+      <Button kind="secondary" label="Try again" onPress={onRetry} />
+    </EmptyState>
+  );
+}
+
+/** A failure beside content that stays. Draws nothing without an error. */
+export function ErrorNotice({ error, onRetry }: { error: unknown; onRetry?: () => unknown }) {
+  if (!error) return null;
+  return (
+    <Notice tone="error" text={messageOf(error)} action={onRetry && { label: 'Retry', onPress: onRetry }} />
+  );
+}
+
+const styles = StyleSheet.create({
+  state: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingVertical: space.xxl,
+  },
+  text: { maxWidth: size.sidebar, marginBottom: space.sm },
+});

@@ -1,0 +1,1 @@
+declare const process: { env: { EXPO_PUBLIC_API_URL?: string } };

@@ -1,0 +1,14 @@
+import { create } from 'zustand';
+
+interface ConnectionState {
+  deviceOnline: boolean;
+  /** Whether the latest call got any answer. */
+  serverReachable: boolean;
+}
+
+export const useConnectionStore = create<ConnectionState>()(() => ({
+  deviceOnline: true,
+  serverReachable: true,
+}));
+
+export const useOnline = () => useConnectionStore((state) => state.deviceOnline && state.serverReachable);

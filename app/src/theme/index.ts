@@ -1,0 +1,4 @@
+export type { Colors } from './colors';
+export * from './layout';
+export * from './typography';
+export * from './useTheme';

@@ -1,0 +1,28 @@
+import { StyleSheet, useColorScheme } from 'react-native';
+import { useAppearanceStore } from '@/stores/appearanceStore';
+import { type Colors, darkColors, lightColors } from './colors';
+
+export interface Theme {
+  dark: boolean;
+  colors: Colors;
+}
+
+const LIGHT: Theme = { dark: false, colors: lightColors };
+const DARK: Theme = { dark: true, colors: darkColors };
+
+export function useTheme(): Theme {
+  const system = useColorScheme();
+  const chosen = useAppearanceStore((state) => state.appearance);
+  return (chosen === 'system' ? system : chosen) === 'dark' ? DARK : LIGHT;
+}
+
+/** A hook for a style sheet that depends on the colors. Both sheets are built once. */
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (colors: Colors) => Styles,
+) {
+  const light = StyleSheet.create(build(lightColors));
+  const dark = StyleSheet.create(build(darkColors));
+  return function useStyles() {
+    return useTheme().dark ? dark : light;
+  };
+}
