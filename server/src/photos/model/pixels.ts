@@ -1,0 +1,26 @@
+import { renderPhoto } from '../images';
+import { INPUT_SIDE } from './image-encoder';
+
+const LEVELS = 256;
+/** Exposure is raised until this share of values lies below white… */
+const WHITE_QUANTILE = 0.99;
+/** …and midtones until the median is at least this bright. */
+const MIDTONE = 0.55;
+/** Limits that keep a nearly black photo from becoming noise. */
+const LOWEST_WHITE = 0.2;
+const LOWEST_GAMMA = 0.4;
+
+/** The whole photo, squeezed square: a crop would lose the counters and fixtures at its sides. */
+export const toSquare = (bytes: Uint8Array) =>
+  renderPhoto(bytes, (photo) => photo.resize(INPUT_SIDE, INPUT_SIDE, { fit: 'fill', kernel: 'cubic' }).raw().toBuffer());
+
+/** Evens out exposure, so that a dark photo of a good kitchen is not read as a poor kitchen. */
+export function expose(square: Uint8Array) {
+  const sorted = square.toSorted();
+  const levelAt = (quantile: number) => (sorted[Math.floor(quantile * sorted.length)] ?? 0) / (LEVELS - 1);
+  const white = Math.max(levelAt(WHITE_QUANTILE), LOWEST_WHITE);
+  const median = levelAt(0.5) / white;
+  const gamma = median < MIDTONE ? Math.max(Math.log(MIDTONE) / Math.log(median), LOWEST_GAMMA) : 1;
+  const curve = Array.from({ length: LEVELS }, (_, level) => Math.min(level / (LEVELS - 1) / white, 1) ** gamma);
+  return new Float32Array(square).map((level) => curve[level] ?? 0);
+}
