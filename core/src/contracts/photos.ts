@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 export const MAX_SUBJECT_PHOTOS = 40;
 export const MAX_PHOTO_BYTES = 20 * 1024 * 1024;
+export const PHOTO_TOO_LARGE = 'A photo can be at most 20 MB.';
 
 /** Any interior that is not a kitchen, bathroom or bedroom counts as a living area. */
 export const Room = z.enum(['kitchen', 'bathroom', 'living', 'exterior', 'bedroom']);

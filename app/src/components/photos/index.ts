@@ -1,0 +1,3 @@
+export * from './GradeBadge';
+export * from './ListingConditionPanel';
+export * from './SubjectCondition';
