@@ -1,0 +1,35 @@
+// Bundles the command and its worker threads into server/dist.
+import { existsSync, mkdirSync, readdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { basename, dirname, join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { build } from 'esbuild';
+
+const root = fileURLToPath(new URL('..', import.meta.url));
+const source = join(root, 'server/src');
+const manifest = JSON.parse(readFileSync(join(root, 'package.json'), 'utf8'));
+
+const workers = readdirSync(source, { recursive: true })
+  .filter((file) => /\.worker\.tsx?$/.test(file))
+  .map((file) => ({ in: join(source, file), out: basename(file).replace(/\.tsx?$/, '') }));
+
+const { outputFiles } = await build({
+  entryPoints: [{ in: join(source, 'cli/main.ts'), out: 'cli' }, ...workers],
+  outdir: join(root, 'server/dist'),
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  sourcemap: true,
+  sourcesContent: false,
+  external: Object.keys({ ...manifest.dependencies, ...manifest.optionalDependencies }),
+  write: false,
+});
+
+// Commands build while a server runs, so a file is replaced whole, and only when it differs.
+for (const { path, contents } of outputFiles) {
+  if (existsSync(path) && readFileSync(path).equals(contents)) continue;
+  mkdirSync(dirname(path), { recursive: true });
+  const draft = `${path}.${process.pid}`;
+  writeFileSync(draft, contents, { mode: 0o755 });
+  renameSync(draft, path);
+}

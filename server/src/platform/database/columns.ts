@@ -1,0 +1,19 @@
+import { sql } from 'drizzle-orm';
+import { customType, uuid } from 'drizzle-orm/pg-core';
+
+/** A moment, as the ISO 8601 text that the API sends. */
+export const instant = customType<{ data: string; driverData: string }>({
+  dataType: () => 'timestamp (3) with time zone',
+  fromDriver: (value) => new Date(value).toISOString(),
+});
+
+export const bytes = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
+
+export const randomId = () => uuid().primaryKey().defaultRandom();
+
+export const NOW = sql`now()`;
+
+export const createdAt = () => instant().notNull().default(NOW);
+
+/** The database's clock, which all servers share, moved by `seconds`. */
+export const secondsFromNow = (seconds: number) => sql`now() + make_interval(secs => ${seconds})`;

@@ -1,0 +1,91 @@
+import { type SQL, sql } from 'drizzle-orm';
+import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import type { PgDatabase, PgTable } from 'drizzle-orm/pg-core';
+import pg from 'pg';
+import { AppError, codeOf, withoutParameters } from '../errors';
+import type { Log } from '../log';
+import { shippedPath } from '../paths';
+import type { Settings } from '../settings';
+import { openEmbedded } from './embedded';
+
+/**
+ * The database, or a transaction on it. The embedded database has one connection: inside a
+ * transaction, use only the transaction, and never wait on a model, a download or a worker.
+ */
+export type Database = PgDatabase<NodePgQueryResultHKT>;
+
+export interface Connection {
+  db: Database;
+  pool: pg.Pool;
+  close: () => Promise<void>;
+}
+
+const MIGRATION_LOCK = 7_245_001;
+const POSTGRES_POOL = { max: 10, connectionTimeoutMillis: 10_000, options: '-c jit=off' };
+
+// Counts and sums arrive as numbers rather than text; none comes near 2^53.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+/** Opens PostgreSQL or the embedded database, migrated. A `server` must be the embedded one's only opener. */
+export async function openDatabase(
+  settings: Settings,
+  role: 'server' | 'command',
+  log: Log,
+): Promise<Connection> {
+  const embedded = settings.DATABASE_URL ? undefined : await openEmbedded(settings.DATA_DIR, role);
+  const pool = new pg.Pool(
+    embedded?.poolConfig ?? { ...POSTGRES_POOL, connectionString: settings.DATABASE_URL },
+  );
+  // A lost connection fails the query that was using it; with no listener it would also end the process.
+  pool.on('connect', (client) => client.on('error', () => undefined));
+  pool.on('error', (error) => log.warn({ err: error }, 'lost an idle database connection'));
+
+  const close = async () => {
+    await pool.end();
+    await embedded?.close();
+  };
+  try {
+    if (!embedded?.isGuest) await migrateOnce(pool);
+    await embedded?.admitGuests();
+  } catch (error) {
+    await close();
+    const cause = withoutParameters(error).message || codeOf(error);
+    throw new AppError(
+      'unavailable',
+      `Cannot open the database in ${embedded ? 'DATA_DIR' : 'DATABASE_URL'}: ${cause}`,
+    );
+  }
+  return { db: drizzle(pool, { casing: 'snake_case' }), pool, close };
+}
+
+/** Servers that start together take turns. */
+async function migrateOnce(pool: pg.Pool) {
+  const client = await pool.connect();
+  try {
+    await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
+    await migrate(drizzle(client), { migrationsFolder: shippedPath('migrations') });
+  } finally {
+    client.release(true);
+  }
+}
+
+/** The embedded database has no autovacuum, and index-only scans need a fresh visibility map on both. */
+export async function vacuum(db: Database, ...tables: PgTable[]) {
+  await db.execute(sql`vacuum analyze ${sql.join(tables, sql`, `)}`);
+}
+
+/** The rows of a query that the builder cannot express. */
+export async function rowsOf<Row extends object>(db: Database, query: SQL) {
+  return (await db.execute(query)).rows as Row[];
+}
+
+/** The row that an insert or an aggregate always returns. */
+export function onlyRow<Row>([row]: Row[]): Row {
+  if (row === undefined) throw new Error('Expected a row');
+  return row;
+}
+
+/** A LIKE pattern that finds `text` anywhere, taking its % and _ as written. */
+export const containing = (text: string) => `%${text.replaceAll(/[\\%_]/g, '\\$&')}%`;

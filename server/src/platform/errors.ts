@@ -1,0 +1,31 @@
+import type { ErrorCode } from '@mls/core/contracts';
+import { DrizzleQueryError } from 'drizzle-orm';
+
+/** A failure whose message is written for the agent or the operator. Anything else is a bug or an outage. */
+export class AppError extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+    options?: ErrorOptions,
+  ) {
+    super(message, options);
+  }
+}
+
+/** Someone else's row gets the same answer as one that does not exist. */
+export function found<Row>(row: Row | null | undefined, what: string): Row {
+  if (row === undefined || row === null) throw new AppError('notFound', `That ${what} was not found.`);
+  return row;
+}
+
+/** Drizzle's own message lists the query's parameters, which hold users' text; its cause does not. */
+export function withoutParameters(error: unknown): Error {
+  const inner = error instanceof DrizzleQueryError ? error.cause : error;
+  return inner instanceof Error ? inner : new Error(String(inner));
+}
+
+/** The SQLSTATE or system code of a failure, such as `23505` or `ECONNREFUSED`. */
+export function codeOf(error: unknown) {
+  const inner = withoutParameters(error);
+  return 'code' in inner && typeof inner.code === 'string' ? inner.code : undefined;
+}

@@ -1,0 +1,21 @@
+import { Piscina } from 'piscina';
+import { workerPath } from './paths';
+
+const IDLE_MS = 5 * 60_000;
+
+/**
+ * Runs the default export of `<name>.worker.ts` off the event loop.
+ * Threads start on first use, leave when idle, and never keep the process alive.
+ */
+export function inWorker<Task, Result>(name: string, threads = 1) {
+  let pool: Piscina<Task, Result> | undefined;
+  return (task: Task, signal?: AbortSignal): Promise<Result> => {
+    pool ??= new Piscina({
+      filename: workerPath(name),
+      minThreads: 0,
+      maxThreads: threads,
+      idleTimeout: IDLE_MS,
+    });
+    return pool.run(task, { signal });
+  };
+}
