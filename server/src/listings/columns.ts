@@ -1,0 +1,44 @@
+import type { Day, ListingSummary } from '@mls/core/contracts';
+import { getTableColumns, sql } from 'drizzle-orm';
+import { listings } from './schema';
+
+/** An active listing ages from its dates, since feeds do not refresh the count daily. Others keep the MLS's figure. */
+export function daysOnMarket(today: Day) {
+  const { status, listDate, contractDate, daysOnMarket: given, fetchedAt } = listings;
+  return sql<number | null>`case
+    when ${status} <> 'active'
+      then coalesce(${given}, case when ${contractDate} >= ${listDate} then ${contractDate} - ${listDate} end)
+    when ${listDate} <= ${today}::date then ${today}::date - ${listDate}
+    else ${given} + greatest(0, ${today}::date - ${fetchedAt}::date)
+  end`;
+}
+
+const { price, ...stored } = getTableColumns(listings);
+
+/** Selects a `Listing` as it was imported. */
+export const STORED_LISTING = stored;
+
+/** Selects a `Listing` as it stands on `today`. */
+export const listingColumns = (today: Day) => ({ ...STORED_LISTING, daysOnMarket: daysOnMarket(today) });
+
+/** Selects a `ListingSummary`. */
+export const summaryColumns = (today: Day) =>
+  ({
+    listingKey: listings.listingKey,
+    mlsNumber: listings.mlsNumber,
+    status: listings.status,
+    propertyType: listings.propertyType,
+    listPrice: listings.listPrice,
+    originalListPrice: listings.originalListPrice,
+    closePrice: listings.closePrice,
+    closeDate: listings.closeDate,
+    daysOnMarket: daysOnMarket(today),
+    address: listings.address,
+    city: listings.city,
+    zip: listings.zip,
+    beds: listings.beds,
+    bathsTotal: listings.bathsTotal,
+    livingSqft: listings.livingSqft,
+    yearBuilt: listings.yearBuilt,
+    photoUrl: sql<string | null>`${listings.photoUrls}[1]`,
+  }) satisfies Record<keyof ListingSummary, unknown>;

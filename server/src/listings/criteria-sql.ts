@@ -1,0 +1,122 @@
+import {
+  type Criteria,
+  type Day,
+  type DayRange,
+  DWELLING_TYPES,
+  type FieldName,
+  type FieldOfKind,
+  fieldsOfKind,
+  type NumberRange,
+  PLACE_FIELDS,
+  type Point,
+} from '@mls/core/contracts';
+import { boxAround, EARTH_RADIUS_MILES } from '@mls/core/geo';
+import { and, between, inArray, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { daysOnMarket } from './columns';
+import type { Condition } from './mls';
+import { listings } from './schema';
+
+/** Criteria whose `near` address has been placed. */
+export type PlacedCriteria = Omit<Criteria, 'near'> & { near?: { center: Point; miles: number } };
+
+/** What each searchable field reads. */
+export const fieldSql = (today: Day): Record<FieldName, SQLWrapper> => ({
+  status: listings.status,
+  type: listings.propertyType,
+  city: listings.city,
+  zip: listings.zip,
+  subdivision: listings.subdivision,
+  county: listings.county,
+  agent: listings.listAgentId,
+  office: listings.listOfficeId,
+  price: listings.price,
+  pricePerSqft: sql`(${listings.price} / nullif(${listings.livingSqft}, 0))`,
+  beds: listings.beds,
+  baths: listings.bathsTotal,
+  sqft: listings.livingSqft,
+  lotSqft: listings.lotSqft,
+  yearBuilt: listings.yearBuilt,
+  dom: daysOnMarket(today),
+  garage: listings.garageSpaces,
+  stories: listings.stories,
+  // No HOA is a fee of 0; an HOA whose fee is not given stays unknown.
+  hoaFee: sql`coalesce(${listings.hoaFee}, case when ${listings.hoa} is not true then 0 end)`,
+  closeDate: listings.closeDate,
+  listDate: listings.listDate,
+  pool: listings.pool,
+  waterfront: listings.waterfront,
+  view: listings.view,
+  fireplace: listings.fireplace,
+  newConstruction: listings.newConstruction,
+  hoa: sql`coalesce(${listings.hoa}, ${listings.hoaFee} > 0)`,
+  reduced: sql`(${listings.listPrice} < ${listings.originalListPrice})`,
+  senior: listings.seniorCommunity,
+  accessible: sql`(${listings.accessibilityFeatures} <> '')`,
+});
+
+/** A co-listed home belongs to both of its agents and offices. */
+const CO_LISTED: Partial<Record<FieldName, SQLWrapper>> = {
+  agent: listings.coListAgentId,
+  office: listings.coListOfficeId,
+};
+
+const OPERATORS = { gt: '>', gte: '>=', lt: '<', lte: '<=', eq: '=' } as const;
+
+const within = (field: SQLWrapper, range: NumberRange | DayRange, type: 'float8' | 'date') =>
+  and(
+    ...Object.entries(range).map(
+      ([bound, value]) =>
+        sql`${field} ${sql.raw(OPERATORS[bound as keyof typeof OPERATORS])} ${value}::${sql.raw(type)}`,
+    ),
+  );
+
+/** Whole words in any case, with or without a plural, joined by spaces or hyphens alike. */
+function mentions(phrase: string) {
+  const words = phrase.replace(/(?<=\p{L}{3})s$/iu, '').match(/[\p{L}\p{N}]+/gu) ?? [];
+  return sql`${listings.remarks} ~* ${`\\m${words.join('\\W*')}(e?s)?\\M`}`;
+}
+
+export function milesFrom({ lat, lng }: Point) {
+  return sql<number>`(${2 * EARTH_RADIUS_MILES}::float8 * asin(least(1, sqrt(
+    sin(radians(${listings.lat} - ${lat}) / 2) ^ 2 +
+    cos(radians(${lat}::float8)) * cos(radians(${listings.lat})) * sin(radians(${listings.lng} - ${lng}) / 2) ^ 2))))`;
+}
+
+export function withinMiles(center: Point, miles: number) {
+  const { south, north, west, east } = boxAround(center, miles);
+  return and(
+    between(listings.lat, south, north),
+    between(listings.lng, west, east),
+    sql`${milesFrom(center)} <= ${miles}`,
+  );
+}
+
+const isNot = (condition: SQLWrapper | undefined) => sql`(${condition}) is not true`;
+
+/** The condition for `criteria`. No `type` means dwellings; no `status` means any. */
+export function matching(criteria: PlacedCriteria, today: Day): Condition {
+  const fields = fieldSql(today);
+  const isAmong = (name: FieldOfKind<'list'>, values: readonly string[] | undefined): SQL | undefined =>
+    values && or(...[fields[name], CO_LISTED[name]].map((field) => field && inArray(field, [...values])));
+  const wanted = { ...criteria, type: criteria.type ?? DWELLING_TYPES };
+  const alternatives: readonly FieldOfKind<'list'>[] = criteria.anyPlace ? PLACE_FIELDS : [];
+  const { near, not = {} } = criteria;
+
+  return and(
+    or(...alternatives.map((name) => isAmong(name, wanted[name]))),
+    ...fieldsOfKind('list').flatMap((name) => [
+      alternatives.includes(name) ? undefined : isAmong(name, wanted[name]),
+      not[name] && isNot(isAmong(name, not[name])),
+    ]),
+    ...fieldsOfKind('range').map((name) => criteria[name] && within(fields[name], criteria[name], 'float8')),
+    ...fieldsOfKind('days').map((name) => criteria[name] && within(fields[name], criteria[name], 'date')),
+    // Listings rarely say "no pool": they leave the field blank.
+    ...fieldsOfKind('flag').map((name) => {
+      if (criteria[name] === undefined) return undefined;
+      return criteria[name] ? sql`${fields[name]}` : isNot(fields[name]);
+    }),
+    ...(criteria.remarks ?? []).map(mentions),
+    ...(not.remarks ?? []).map((phrase) => isNot(mentions(phrase))),
+    near && withinMiles(near.center, near.miles),
+  );
+}

@@ -1,0 +1,144 @@
+import { ListingStatus, ListingType, type SaleCondition } from '@mls/core/contracts';
+import { type SQL, sql } from 'drizzle-orm';
+import {
+  boolean,
+  date,
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { createdAt, instant } from '../platform/database/columns';
+
+export const mlses = pgTable('mlses', {
+  id: text().primaryKey(),
+  name: text().notNull(),
+  timeZone: text().notNull().default('America/Chicago'),
+  disclaimer: text(),
+  /** Whether this is the demo's made-up market. */
+  invented: boolean().notNull().default(false),
+  /** Ids that stand for non-members and unrepresented buyers: never ranked, never verified. */
+  placeholderIds: text().array().notNull().default(['99999', '99995', 'NONMEM', 'BUYER']),
+  /** The day on which the listings were last current. */
+  dataDate: date(),
+  /** Changes with each load of data, so that servers know when what they derived from it is old. */
+  dataVersion: uuid().notNull().defaultRandom(),
+  rosterLoadedAt: instant(),
+});
+
+/** The MLS id leads every key and index of an MLS's data. */
+export const mlsId = () =>
+  text()
+    .notNull()
+    .references(() => mlses.id, { onDelete: 'cascade' });
+
+export const listings = pgTable(
+  'listings',
+  {
+    // No foreign key: its check would take a large share of an import's time.
+    mlsId: text().notNull(),
+    listingKey: text().notNull(),
+    mlsNumber: text().notNull(),
+    status: text({ enum: ListingStatus.options as [ListingStatus] }).notNull(),
+    propertyType: text({ enum: ListingType.options as [ListingType] }).notNull(),
+
+    /** The close price once closed, else the list price. */
+    price: doublePrecision().generatedAlwaysAs(
+      (): SQL => sql`case when status = 'closed' then close_price else list_price end`,
+    ),
+    listPrice: doublePrecision(),
+    originalListPrice: doublePrecision(),
+    closePrice: doublePrecision(),
+    concessions: doublePrecision(),
+
+    listDate: date(),
+    contractDate: date(),
+    offMarketDate: date(),
+    closeDate: date(),
+    daysOnMarket: integer(),
+    cumulativeDaysOnMarket: integer(),
+
+    lat: doublePrecision(),
+    lng: doublePrecision(),
+    approximateLocation: boolean().notNull().default(false),
+
+    beds: integer(),
+    bathsTotal: doublePrecision(),
+    livingSqft: integer(),
+    belowGradeSqft: integer(),
+    lotSqft: doublePrecision(),
+    yearBuilt: integer(),
+    stories: doublePrecision(),
+    garageSpaces: doublePrecision(),
+    pool: boolean(),
+    waterfront: boolean(),
+    view: boolean(),
+    fireplace: boolean(),
+    newConstruction: boolean(),
+    hoa: boolean(),
+    hoaFee: doublePrecision(),
+    seniorCommunity: boolean(),
+    conditionScore: doublePrecision(),
+
+    city: text(),
+    zip: text(),
+    subdivision: text(),
+    county: text(),
+    state: text(),
+    address: text(),
+    parcelNumber: text(),
+
+    listAgentId: text(),
+    listOfficeId: text(),
+    coListAgentId: text(),
+    coListOfficeId: text(),
+    buyerAgentId: text(),
+    buyerOfficeId: text(),
+    coBuyerAgentId: text(),
+    coBuyerOfficeId: text(),
+    listAgentName: text(),
+    listOfficeName: text(),
+
+    displayListing: boolean(),
+    displayAddress: boolean(),
+    displayValuation: boolean(),
+
+    mlsStatus: text(),
+    saleConditions: text().array().$type<SaleCondition[]>().notNull().default([]),
+    propertyCondition: text(),
+    accessibilityFeatures: text(),
+    modifiedAt: instant(),
+    fetchedAt: createdAt(),
+    remarks: text(),
+    photoUrls: text().array().notNull().default([]),
+  },
+  (table) => [
+    primaryKey({ columns: [table.mlsId, table.listingKey] }),
+    index('listings_by_status').on(table.mlsId, table.status, table.city),
+    index('listings_by_number').on(table.mlsId, sql`upper(${table.mlsNumber})`),
+  ],
+);
+
+/** The MLS's roster. */
+export const members = pgTable(
+  'members',
+  {
+    mlsId: mlsId(),
+    memberId: text().notNull(),
+    fullName: text().notNull(),
+    email: text(),
+    active: boolean().notNull(),
+    licenseNumber: text(),
+    officeId: text(),
+  },
+  (table) => [primaryKey({ columns: [table.mlsId, table.memberId] })],
+);
+
+export const offices = pgTable(
+  'offices',
+  { mlsId: mlsId(), officeId: text().notNull(), name: text().notNull() },
+  (table) => [primaryKey({ columns: [table.mlsId, table.officeId] })],
+);
