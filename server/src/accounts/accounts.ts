@@ -1,0 +1,82 @@
+import type { ProfileInput, User } from '@mls/core/contracts';
+import { desc, eq, inArray, type SQL } from 'drizzle-orm';
+import { Mls } from '../listings/mls';
+import { mlses } from '../listings/schema';
+import { type Database, onlyRow } from '../platform/database';
+import { found } from '../platform/errors';
+import type { Services } from '../platform/services';
+import { recheckIfDue } from './membership';
+import { emailCodes, type UserRow, users, type VerificationRow, verifications } from './schema';
+
+/** A verified member, and the only MLS whose data they may see. */
+export interface Agent {
+  user: UserRow;
+  memberId: string;
+  mls: Mls;
+}
+
+export interface Account {
+  user: UserRow;
+  verification: VerificationRow | null;
+  agent: Agent | null;
+}
+
+export async function findAccount({ db, settings }: Services, which: SQL): Promise<Account | undefined> {
+  const [row] = await db
+    .select()
+    .from(users)
+    .leftJoin(verifications, eq(verifications.userId, users.id))
+    .leftJoin(mlses, eq(mlses.id, verifications.mlsId))
+    .where(which)
+    .orderBy(desc(verifications.position))
+    .limit(1);
+  if (!row) return undefined;
+  const user = row.users;
+  if (!row.verifications || !row.mlses) return { user, verification: null, agent: null };
+
+  const mls = new Mls(db, row.mlses, settings.AS_OF_DATE);
+  const verification = await recheckIfDue(mls, row.verifications);
+  const agent = verification.status === 'verified' ? { user, memberId: verification.memberId, mls } : null;
+  return { user, verification, agent };
+}
+
+export async function describeUser(services: Services, userId: string): Promise<User> {
+  const { user, verification, agent } = found(await findAccount(services, eq(users.id, userId)), 'account');
+  const { passwordHash, ...profile } = user;
+  return {
+    ...profile,
+    hasPassword: passwordHash !== null,
+    mlsStatus: verification?.status ?? 'unverified',
+    mls: agent?.mls.info ?? null,
+    memberId: agent?.memberId ?? null,
+  };
+}
+
+export async function findOrCreateUser(db: Database, email: string) {
+  return onlyRow(
+    await db
+      .insert(users)
+      .values({ email })
+      .onConflictDoUpdate({ target: users.email, set: { email } })
+      .returning(),
+  );
+}
+
+export async function updateUser(
+  db: Database,
+  userId: string,
+  changes: ProfileInput & { passwordHash?: string },
+) {
+  await db
+    .update(users)
+    .set({ id: userId, ...changes })
+    .where(eq(users.id, userId));
+}
+
+/** All of a user's other rows go by cascade. */
+export async function deleteAccount(db: Database, { user, verification }: Account) {
+  await db.transaction(async (tx) => {
+    await tx.delete(emailCodes).where(inArray(emailCodes.subject, [user.email, verification?.id ?? '']));
+    await tx.delete(users).where(eq(users.id, user.id));
+  });
+}

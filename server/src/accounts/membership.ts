@@ -1,0 +1,59 @@
+import type { VerificationStatus } from '@mls/core/contracts';
+import { and, eq, exists, not } from 'drizzle-orm';
+import type { Mls } from '../listings/mls';
+import { members } from '../listings/schema';
+import { type Database, onlyRow } from '../platform/database';
+import { NOW } from '../platform/database/columns';
+import { findMember } from './roster';
+import { type VerificationRow, verifications } from './schema';
+
+const RECHECK_MS = 30 * 86_400_000;
+
+const isOverdue = (moment: string | null) => moment === null || Date.now() - Date.parse(moment) >= RECHECK_MS;
+
+/** A roster that is itself 30 days old, or absent, vouches for no one. */
+export const hasCurrentRoster = (mls: Mls) => !isOverdue(mls.row.rosterLoadedAt);
+
+export const withStatus = (status: VerificationStatus, rejectReason: string | null = null) => ({
+  status,
+  rejectReason,
+  codeSentTo: null,
+  checkedAt: NOW,
+  ...(status === 'verified' && { verifiedAt: NOW }),
+});
+
+export async function setStatus(db: Database, id: string, status: VerificationStatus, rejectReason?: string) {
+  return onlyRow(
+    await db
+      .update(verifications)
+      .set(withStatus(status, rejectReason))
+      .where(eq(verifications.id, id))
+      .returning(),
+  );
+}
+
+/** The 30-day re-check. It runs on the first request after it falls due, so no missed job can skip it. */
+export async function recheckIfDue(mls: Mls, verification: VerificationRow): Promise<VerificationRow> {
+  if (verification.status !== 'verified' || !isOverdue(verification.checkedAt)) return verification;
+  const member = hasCurrentRoster(mls) ? await findMember(mls, verification.memberId) : undefined;
+  if (!member?.active) return setStatus(mls.db, verification.id, 'expired');
+  return onlyRow(
+    await mls.db
+      .update(verifications)
+      .set({ checkedAt: NOW })
+      .where(eq(verifications.id, verification.id))
+      .returning(),
+  );
+}
+
+/** Locks out at once the members whom a fresh roster marks as inactive. */
+export async function expireDepartedMembers(db: Database, mlsId: string) {
+  const departed = db
+    .select()
+    .from(members)
+    .where(and(eq(members.mlsId, mlsId), eq(members.memberId, verifications.memberId), not(members.active)));
+  await db
+    .update(verifications)
+    .set(withStatus('expired'))
+    .where(and(eq(verifications.mlsId, mlsId), eq(verifications.status, 'verified'), exists(departed)));
+}

@@ -1,0 +1,39 @@
+import { eq, sql } from 'drizzle-orm';
+import type { Mls } from '../listings/mls';
+import { members } from '../listings/schema';
+
+export type Member = typeof members.$inferSelect;
+
+export const isPlaceholder = (mls: Mls, memberId: string) =>
+  mls.row.placeholderIds.some((id) => id.toUpperCase() === memberId.toUpperCase());
+
+/** Agents type their ids in any case; an exact match comes first. */
+export async function findMember(mls: Mls, memberId: string): Promise<Member | undefined> {
+  const [member] = await mls.db
+    .select()
+    .from(members)
+    .where(mls.owns(members, sql`upper(${members.memberId}) = upper(${memberId})`))
+    .orderBy(sql`${eq(members.memberId, memberId)} desc`)
+    .limit(1);
+  return member;
+}
+
+const GENERATIONS = new Set(['jr', 'sr', 'ii', 'iii', 'iv']);
+
+const wordsOf = (name: string) =>
+  name
+    .normalize('NFD')
+    .toLowerCase()
+    .replaceAll(/[\p{M}'’.]/gu, '')
+    .split(/\P{L}+/u)
+    .filter((word) => word && !GENERATIONS.has(word));
+
+/**
+ * Rosters hold nicknames and drop middle names, so the surname must agree and the rest may differ.
+ * The name only catches a mistyped id; the roster's email is the proof.
+ */
+export function namesAgree(legalName: string, rosterName: string) {
+  const [beforeComma = ''] = rosterName.split(',');
+  const surname = wordsOf(beforeComma).at(-1);
+  return surname !== undefined && wordsOf(legalName).includes(surname);
+}

@@ -1,0 +1,102 @@
+import { randomUUID } from 'node:crypto';
+import type { VerificationInput } from '@mls/core/contracts';
+import { Mls } from '../listings/mls';
+import { type Database, onlyRow } from '../platform/database';
+import { AppError } from '../platform/errors';
+import { spend } from '../platform/rate-limit';
+import type { Services } from '../platform/services';
+import { type Account, findOrCreateUser, updateUser } from './accounts';
+import { redeemCode, sendCode } from './email-codes';
+import { hasCurrentRoster, setStatus, withStatus } from './membership';
+import { findMember, isPlaceholder, type Member, namesAgree } from './roster';
+import { verifications } from './schema';
+
+const REQUESTS_PER_USER = { name: 'verifications', most: 10, seconds: 3600 };
+
+const NO_SUCH_MEMBER =
+  'No active member of this MLS has that ID and name. Check both against your MLS profile.';
+
+const partlyHidden = (email: string) => email.replace(/^(.)[^@]*/, '$1•••');
+
+/**
+ * A member ID and a name are public, so they prove nothing alone. They must match an active row of the
+ * roster, and then the roster's email must be proved. With no roster or no email, the operator decides.
+ */
+export async function requestVerification(
+  services: Services,
+  { user, agent }: Account,
+  input: VerificationInput,
+) {
+  const { db } = services;
+  if (agent) throw new AppError('conflict', 'Your membership is already verified.');
+  await spend(db, REQUESTS_PER_USER, user.id);
+  const mls = await Mls.open(db, input.mlsId);
+  const member = await findMember(mls, input.memberId);
+  const id = randomUUID();
+
+  async function decide() {
+    if (isPlaceholder(mls, input.memberId)) return withStatus('rejected', NO_SUCH_MEMBER);
+    if (!hasCurrentRoster(mls)) return withStatus('pending');
+    if (!member?.active || !namesAgree(input.legalName, member.fullName))
+      return withStatus('rejected', NO_SUCH_MEMBER);
+    const rosterEmail = member.email?.trim().toLowerCase();
+    if (!rosterEmail) return withStatus('pending');
+    if (rosterEmail === user.email) return withStatus('verified');
+    await sendCode(services, {
+      subject: id,
+      to: rosterEmail,
+      purpose: `link the account ${user.email} to your ${mls.row.name} membership`,
+    });
+    return { ...withStatus('pending'), codeSentTo: partlyHidden(rosterEmail) };
+  }
+
+  const request = {
+    id,
+    userId: user.id,
+    mlsId: mls.id,
+    memberId: member?.memberId ?? input.memberId,
+    legalName: input.legalName,
+  };
+  const verification = onlyRow(
+    await db
+      .insert(verifications)
+      .values({ ...request, ...(await decide()) })
+      .returning(),
+  );
+  await updateUser(db, user.id, {
+    displayName: verification.status === 'rejected' ? user.displayName : user.displayName || input.legalName,
+    brokerageName: input.brokerageName || user.brokerageName,
+  });
+  return verification;
+}
+
+export async function confirmVerification(db: Database, { verification }: Account, code: string) {
+  if (verification?.status !== 'pending' || !verification.codeSentTo) {
+    throw new AppError('conflict', 'No verification is waiting for a code.');
+  }
+  await redeemCode(db, verification.id, code);
+  const member = await findMember(await Mls.open(db, verification.mlsId), verification.memberId);
+  return member?.active
+    ? setStatus(db, verification.id, 'verified')
+    : setStatus(db, verification.id, 'rejected', NO_SUCH_MEMBER);
+}
+
+/** The operator's word that `email` is this member. Returns the user. */
+export async function vouchFor(mls: Mls, email: string, memberId: string) {
+  if (isPlaceholder(mls, memberId))
+    throw new AppError('invalid', `${memberId} stands for non-members in this MLS.`);
+  const member: Partial<Member> = (await findMember(mls, memberId)) ?? {};
+  const user = await findOrCreateUser(mls.db, email);
+  const legalName = member.fullName ?? user.displayName;
+  await mls.db
+    .insert(verifications)
+    .values({
+      userId: user.id,
+      mlsId: mls.id,
+      memberId: member.memberId ?? memberId,
+      legalName,
+      ...withStatus('verified'),
+    });
+  await updateUser(mls.db, user.id, { displayName: user.displayName || legalName });
+  return user;
+}
