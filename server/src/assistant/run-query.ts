@@ -1,0 +1,33 @@
+import type { Query } from '@mls/core/contracts';
+import type { Turn } from '../conversations/responder';
+import type { Answer } from './answer';
+
+/** The one way from a Query to its answer, however the question was read. */
+export function runQuery(query: Query, turn: Turn): Promise<Answer> {
+  switch (query.kind) {
+    case 'search':
+      return pending(turn);
+
+    case 'stats':
+      return pending(turn);
+
+    case 'agents':
+    case 'offices':
+      return pending(turn);
+
+    case 'comps':
+      return pending(turn);
+
+    case 'compsEdit':
+      return pending(turn);
+
+    case 'review':
+      return pending(turn);
+
+    case 'lookup':
+      return pending(turn);
+  }
+}
+
+const pending = ({ text }: Turn): Promise<Answer> =>
+  Promise.resolve({ outcome: 'unsupported', text: `I cannot answer "${text}" yet.` });

@@ -1,0 +1,110 @@
+import { PassThrough, type Readable } from 'node:stream';
+import type { Card, ReplyEvents } from '@mls/core/contracts';
+import type { Agent } from '../accounts/accounts';
+import { describeFailure } from '../platform/http/failures';
+import type { Services } from '../platform/services';
+import { closeExchange, type Exchange, keepAlive } from './exchange';
+import { historyBefore, type MessageRow } from './messages';
+import type { Responder } from './responder';
+
+const HEARTBEAT_MS = 2000;
+
+type Send = <Name extends keyof ReplyEvents>(name: Name, data: ReplyEvents[Name]) => void;
+
+/** Streams replies as server-sent events, and saves each as done, stopped or failed. */
+export class ReplyStreams {
+  private readonly running = new Set<Promise<void>>();
+
+  constructor(
+    private readonly services: Services,
+    private readonly respond: Responder,
+  ) {}
+
+  /** Closing the returned stream stops the reply. */
+  open(agent: Agent, exchange: Exchange): Readable {
+    const stream = new PassThrough();
+    const stop = new AbortController();
+    stream.on('close', () => stop.abort());
+    const send: Send = (name, data) => stream.write(`event: ${name}\ndata: ${JSON.stringify(data)}\n\n`);
+
+    send('start', { questionId: exchange.question.id, messageId: exchange.reply.id });
+    if (exchange.reply.status === 'done') {
+      replay(exchange.reply, send);
+      return stream.end();
+    }
+    const run = this.write(agent, exchange, send, stop)
+      .catch((error: unknown) => {
+        this.services.log.error({ err: error }, 'a reply failed');
+        send('error', describeFailure(error));
+      })
+      .finally(() => {
+        stream.end();
+        this.running.delete(run);
+      });
+    this.running.add(run);
+    return stream;
+  }
+
+  /** Resolves once every reply under way is saved. */
+  async drain() {
+    await Promise.all(this.running);
+  }
+
+  private async write(agent: Agent, { question, reply }: Exchange, send: Send, stop: AbortController) {
+    const { services } = this;
+    const { signal } = stop;
+    const written = { text: '', cards: [] as Card[] };
+    const heartbeat = setInterval(() => {
+      send('ping', {});
+      keepAlive(services.db, reply.id, written.text).then(
+        (isWanted) => isWanted || stop.abort(),
+        (error: unknown) => services.log.warn({ err: error }, 'a reply could not be kept alive'),
+      );
+    }, HEARTBEAT_MS);
+
+    try {
+      const history = await historyBefore(services.db, question);
+      const turn = {
+        services,
+        agent,
+        conversationId: reply.conversationId,
+        messageId: reply.id,
+        text: question.text,
+        history,
+        signal,
+      };
+      const ending = await this.respond(turn, {
+        text(text) {
+          signal.throwIfAborted();
+          written.text += text;
+          send('delta', { text });
+        },
+        card(card) {
+          signal.throwIfAborted();
+          written.cards.push(card);
+          send('card', card);
+        },
+      });
+      const status = await closeExchange(services.db, reply, { ...written, ...ending, status: 'done' });
+      // Only after the commit: a reply that the agent saw finish is never lost.
+      if (status === 'done')
+        send('done', {
+          messageId: reply.id,
+          outcome: ending.outcome,
+          readAs: ending.readAs,
+          candidates: ending.candidates,
+        });
+    } catch (error) {
+      await closeExchange(services.db, reply, { ...written, status: signal.aborted ? 'stopped' : 'failed' });
+      if (!signal.aborted) throw error;
+    } finally {
+      clearInterval(heartbeat);
+    }
+  }
+}
+
+function replay({ id, text, cards, outcome, readAs, candidates }: MessageRow, send: Send) {
+  send('delta', { text });
+  for (const card of cards) send('card', card);
+  send('done', { messageId: id, outcome: outcome ?? 'answered', readAs, candidates });
+}

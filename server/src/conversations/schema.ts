@@ -1,0 +1,67 @@
+import type { AddressCandidate, Card, MessageStatus, Outcome, Query } from '@mls/core/contracts';
+import { sql } from 'drizzle-orm';
+import { bigint, index, json, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { userId } from '../accounts/schema';
+import { mlsId } from '../listings/schema';
+import { createdAt, randomId } from '../platform/database/columns';
+
+export const folders = pgTable(
+  'folders',
+  { id: randomId(), userId: userId(), name: text().notNull(), createdAt: createdAt() },
+  (table) => [uniqueIndex('folders_by_name').on(table.userId, sql`lower(${table.name})`)],
+);
+
+export const conversations = pgTable(
+  'conversations',
+  {
+    id: randomId(),
+    userId: userId(),
+    /** A conversation holds its MLS's data, so it stays behind when its agent moves to another MLS. */
+    mlsId: mlsId(),
+    folderId: uuid().references(() => folders.id, { onDelete: 'set null' }),
+    /** Null until the first question names it. */
+    title: text(),
+    snippet: text().notNull().default(''),
+    lastMessageAt: createdAt(),
+    createdAt: createdAt(),
+  },
+  (table) => [index('conversations_by_activity').on(table.userId, table.lastMessageAt, table.id)],
+);
+
+export const conversationId = () =>
+  uuid()
+    .notNull()
+    .references(() => conversations.id, { onDelete: 'cascade' });
+
+/** What later turns need of a card. */
+export type CardDigest = Pick<Card, 'type' | 'summary' | 'resultIds'>;
+
+export const messages = pgTable(
+  'messages',
+  {
+    id: randomId(),
+    /** Questions take the odd numbers, and each reply the number after its question's. */
+    position: bigint({ mode: 'number' }).generatedByDefaultAsIdentity({ increment: 2 }),
+    conversationId: conversationId(),
+    role: text().$type<'user' | 'assistant'>().notNull(),
+    status: text().$type<MessageStatus>().notNull(),
+    replyTo: uuid(),
+    text: text().notNull().default(''),
+    cards: json().$type<Card[]>().notNull().default([]),
+    digests: json().$type<CardDigest[]>().notNull().default([]),
+    query: json().$type<Query>(),
+    outcome: text().$type<Outcome>(),
+    readAs: json().$type<string[]>().notNull().default([]),
+    candidates: json().$type<AddressCandidate[]>().notNull().default([]),
+    /** When the server that is writing this reply was last heard from. */
+    aliveAt: createdAt(),
+    createdAt: createdAt(),
+  },
+  (table) => [index('messages_in_order').on(table.conversationId, table.position)],
+);
+
+/** For rows that go with their message, and so with its conversation and account. */
+export const messageId = () =>
+  uuid()
+    .notNull()
+    .references(() => messages.id, { onDelete: 'cascade' });
