@@ -37,7 +37,10 @@ export class Graph {
 
   input(name: string, type: 'FLOAT' | 'INT32', rank: number) {
     const dim = Array.from({ length: rank }, () => ({}));
-    this.inputs.push({ name, type: { tensorType: { elemType: TensorProto.DataType[type], shape: { dim } } } });
+    this.inputs.push({
+      name,
+      type: { tensorType: { elemType: TensorProto.DataType[type], shape: { dim } } },
+    });
     return name;
   }
 
@@ -66,7 +69,12 @@ export class Graph {
 
   apply(opType: string, input: string[], attributes: Record<string, Attribute> = {}) {
     const output = `value${this.nodes.length}`;
-    this.nodes.push({ opType, input, output: [output], attribute: Object.entries(attributes).map(toAttribute) });
+    this.nodes.push({
+      opType,
+      input,
+      output: [output],
+      attribute: Object.entries(attributes).map(toAttribute),
+    });
     return output;
   }
 
@@ -74,7 +82,9 @@ export class Graph {
   async compile(output: string, threads: number) {
     const session = await this.startSession(output, threads);
     return async (inputs: Inputs) => {
-      const feeds = Object.entries(inputs).map(([name, [data, shape]]) => [name, new runtime.Tensor(data, shape)] as const);
+      const feeds = Object.entries(inputs).map(
+        ([name, [data, shape]]) => [name, new runtime.Tensor(data, shape)] as const,
+      );
       const results = await session.run(Object.fromEntries(feeds));
       return Array.from(results[output]?.data as Float32Array);
     };
@@ -89,12 +99,19 @@ export class Graph {
       input: this.inputs,
       output: [{ name: output, type: { tensorType: { elemType: TensorProto.DataType.FLOAT } } }],
     };
-    const model = ModelProto.encode({ irVersion: IR_VERSION, opsetImport: [{ version: OPERATOR_SET }], graph }).finish();
+    const model = ModelProto.encode({
+      irVersion: IR_VERSION,
+      opsetImport: [{ version: OPERATOR_SET }],
+      graph,
+    }).finish();
     const directory = process.cwd();
     process.chdir(dirname(this.weightsFile));
     try {
       // The optimizer cannot read the external data of a model that has no file; this graph has little to fuse.
-      return await runtime.InferenceSession.create(model, { intraOpNumThreads: threads, graphOptimizationLevel: 'disabled' });
+      return await runtime.InferenceSession.create(model, {
+        intraOpNumThreads: threads,
+        graphOptimizationLevel: 'disabled',
+      });
     } finally {
       process.chdir(directory);
     }

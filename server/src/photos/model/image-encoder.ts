@@ -9,7 +9,10 @@ const MEAN = [0.48145466, 0.4578275, 0.40821073];
 const DEVIATION = [0.26862954, 0.26130258, 0.27577711];
 
 function patchTokens(graph: Graph, pixels: string) {
-  const standard = graph.apply('Div', [graph.apply('Sub', [pixels, graph.floats(MEAN)]), graph.floats(DEVIATION)]);
+  const standard = graph.apply('Div', [
+    graph.apply('Sub', [pixels, graph.floats(MEAN)]),
+    graph.floats(DEVIATION),
+  ]);
   const planes = graph.apply('Transpose', [standard], { perm: [0, 3, 1, 2] });
   const patches = graph.apply('Conv', [planes, graph.weight('visual.conv1.weight')], {
     strides: [PATCH_SIDE, PATCH_SIDE],

@@ -12,7 +12,9 @@ const LOWEST_GAMMA = 0.4;
 
 /** The whole photo, squeezed square: a crop would lose the counters and fixtures at its sides. */
 export const toSquare = (bytes: Uint8Array) =>
-  renderPhoto(bytes, (photo) => photo.resize(INPUT_SIDE, INPUT_SIDE, { fit: 'fill', kernel: 'cubic' }).raw().toBuffer());
+  renderPhoto(bytes, (photo) =>
+    photo.resize(INPUT_SIDE, INPUT_SIDE, { fit: 'fill', kernel: 'cubic' }).raw().toBuffer(),
+  );
 
 /** Evens out exposure, so that a dark photo of a good kitchen is not read as a poor kitchen. */
 export function expose(square: Uint8Array) {
@@ -21,6 +23,9 @@ export function expose(square: Uint8Array) {
   const white = Math.max(levelAt(WHITE_QUANTILE), LOWEST_WHITE);
   const median = levelAt(0.5) / white;
   const gamma = median < MIDTONE ? Math.max(Math.log(MIDTONE) / Math.log(median), LOWEST_GAMMA) : 1;
-  const curve = Array.from({ length: LEVELS }, (_, level) => Math.min(level / (LEVELS - 1) / white, 1) ** gamma);
+  const curve = Array.from(
+    { length: LEVELS },
+    (_, level) => Math.min(level / (LEVELS - 1) / white, 1) ** gamma,
+  );
   return new Float32Array(square).map((level) => curve[level] ?? 0);
 }

@@ -21,7 +21,9 @@ export async function readTensorPlaces(path: string): Promise<Map<string, Tensor
   try {
     const length = Number((await file.read(Buffer.alloc(LENGTH_BYTES))).buffer.readBigUInt64LE());
     const { buffer } = await file.read(Buffer.alloc(length));
-    const { __metadata__, ...entries } = z.record(z.string(), z.unknown()).parse(JSON.parse(buffer.toString()));
+    const { __metadata__, ...entries } = z
+      .record(z.string(), z.unknown())
+      .parse(JSON.parse(buffer.toString()));
     return new Map(
       Object.entries(entries).map(([name, entry]) => {
         const { shape, data_offsets } = Entry.parse(entry);

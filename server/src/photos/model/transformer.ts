@@ -13,7 +13,10 @@ export interface Tower {
   mask?: string;
 }
 
-const parameters = (graph: Graph, name: string) => [graph.weight(`${name}.weight`), graph.weight(`${name}.bias`)];
+const parameters = (graph: Graph, name: string) => [
+  graph.weight(`${name}.weight`),
+  graph.weight(`${name}.bias`),
+];
 
 const linear = (graph: Graph, tokens: string, weightAndBias: string[]) =>
   graph.apply('Gemm', [tokens, ...weightAndBias], { transB: 1 });

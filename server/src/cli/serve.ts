@@ -1,0 +1,17 @@
+import type { Command } from 'commander';
+import { startServer } from '../server';
+import { untilStopped, withServices } from './support';
+
+export function addServeCommand(program: Command) {
+  program
+    .command('serve')
+    .description('serve the API and the web app')
+    .action(() =>
+      withServices(async (services) => {
+        const server = await startServer(services);
+        console.log(`MLS Assistant is at ${server.url}`);
+        await untilStopped();
+        await server.stop();
+      }, 'server'),
+    );
+}

@@ -1,0 +1,30 @@
+import { once } from 'node:events';
+import { InvalidArgumentError } from 'commander';
+import type { z } from 'zod';
+import { openServices, type Services } from '../platform/services';
+import { readSettings, type Settings } from '../platform/settings';
+
+/** Opens the database for one command, and closes it afterwards. */
+export async function withServices(
+  run: (services: Services) => Promise<void>,
+  role: 'server' | 'command' = 'command',
+  settings: Settings = readSettings(),
+) {
+  const services = await openServices(settings, role);
+  try {
+    await run(services);
+  } finally {
+    await services.close();
+  }
+}
+
+/** Checks an argument or option with the schema that the API uses for it. */
+export const parsedBy =
+  <Value>(schema: z.ZodType<Value>) =>
+  (text: string) => {
+    const parsed = schema.safeParse(text);
+    if (!parsed.success) throw new InvalidArgumentError(parsed.error.issues[0]?.message ?? '');
+    return parsed.data;
+  };
+
+export const untilStopped = () => Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);

@@ -1,0 +1,30 @@
+import { lt } from 'drizzle-orm';
+import { emailCodes, sessions } from './accounts/schema';
+import { failAbandonedReplies } from './conversations/messages';
+import { vacuum } from './platform/database';
+import { NOW } from './platform/database/columns';
+import type { Job } from './platform/jobs';
+import { rateCounters } from './platform/schema';
+
+export const housekeepingJob: Job = {
+  name: 'housekeeping',
+  cron: '*/10 * * * *',
+  timeoutSeconds: 300,
+  async run(_data, { db }) {
+    await db.delete(sessions).where(lt(sessions.expiresAt, NOW));
+    await db.delete(emailCodes).where(lt(emailCodes.expiresAt, NOW));
+    await db.delete(rateCounters).where(lt(rateCounters.resetsAt, NOW));
+    await failAbandonedReplies(db);
+    await vacuum(db, rateCounters);
+  },
+};
+
+/** The embedded database has no autovacuum. PostgreSQL does. */
+export const vacuumJob: Job = {
+  name: 'vacuum',
+  cron: '17 8 * * *',
+  timeoutSeconds: 1800,
+  async run(_data, { db, settings }) {
+    if (!settings.DATABASE_URL) await vacuum(db);
+  },
+};

@@ -1,0 +1,22 @@
+import { buildApp, type Extras } from './app';
+import { housekeepingJob, vacuumJob } from './housekeeping';
+import { AppError, codeOf } from './platform/errors';
+import type { Job } from './platform/jobs';
+import type { Services } from './platform/services';
+
+const JOBS: Job[] = [
+  // One job a line.
+  housekeepingJob,
+  vacuumJob,
+];
+
+/** Listens and works the job queue. `stop` lets requests and replies under way finish. */
+export async function startServer(services: Services, extras?: Extras) {
+  const { HOST, PORT } = services.settings;
+  const http = await buildApp(services, extras);
+  await services.jobs.work(JOBS, services);
+  const url = await http.listen({ host: HOST, port: PORT }).catch((error: unknown) => {
+    throw new AppError('conflict', `Cannot listen on HOST ${HOST} and PORT ${PORT}: ${codeOf(error)}`);
+  });
+  return { url, stop: () => http.close() };
+}

@@ -1,0 +1,23 @@
+import { execFileSync } from 'node:child_process';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import type { TestProject } from 'vitest/node';
+import { openServices } from '../../src/platform/services';
+import { readSettings } from '../../src/platform/settings';
+
+declare module 'vitest' {
+  interface ProvidedContext {
+    scratch: string;
+  }
+}
+
+/** Builds the workers, and makes one migrated embedded database for each test file to copy. */
+export default async function setup(project: TestProject) {
+  execFileSync(process.execPath, ['scripts/build-server.js']);
+  const scratch = mkdtempSync(join(tmpdir(), 'mls-test-'));
+  const template = await openServices(readSettings({ DATA_DIR: join(scratch, 'template') }), 'command');
+  await template.close();
+  project.provide('scratch', scratch);
+  return () => rmSync(scratch, { recursive: true, force: true });
+}
