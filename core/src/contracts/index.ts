@@ -5,6 +5,7 @@ export * from './common';
 export * from './conversation';
 export * from './criteria';
 export * from './estimate';
+export * from './exports';
 export * from './listing';
 export * from './photos';
 export * from './query';
