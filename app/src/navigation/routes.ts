@@ -17,6 +17,8 @@ export type Routes = {
   Home: undefined;
   Chat: { conversationId?: string; folderId?: string } | undefined;
   Matches: CardAddress;
+  PdfPreview: CardAddress;
+  ReportOptions: CardAddress;
   Listing: { listingKey: string };
   MyListings: undefined;
   Folders: undefined;

@@ -31,12 +31,11 @@ export type NetSheetInput = z.infer<typeof NetSheetInput>;
 export const ReportSection = z.enum(['estimate', 'subject', 'map', 'competition', 'market']);
 export type ReportSection = z.infer<typeof ReportSection>;
 
+/** The report's price is not among these: it is the comp set's `recommendedPrice`. */
 export const ReportOptions = z
   .object({
     clientName: words(120),
     note: words(MAX_NOTE_LENGTH),
-    /** The agent's own list price. Without one, the report advises the middle of the suggested range. */
-    price: dollars.min(1000, 'Enter at least $1,000.'),
     /** Whether the agent has seen the home. */
     visited: z.boolean(),
     netSheet: NetSheetInput,
@@ -54,6 +53,8 @@ export const ExportRequest = z.object({
   kind: ExportKind,
   /** Which of the message's cards. Without it, the first of that kind. */
   cardIndex: z.int().min(0).optional(),
+  /** The version of the comp set on the agent's screen. If it has changed since, the export is refused. */
+  compSetVersion: z.int().optional(),
   options: ReportOptions.optional(),
 });
 export type ExportRequest = z.infer<typeof ExportRequest>;
