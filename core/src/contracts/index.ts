@@ -8,5 +8,7 @@ export * from './estimate';
 export * from './exports';
 export * from './listing';
 export * from './photos';
+export * from './production';
 export * from './query';
 export * from './search';
+export * from './stats';

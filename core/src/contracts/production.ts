@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { CardBase } from './card-base';
+import { Period, ProductionQuery } from './query';
+
+/** An agent's or an office's closed business. Each side counts the full price; co-agents share their side. */
+export const ProductionRow = z.object({
+  id: z.string(),
+  name: z.string(),
+  /** An agent's office today. */
+  officeName: z.string().nullable(),
+  /** Among everyone with a side in the scope; equal totals share a rank. */
+  rank: z.int().nullable(),
+  sides: z.number(),
+  listingSides: z.number(),
+  buyingSides: z.number(),
+  volume: z.number(),
+  /** A fraction of all sides in the scope. */
+  marketShare: z.number().nullable(),
+  medianPrice: z.number().nullable(),
+  medianDom: z.number().nullable(),
+});
+export type ProductionRow = z.infer<typeof ProductionRow>;
+
+export const ProductionData = z.object({
+  /** "condos in Lakemont" */
+  scope: z.string(),
+  period: Period,
+  closedCount: z.int(),
+  invented: z.boolean(),
+  rows: z.array(ProductionRow),
+  /** What limits these figures, in plain sentences. */
+  notes: z.array(z.string()),
+});
+export type ProductionData = z.infer<typeof ProductionData>;
+
+/** Its `total` is the number of agents or offices with a side. */
+export const ProductionCard = CardBase.extend({
+  type: ProductionQuery.shape.kind,
+  queryParams: ProductionQuery,
+  data: ProductionData,
+});
+export type ProductionCard = z.infer<typeof ProductionCard>;
