@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import { addUserCommands } from '../accounts/commands';
+import { addDemoCommand } from '../demo/commands';
 import { AppError, withoutParameters } from '../platform/errors';
 import { addServeCommand } from './serve';
 
@@ -9,6 +10,7 @@ const program = new Command('mls-assistant')
   .showHelpAfterError('Add --help to see how to use this command.');
 
 addServeCommand(program);
+addDemoCommand(program);
 addUserCommands(program);
 
 // A reader such as `head` may close the pipe early.
