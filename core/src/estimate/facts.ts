@@ -1,0 +1,104 @@
+import type { AdjustmentKind, Listing, ListingType } from '../contracts';
+
+/** What the estimate reads of a home. Nothing here describes people. */
+export type Home = Pick<
+  Listing,
+  | 'propertyType'
+  | 'lat'
+  | 'lng'
+  | 'zip'
+  | 'city'
+  | 'subdivision'
+  | 'beds'
+  | 'bathsTotal'
+  | 'livingSqft'
+  | 'belowGradeSqft'
+  | 'lotSqft'
+  | 'yearBuilt'
+  | 'stories'
+  | 'garageSpaces'
+  | 'pool'
+  | 'waterfront'
+  | 'view'
+  | 'fireplace'
+  | 'propertyCondition'
+  | 'conditionScore'
+>;
+
+interface Fact {
+  kind: AdjustmentKind;
+  read: (home: Home) => number | null;
+  /** More of it never lowers a price, whatever a handful of sales may suggest. */
+  rises?: true;
+  /** A yes or no, which some MLSs record only when it is yes. */
+  flag?: true;
+}
+
+/** The MLS's word on the photo scale of 0 to 10. The first match wins. */
+const CONDITION_WORDS: [RegExp, number][] = [
+  [/tear ?down|very poor|unsound/i, 1],
+  [/poor|fixer|major repair/i, 2.5],
+  [/fair|below average|repair|needs/i, 4],
+  [/new construction|under construction|^new$/i, 9.5],
+  [/excellent|updated|remodeled|renovated/i, 8.5],
+  [/very good/i, 7.75],
+  [/good|above average/i, 7],
+  [/average/i, 5.5],
+];
+
+const conditionOf = ({ conditionScore, propertyCondition }: Home) =>
+  conditionScore ?? CONDITION_WORDS.find(([words]) => words.test(propertyCondition ?? ''))?.[1] ?? null;
+
+/** A value outside its bounds is a typing slip, so it is unknown. */
+const within = (value: number | null, least: number, most: number) =>
+  value !== null && value >= least && value <= most ? value : null;
+
+const logOf = (value: number | null) => (value === null ? null : Math.log(value));
+
+const basementShare = ({ belowGradeSqft, livingSqft }: Home) =>
+  belowGradeSqft === null || !livingSqft ? null : within(belowGradeSqft / livingSqft, 0, 3);
+
+const flag = (kind: AdjustmentKind, name: 'pool' | 'waterfront' | 'view' | 'fireplace'): Fact => ({
+  kind,
+  read: (home) => (home[name] === null ? null : Number(home[name])),
+  rises: true,
+  flag: true,
+});
+
+const isType = (type: ListingType): Fact => ({
+  kind: 'type',
+  read: (home) => Number(home.propertyType === type),
+});
+
+const TABLE = {
+  size: { kind: 'size', read: (home) => logOf(within(home.livingSqft, 100, 100_000)), rises: true },
+  lot: { kind: 'lot', read: (home) => logOf(within(home.lotSqft, 100, Infinity)), rises: true },
+  yearBuilt: { kind: 'age', read: (home) => within(home.yearBuilt, 1600, 2100) },
+  beds: { kind: 'rooms', read: (home) => within(home.beds, 0, 20) },
+  baths: { kind: 'rooms', read: (home) => within(home.bathsTotal, 0.5, 20), rises: true },
+  garage: { kind: 'garage', read: (home) => within(home.garageSpaces, 0, 20), rises: true },
+  condition: { kind: 'condition', read: conditionOf, rises: true },
+  stories: { kind: 'features', read: (home) => within(home.stories, 1, 100) },
+  basement: { kind: 'features', read: basementShare },
+  fireplace: flag('features', 'fireplace'),
+  pool: flag('pool', 'pool'),
+  waterfront: flag('waterfront', 'waterfront'),
+  view: flag('view', 'view'),
+  condo: isType('condo'),
+  townhouse: isType('townhouse'),
+  multifamily: isType('multifamily'),
+  manufactured: isType('manufactured'),
+} satisfies Record<string, Fact>;
+
+export type FactName = keyof typeof TABLE;
+export const FACTS: Record<FactName, Fact> = TABLE;
+export const FACT_NAMES = Object.keys(FACTS) as FactName[];
+
+export type ByFact<Value> = Record<FactName, Value>;
+
+export const byFact = <Value>(valueOf: (name: FactName, index: number) => Value) =>
+  Object.fromEntries(FACT_NAMES.map((name, index) => [name, valueOf(name, index)])) as ByFact<Value>;
+
+/** A home's facts as numbers. Flags in `blankMeansNo` are those that its MLS records only when true. */
+export const readFacts = (home: Home, blankMeansNo: readonly FactName[]) =>
+  byFact((name) => FACTS[name].read(home) ?? (blankMeansNo.includes(name) ? 0 : null));

@@ -1,0 +1,83 @@
+import { around } from 'geokdbush';
+import KDBush from 'kdbush';
+import { groupBy } from './numbers';
+import { type Evidence, type Site } from './site';
+
+const NEIGHBORS = 50;
+/** Fewer say too little about a location to price it. */
+export const LEAST_NEIGHBORS = 5;
+/** So that a house among condo towers is still priced from houses. */
+const LEAST_OF_SAME_TYPE = 25;
+
+const KM_PER_MILE = 1.609344;
+const NEAR_KM = 3 * KM_PER_MILE;
+const FARTHEST_KM = 15 * KM_PER_MILE;
+const LEAF_SIZE = 16;
+
+type Coordinates = (site: Site) => [number, number];
+type Allowed = (sale: Evidence) => boolean;
+
+const onMap: Coordinates = ({ place }) => [place.point?.lng ?? 0, place.point?.lat ?? 0];
+
+/** Without a map, the nearest sales are the most alike: here a year of age counts as much as 1% of size. */
+const bySizeAndAge: Coordinates = ({ facts }) => [facts.size, facts.yearBuilt / 100];
+
+/** Finds the sales nearest to a site. Its index is built when it is first asked. */
+function nearestAmong(sales: Evidence[], coordinatesOf: Coordinates) {
+  let index: KDBush | undefined;
+  return (site: Site, count: number, allowed: Allowed, km = Infinity) => {
+    if (!index) {
+      index = new KDBush(sales.length, LEAF_SIZE);
+      for (const sale of sales) index.add(...coordinatesOf(sale));
+      index.finish();
+    }
+    const isAllowed = (id: number) => sales[id] !== undefined && allowed(sales[id]);
+    return around(index, ...coordinatesOf(site), count, km, isAllowed).flatMap((id) => sales[id] ?? []);
+  };
+}
+
+/** Searches on the map, then by subdivision and ZIP, then farther afield, until it has enough. */
+function searchOf(sales: Evidence[]) {
+  const placed = sales.filter((sale) => sale.place.point);
+  const mapped = placed.length > 0 ? nearestAmong(placed, onMap) : undefined;
+  const [subdivisions, zips, cities] = (['subdivision', 'zip', 'city'] as const).map((area) => {
+    const groups = [...groupBy(sales, (sale) => sale.place[area])];
+    return new Map(groups.map(([name, group]) => [name, nearestAmong(group, bySizeAndAge)]));
+  });
+
+  return (site: Site, count: number, allowed: Allowed) => {
+    const { point, subdivision, zip, city } = site.place;
+    const found = new Set<Evidence>();
+    const isNew: Allowed = (sale) => !found.has(sale) && allowed(sale);
+    const take = (nearest: typeof mapped, km?: number, fits = isNew) => {
+      if (found.size < count)
+        nearest?.(site, count - found.size, fits, km).forEach((sale) => found.add(sale));
+    };
+    // One subdivision name can be in use in several towns.
+    const inTown: Allowed = (sale) => isNew(sale) && (!city || !sale.place.city || sale.place.city === city);
+
+    if (point) take(mapped, NEAR_KM, allowed);
+    if (subdivision) take(subdivisions?.get(subdivision), Infinity, inTown);
+    if (zip) take(zips?.get(zip));
+    if (point) take(mapped, FARTHEST_KM);
+    if (city || !(mapped && point)) take(cities?.get(city));
+    return [...found];
+  };
+}
+
+export type FindNeighbors = (site: Site, allowed: Allowed) => Evidence[];
+
+/** Finds the sales that say most about a site's location, nearest first. */
+export function neighborFinder(sales: Evidence[]): FindNeighbors {
+  const anyType = searchOf(sales);
+  const byType = new Map(
+    [...groupBy(sales, (sale) => sale.type)].map(([type, group]) => [type, searchOf(group)]),
+  );
+
+  return (site, allowed) => {
+    const nearest = anyType(site, NEIGHBORS, allowed);
+    if (nearest.filter((sale) => sale.type === site.type).length >= LEAST_OF_SAME_TYPE) return nearest;
+    const sameType = byType.get(site.type)?.(site, LEAST_OF_SAME_TYPE, allowed) ?? [];
+    return [...new Set([...sameType, ...nearest])].slice(0, NEIGHBORS);
+  };
+}

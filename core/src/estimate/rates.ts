@@ -1,0 +1,159 @@
+import { quantileSorted } from 'simple-statistics';
+import { FACT_NAMES, type FactName, FACTS } from './facts';
+import { LeastSquares } from './least-squares';
+import { clamp, groupBy, huberWeight, meanOf, robustSpread, sumOf } from './numbers';
+import { DAYS_PER_YEAR, type Site, type SoldSite } from './site';
+
+/** One straight piece of a rate: the log price rises by `rise` as the fact goes from `from` to `to`. */
+interface Segment {
+  of: FactName | 'day';
+  from: number;
+  to: number;
+  rise: number;
+  /** The first and last pieces of the size rate run on, so that every square foot counts. */
+  open?: 'below' | 'above';
+}
+
+/** What each fact, and the date, does to the log price in one MLS. */
+export type Rates = Segment[];
+
+const KNOT_QUANTILES = [0.002, 0.05, 0.2, 0.4, 0.6, 0.8, 0.95, 0.998];
+const DAYS_PER_SEGMENT = 30;
+const MOST_TIME_SEGMENTS = 48;
+
+/** What a rise and a bend are expected to be before any sale is seen, in log price. */
+const USUAL_RISE = 0.1;
+const USUAL_BEND = 0.03;
+const USUAL_MONTHLY_MOVE = 0.015;
+const USUAL_MONTHLY_BEND = 0.01;
+const FIRST_SPREAD = 0.15;
+
+const HALF_LIFE_YEARS = 4;
+const ROBUST_ROUNDS = 3;
+const HUBER_SPREADS = 1.3;
+
+const BLOCK_MILES = [0.3, 1];
+const LEAST_BLOCK_SALES = 5;
+
+function progress({ from, to, open }: Segment, value: number) {
+  return clamp(
+    (value - from) / (to - from),
+    open === 'below' ? -Infinity : 0,
+    open === 'above' ? Infinity : 1,
+  );
+}
+
+const valueIn = (site: Site, { of }: Segment) => (of === 'day' ? site.day : site.facts[of]);
+
+/** The log price that the rates give one fact's value, or one day. Only differences mean anything. */
+export const effectOf = (rates: Rates, of: Segment['of'], value: number) =>
+  sumOf(rates, (segment) => (segment.of === of ? segment.rise * progress(segment, value) : 0));
+
+export const ratedValue = (rates: Rates, site: Site) =>
+  sumOf(rates, (segment) => segment.rise * progress(segment, valueIn(site, segment)));
+
+const between = (of: Segment['of'], knots: number[]): Segment[] =>
+  knots.slice(1).map((to, index) => ({ of, from: knots[index] ?? to, to, rise: 0 }));
+
+function factSegments(sales: readonly SoldSite[], name: FactName) {
+  const values = sales.map((sale) => sale.facts[name]).sort((a, b) => a - b);
+  const isYesOrNo = FACTS[name].flag ?? FACTS[name].kind === 'type';
+  const knots = isYesOrNo ? [0, 1] : KNOT_QUANTILES.map((share) => quantileSorted(values, share));
+  const segments = values[0] === values.at(-1) ? [] : between(name, [...new Set(knots)]);
+  const [first, last] = [segments[0], segments.at(-1)];
+  if (name === 'size' && first && last) [first.open, last.open] = ['below', 'above'];
+  return segments;
+}
+
+function timeSegments(sales: readonly SoldSite[]) {
+  const first = sales[0]?.day ?? 0;
+  const span = (sales.at(-1)?.day ?? 0) - first;
+  const count = Math.min(MOST_TIME_SEGMENTS, Math.floor(span / DAYS_PER_SEGMENT));
+  return between(
+    'day',
+    Array.from({ length: count + 1 }, (_, step) => first + (span * step) / count),
+  );
+}
+
+/** Sales grouped by the smallest area that holds several, so that no rate takes credit for a location. */
+function blocksOf(sales: readonly SoldSite[]) {
+  const square =
+    (miles: number) =>
+    ({ place: { point } }: SoldSite) =>
+      point ? `${Math.floor(point.east / miles)} ${Math.floor(point.north / miles)}` : '';
+  const areas = (['subdivision', 'zip', 'city'] as const).map((area) => (sale: SoldSite) => sale.place[area]);
+  const blocks: SoldSite[][] = [];
+  let left = sales;
+  for (const keyOf of [...BLOCK_MILES.map(square), ...areas, () => 'anywhere']) {
+    const groups = [...groupBy(left, keyOf)];
+    const isBlock = ([key, group]: (typeof groups)[number]) =>
+      key !== '' && group.length >= LEAST_BLOCK_SALES;
+    for (const entry of groups) if (isBlock(entry)) blocks.push(entry[1]);
+    left = groups.flatMap((entry) => (isBlock(entry) ? [] : entry[1]));
+  }
+  return blocks;
+}
+
+/** Each sale's differences from the average of its block. */
+function contrasts(block: SoldSite[], segments: Segment[]) {
+  const rows = block.map((sale) => ({
+    day: sale.day,
+    target: sale.logPrice,
+    row: segments.map((segment) => progress(segment, valueIn(sale, segment))),
+  }));
+  const usualTarget = meanOf(rows, ({ target }) => target);
+  const usualRow = segments.map((_, column) => meanOf(rows, ({ row }) => row[column] ?? 0));
+  return rows.map(({ day, target, row }) => ({
+    day,
+    target: target - usualTarget,
+    row: row.map((value, column) => value - (usualRow[column] ?? 0)),
+  }));
+}
+
+/** Where sales are few, a rate stays small and straight. */
+function addPriors(problem: LeastSquares, segments: Segment[], spread: number) {
+  segments.forEach((segment, index) => {
+    const width = segment.to - segment.from;
+    const months = width / DAYS_PER_SEGMENT;
+    const isTime = segment.of === 'day';
+    const rise = isTime ? USUAL_MONTHLY_MOVE * months : USUAL_RISE * (segment.of === 'size' ? 3 : 1);
+    problem.penalize([[index, 1]], (spread / rise) ** 2);
+
+    const before = segments[index - 1];
+    if (before?.of !== segment.of) return;
+    const widthBefore = before.to - before.from;
+    const shared = Math.min(width, widthBefore);
+    const bend = isTime ? USUAL_MONTHLY_BEND * months : USUAL_BEND;
+    problem.penalize(
+      [
+        [index - 1, shared / widthBefore],
+        [index, -shared / width],
+      ],
+      (spread / bend) ** 2,
+    );
+  });
+}
+
+/** Fits the rates to sales, oldest first, by comparing each with the others on its block. */
+export function fitRates(sales: readonly SoldSite[]): Rates {
+  let rates = [...FACT_NAMES.flatMap((name) => factSegments(sales, name)), ...timeSegments(sales)];
+  const floors = rates.map(({ of }) => (of !== 'day' && FACTS[of].rises ? 0 : -Infinity));
+  const latest = sales.at(-1)?.day ?? 0;
+  const rows = blocksOf(sales).flatMap((block) => contrasts(block, rates));
+
+  for (let round = 0; round < ROBUST_ROUNDS; round++) {
+    const misses = rows.map(
+      ({ row, target }) => target - sumOf(rates, ({ rise }, at) => rise * (row[at] ?? 0)),
+    );
+    const spread = round === 0 ? FIRST_SPREAD : robustSpread(misses);
+    const problem = new LeastSquares(rates.length);
+    rows.forEach(({ row, target, day }, index) => {
+      const recency = 0.5 ** ((latest - day) / DAYS_PER_YEAR / HALF_LIFE_YEARS);
+      problem.observe(row, target, recency * huberWeight(misses[index] ?? 0, HUBER_SPREADS * spread));
+    });
+    addPriors(problem, rates, spread);
+    const rises = problem.solve(floors);
+    rates = rates.map((segment, index) => ({ ...segment, rise: rises[index] ?? 0 }));
+  }
+  return rates;
+}

@@ -1,0 +1,2 @@
+export { fitEstimator, loadEstimator } from './estimators';
+export { refit, refitJob, requestRefit } from './refit';
