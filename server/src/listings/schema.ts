@@ -89,6 +89,10 @@ export const listings = pgTable(
     county: text(),
     state: text(),
     address: text(),
+    /** The address as `addressKeys` reads it. */
+    houseNumber: text(),
+    streetKey: text(),
+    unit: text(),
     parcelNumber: text(),
 
     listAgentId: text(),

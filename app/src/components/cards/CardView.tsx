@@ -1,12 +1,14 @@
 import type { Card } from '@mls/core/contracts';
 import type { ComponentType } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { CompsCardView } from '@/components/comps/CompsCardView';
 import { Notice } from '@/components/ui';
 import { ListingsCardView } from './ListingsCardView';
 import type { CardProps } from './types';
 
 const VIEWS: { [Type in Card['type']]: ComponentType<CardProps<Card & { type: Type }>> } = {
   listings: ListingsCardView,
+  comps: CompsCardView,
 };
 
 /** One card that cannot be drawn must not blank its thread. */
