@@ -28,7 +28,9 @@ export const DIRECTIONS = spellings(
 );
 
 /** Inside a name, "St" is a saint. */
-export const NAME_WORDS = spellings('saint st street, sainte ste, mount mt, fort ft, county co cnty, junior jr');
+export const NAME_WORDS = spellings(
+  'saint st street, sainte ste, mount mt, fort ft, county co cnty, junior jr',
+);
 
 /** After these, a number is the road's own: County Road 12. */
 export const ROUTE_WORDS = new Set(

@@ -87,9 +87,7 @@ export const Subject = z.object({
   /** The facts that the agent stated or corrected. */
   edited: z.array(SubjectFacts.keyof()),
   /** The latest record's own facts and their date. Null for a home that was never listed. */
-  record: z
-    .object({ mlsNumber: z.string(), date: Day.nullable(), facts: SubjectFacts })
-    .nullable(),
+  record: z.object({ mlsNumber: z.string(), date: Day.nullable(), facts: SubjectFacts }).nullable(),
   /** Its own listings and sales, newest first. */
   history: z.array(ListingEvent),
 });

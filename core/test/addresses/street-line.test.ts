@@ -2,7 +2,12 @@ import { addressKeys } from '@mls/core/addresses';
 import { expect, test } from 'vitest';
 
 test.each([
-  ['88 N. Harbor View Dr., Apt 4B', '88 north harbor vw drive #4-b', '88 N HARBOR VIEW DR 4B', 'Unit 4 B, 88 N Harbor View Dr'],
+  [
+    '88 N. Harbor View Dr., Apt 4B',
+    '88 north harbor vw drive #4-b',
+    '88 N HARBOR VIEW DR 4B',
+    'Unit 4 B, 88 N Harbor View Dr',
+  ],
   ['2230 West Fifth Street', '2230 W 5th St', '2230 w. 5 st'],
   ['7 Twenty-First Ave N.W.', '7 21st Avenue Northwest'],
   ['12 St. Mary’s Ct', '12 Saint Marys Court'],

@@ -12,6 +12,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { createdAt, instant } from '../platform/database/columns';
+import { cellOf } from './cells';
 
 export const mlses = pgTable('mlses', {
   id: text().primaryKey(),
@@ -122,6 +123,19 @@ export const listings = pgTable(
   (table) => [
     primaryKey({ columns: [table.mlsId, table.listingKey] }),
     index('listings_by_status').on(table.mlsId, table.status, table.city),
+    index('listings_by_address').on(table.mlsId, table.streetKey, table.houseNumber),
+    index('listings_by_parcel')
+      .on(table.mlsId, table.parcelNumber)
+      .where(sql`${table.parcelNumber} is not null`),
+    index('listings_by_cell').on(
+      table.mlsId,
+      table.status,
+      cellOf(table),
+      table.propertyType,
+      table.closeDate,
+      table.lat,
+      table.lng,
+    ),
     index('listings_by_number').on(table.mlsId, sql`upper(${table.mlsNumber})`),
   ],
 );

@@ -1,3 +1,4 @@
+import { addressKeys } from '@mls/core/addresses';
 import type { Listing } from '@mls/core/contracts';
 import type { Database } from '../platform/database';
 import { listings } from './schema';
@@ -14,6 +15,10 @@ export async function storeListings(db: Database, mlsId: string, incoming: Incom
   for (let start = 0; start < incoming.length; start += BATCH) {
     await db
       .insert(listings)
-      .values(incoming.slice(start, start + BATCH).map((listing) => ({ ...listing, mlsId })));
+      .values(
+        incoming
+          .slice(start, start + BATCH)
+          .map((listing) => ({ ...listing, ...addressKeys(listing.address), mlsId })),
+      );
   }
 }
