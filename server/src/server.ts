@@ -1,4 +1,5 @@
 import { buildApp, type Extras } from './app';
+import { refitJob, requestRefit } from './estimates';
 import { housekeepingJob, vacuumJob } from './housekeeping';
 import { AppError, codeOf } from './platform/errors';
 import type { Job } from './platform/jobs';
@@ -8,6 +9,7 @@ const JOBS: Job[] = [
   // One job a line.
   housekeepingJob,
   vacuumJob,
+  refitJob,
 ];
 
 /** Listens and works the job queue. `stop` lets requests and replies under way finish. */
@@ -15,6 +17,7 @@ export async function startServer(services: Services, extras?: Extras) {
   const { HOST, PORT } = services.settings;
   const http = await buildApp(services, extras);
   await services.jobs.work(JOBS, services);
+  await requestRefit(services);
   const url = await http.listen({ host: HOST, port: PORT }).catch((error: unknown) => {
     throw new AppError('conflict', `Cannot listen on HOST ${HOST} and PORT ${PORT}: ${codeOf(error)}`);
   });

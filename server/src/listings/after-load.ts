@@ -1,13 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { expireDepartedMembers } from '../accounts/membership';
+import { requestRefit } from '../estimates';
 import { vacuum } from '../platform/database';
 import type { Services } from '../platform/services';
 import { listings, mlses } from './schema';
 
 /** Everything that follows an import or a sync that changed an MLS's data. */
-export async function afterDataLoad({ db }: Services, mlsId: string) {
+export async function afterDataLoad(services: Services, mlsId: string) {
+  const { db } = services;
   await vacuum(db, listings);
   await expireDepartedMembers(db, mlsId);
   await db.update(mlses).set({ dataVersion: randomUUID() }).where(eq(mlses.id, mlsId));
+  await requestRefit(services, mlsId);
 }
