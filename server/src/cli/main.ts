@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import { addUserCommands } from '../accounts/commands';
+import { addBackupCommands } from '../backups/commands';
 import { addDemoCommand } from '../demo/commands';
 import { AppError, withoutParameters } from '../platform/errors';
 import { addServeCommand } from './serve';
@@ -12,6 +13,7 @@ const program = new Command('mls-assistant')
 addServeCommand(program);
 addDemoCommand(program);
 addUserCommands(program);
+addBackupCommands(program);
 
 // A reader such as `head` may close the pipe early.
 process.stdout.on('error', () => process.exit());

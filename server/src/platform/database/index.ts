@@ -21,6 +21,8 @@ export interface Connection {
   close: () => Promise<void>;
 }
 
+export const MIGRATIONS = { migrationsFolder: shippedPath('migrations') };
+
 const MIGRATION_LOCK = 7_245_001;
 const POSTGRES_POOL = { max: 10, connectionTimeoutMillis: 10_000, options: '-c jit=off' };
 
@@ -28,11 +30,12 @@ const POSTGRES_POOL = { max: 10, connectionTimeoutMillis: 10_000, options: '-c j
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
-/** Opens PostgreSQL or the embedded database, migrated. A `server` must be the embedded one's only opener. */
+/** Opens PostgreSQL or the embedded database, migrated after any `prepare`. A `server` must be the embedded one's only opener. */
 export async function openDatabase(
   settings: Settings,
   role: 'server' | 'command',
   log: Log,
+  prepare?: (pool: pg.Pool) => Promise<void>,
 ): Promise<Connection> {
   const embedded = settings.DATABASE_URL ? undefined : await openEmbedded(settings.DATA_DIR, role);
   const pool = new pg.Pool(
@@ -47,10 +50,12 @@ export async function openDatabase(
     await embedded?.close();
   };
   try {
+    await prepare?.(pool);
     if (!embedded?.isGuest) await migrateOnce(pool);
     await embedded?.admitGuests();
   } catch (error) {
     await close();
+    if (error instanceof AppError) throw error;
     const cause = withoutParameters(error).message || codeOf(error);
     throw new AppError(
       'unavailable',
@@ -65,7 +70,7 @@ async function migrateOnce(pool: pg.Pool) {
   const client = await pool.connect();
   try {
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
-    await migrate(drizzle(client), { migrationsFolder: shippedPath('migrations') });
+    await migrate(drizzle(client), MIGRATIONS);
   } finally {
     client.release(true);
   }
