@@ -1,0 +1,2 @@
+export { rankProducers, type Standing } from './ranking';
+export { productionHeadline, productionReply } from './reply';

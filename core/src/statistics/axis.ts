@@ -1,0 +1,23 @@
+import { extent, nice, range, tickStep } from 'd3-array';
+
+const WANTED_STEPS = 3;
+/** An axis spans at least this share of its values, so that a trifle never looks like a cliff. */
+const LEAST_SPAN = 0.04;
+
+interface AxisOptions {
+  fromZero?: boolean;
+  /** The finest step that the labels can show: 1 for counts. */
+  leastStep?: number;
+}
+
+/** Round values for a chart's gridlines, lowest first, that enclose `values`. */
+export function valueAxis(values: (number | null)[], { fromZero = false, leastStep = 0 }: AxisOptions = {}) {
+  const [least = 0, most = 0] = extent(values, (value) => value);
+  const padding = Math.max(most * LEAST_SPAN - (most - least), 0) / 2;
+  const bottom = fromZero ? 0 : Math.max(least - padding, 0);
+  const top = Math.max(fromZero ? most : most + padding, bottom + WANTED_STEPS * leastStep) || 1;
+  const [low, high] = nice(bottom, top, WANTED_STEPS);
+  const step = tickStep(low, high, WANTED_STEPS);
+  const first = Math.floor(low / step + 1e-9);
+  return range(first, Math.ceil(high / step - 1e-9) + 1).map((multiple) => Number((multiple * step).toPrecision(12)));
+}

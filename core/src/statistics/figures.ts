@@ -1,0 +1,174 @@
+import type { Change, Metric } from '../contracts';
+import { capitalize, countOf, formatMoney, formatNumber, formatPercent, formatShortMoney } from '../format';
+import { METRIC_LABELS } from '../wording';
+import { SMALL_SAMPLE } from './measures';
+
+const tenths = (value: number) => Number(value.toFixed(1));
+
+interface Unit {
+  format: (value: number) => string;
+  /** For tiles, tables and bars. */
+  short: (value: number) => string;
+  /** Whether a period's figure grows with its length. */
+  accumulates?: true;
+  /** Whether change is told in percentage points. */
+  isFraction?: true;
+}
+
+const shortPercent = (fraction: number) => formatPercent(fraction);
+
+const UNITS = {
+  price: { format: formatMoney, short: formatShortMoney },
+  volume: { format: formatShortMoney, short: formatShortMoney, accumulates: true },
+  events: { format: formatNumber, short: formatNumber, accumulates: true },
+  listings: { format: formatNumber, short: formatNumber },
+  months: { format: (value) => `${value.toFixed(1)} months`, short: (value) => value.toFixed(1) },
+  days: { format: (value) => countOf(tenths(value), 'day'), short: (value) => formatNumber(tenths(value)) },
+  fraction: { format: shortPercent, short: shortPercent, isFraction: true },
+} satisfies Record<string, Unit>;
+
+interface Figure {
+  label: string;
+  shortLabel: string;
+  unit: Unit;
+  /** What its count counts; none where the figure is itself that count. */
+  basis?: 'sale' | 'active listing';
+  definition: string;
+}
+
+const DEFINITIONS: Record<Metric, Omit<Figure, 'label'>> = {
+  medianPrice: {
+    shortLabel: 'Median price',
+    unit: UNITS.price,
+    basis: 'sale',
+    definition: 'The middle close price of the sales that closed in the period, before any seller concessions.',
+  },
+  averagePrice: {
+    shortLabel: 'Average price',
+    unit: UNITS.price,
+    basis: 'sale',
+    definition: 'Dollar volume divided by the sales in it. A few expensive homes move it more than the median.',
+  },
+  medianPricePerSqft: {
+    shortLabel: 'Price per sq ft',
+    unit: UNITS.price,
+    basis: 'sale',
+    definition: 'Each sale’s close price divided by its living area; then the median of those.',
+  },
+  closedCount: {
+    shortLabel: 'Closed sales',
+    unit: UNITS.events,
+    definition: 'Sales that closed in the period. A home that sold twice counts twice.',
+  },
+  closedVolume: {
+    shortLabel: 'Dollar volume',
+    unit: UNITS.volume,
+    basis: 'sale',
+    definition: 'The sum of the close prices of the sales that closed in the period.',
+  },
+  newListings: {
+    shortLabel: 'New listings',
+    unit: UNITS.events,
+    definition: 'Listings whose list date is in the period, whatever their status now.',
+  },
+  pendingSales: {
+    shortLabel: 'Pending sales',
+    unit: UNITS.events,
+    definition: 'Contracts accepted in the period, on homes that are now pending or closed.',
+  },
+  inventory: {
+    shortLabel: 'Inventory',
+    unit: UNITS.listings,
+    definition: 'Listings that are active now. Past inventory is rebuilt from listing dates, for the last day of each month.',
+  },
+  monthsOfSupply: {
+    shortLabel: 'Months of supply',
+    unit: UNITS.months,
+    basis: 'sale',
+    definition: 'Active listings divided by the average monthly sales of the last 6 months, whatever the period.',
+  },
+  medianDom: {
+    shortLabel: 'Days on market',
+    unit: UNITS.days,
+    basis: 'sale',
+    definition: 'The median of the MLS’s days on market for the period’s sales. Where blank, list date to contract date.',
+  },
+  saleToList: {
+    shortLabel: 'Sale to list',
+    unit: UNITS.fraction,
+    basis: 'sale',
+    definition: 'Each close price divided by the last list price; then the median. Ratios outside 50% to 150% are left out.',
+  },
+  saleToOriginalList: {
+    shortLabel: 'Sale to original',
+    unit: UNITS.fraction,
+    basis: 'sale',
+    definition: 'The same as sale to list, but against the first list price, so that price cuts count.',
+  },
+  soldOverAskingShare: {
+    shortLabel: 'Sold over asking',
+    unit: UNITS.fraction,
+    basis: 'sale',
+    definition: 'Of the sales behind sale to list, the share that closed above the last list price.',
+  },
+  priceCutShare: {
+    shortLabel: 'Price cuts',
+    unit: UNITS.fraction,
+    basis: 'active listing',
+    definition: 'The share of today’s active listings that ask less than their first list price. It has no history.',
+  },
+  expiredCount: {
+    shortLabel: 'Expired',
+    unit: UNITS.events,
+    definition: 'Listings that expired unsold in the period. Withdrawn and canceled listings are not counted.',
+  },
+};
+
+export const FIGURES = Object.fromEntries(
+  Object.entries(DEFINITIONS).map(([metric, figure]) => [
+    metric,
+    { ...figure, label: capitalize(METRIC_LABELS[metric as Metric]) },
+  ]),
+) as Record<Metric, Figure>;
+
+const NO_FIGURE = '—';
+
+export const formatFigure = (metric: Metric, value: number | null) =>
+  value === null ? NO_FIGURE : FIGURES[metric].unit.format(value);
+
+export const formatShortFigure = (metric: Metric, value: number | null) =>
+  value === null ? NO_FIGURE : FIGURES[metric].unit.short(value);
+
+/** "4.1%" or "0.8 points", whichever way it went. */
+export const formatChangeSize = (metric: Metric, { amount }: Change) =>
+  FIGURES[metric].unit.isFraction
+    ? `${(100 * Math.abs(amount)).toFixed(1)} points`
+    : formatPercent(Math.abs(amount));
+
+/** "+4.1%" or "−0.8 pts" where the change is clear; otherwise a word in place of a number that would be noise. */
+export function formatChange(metric: Metric, change: Change) {
+  if (change.verdict === 'steady') return 'steady';
+  if (change.verdict === 'tooFew') return 'too few';
+  return `${change.verdict === 'up' ? '+' : '−'}${formatChangeSize(metric, change).replace('points', 'pts')}`;
+}
+
+/** "312 sales", or nothing where the figure is itself a count. */
+export function formatBasis(metric: Metric, count: number) {
+  const { basis } = FIGURES[metric];
+  return basis && countOf(count, basis);
+}
+
+/** A count is exact however small; a median or a share of a few listings is not to be leaned on. */
+export const isSmallSample = (metric: Metric, count: number) =>
+  FIGURES[metric].basis !== undefined && count > 0 && count < SMALL_SAMPLE;
+
+/** A rule of thumb, in months of supply. Both ends are balanced. */
+export const BALANCED_SUPPLY = { least: 4, most: 6 };
+
+/** Judged on the figure as printed, so that "4.0 months" is never called a seller's market. */
+export function whoseMarket(monthsOfSupply: number) {
+  if (tenths(monthsOfSupply) < BALANCED_SUPPLY.least) return 'sellers';
+  return tenths(monthsOfSupply) > BALANCED_SUPPLY.most ? 'buyers' : 'balanced';
+}
+
+export const MARKET_LABELS = { sellers: 'seller’s market', balanced: 'balanced market', buyers: 'buyer’s market' };

@@ -1,0 +1,10 @@
+export { valueAxis } from './axis';
+export { type Coverage, coveredPart, surveyRecords } from './coverage';
+export * from './figures';
+export { inOrderOfClosing, Market } from './market';
+export { median, SMALL_SAMPLE } from './measures';
+export { coverageNote, sentences } from './notes';
+export { happenedIn, type MarketRecord, RECORD_FIELDS, type RecordSource, toRecord } from './records';
+export { clientSummary, statsHeadline, statsReply } from './reply';
+export { isSalesMetric, isSnapshot } from './rules';
+export { buildStats, listingsBehind, periodAsked } from './stats';

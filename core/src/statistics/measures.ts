@@ -1,0 +1,54 @@
+import { quickselect, sampleStandardDeviation, sumSimple } from 'simple-statistics';
+
+/** Fewer listings than this make a figure a small sample, and support no claim of change. */
+export const SMALL_SAMPLE = 10;
+
+/** Standard errors on either side of a 95% interval. */
+export const Z_95 = 1.96;
+
+/** A figure, the number of listings behind it, and its standard error, which is computed only when asked for. */
+export interface Measure {
+  value: number | null;
+  count: number;
+  error: () => number;
+}
+
+export const UNKNOWN: Measure = { value: null, count: 0, error: () => 0 };
+
+/** Reorders `values`, in linear time. */
+function nthSmallest(values: number[], index: number) {
+  quickselect(values, index);
+  return values[index] ?? NaN;
+}
+
+/** Takes `values` over: they are reordered. */
+export function median(values: number[]): Measure {
+  const count = values.length;
+  if (count === 0) return UNKNOWN;
+  const middle = (count - 1) / 2;
+  const lower = nthSmallest(values, Math.floor(middle));
+  const value = count % 2 === 1 ? lower : (lower + nthSmallest(values, Math.ceil(middle))) / 2;
+  // From the order statistics that bound a 95% interval, which assumes no shape for prices.
+  const error = () => {
+    const below = Math.max(Math.round(middle - (Z_95 * Math.sqrt(count)) / 2), 0);
+    return (nthSmallest(values, count - 1 - below) - nthSmallest(values, below)) / (2 * Z_95);
+  };
+  return { value, count, error };
+}
+
+/** Of zeros and ones, this is a share. */
+export function mean(values: number[]): Measure {
+  const count = values.length;
+  if (count === 0) return UNKNOWN;
+  const error = () => (count > 1 ? sampleStandardDeviation(values) / Math.sqrt(count) : 0);
+  return { value: sumSimple(values) / count, count, error };
+}
+
+/** Counts and totals vary as if each listing arrived by chance (a Poisson process). */
+export const tally = (count: number): Measure => ({ value: count, count, error: () => Math.sqrt(count) });
+
+export const total = (values: number[]): Measure => ({
+  value: sumSimple(values),
+  count: values.length,
+  error: () => Math.sqrt(sumSimple(values.map((value) => value ** 2))),
+});

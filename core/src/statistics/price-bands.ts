@@ -1,0 +1,37 @@
+import { least, quantileSorted, range } from 'd3-array';
+import { formatMoney, formatShortMoney } from '../format';
+
+/** Steps that people think in, each times a power of ten. */
+const ROUND_STEPS = [1, 2, 2.5, 5, 10];
+const WANTED_BANDS = 6;
+/** The cheapest and the dearest homes go into open-ended bands. */
+const TAIL = 0.05;
+
+/** Round prices that cut the bulk of `prices` into about six equal steps. */
+export function roundBreaks(prices: number[]) {
+  const sorted = Float64Array.from(prices).sort();
+  const [low, high] = [quantileSorted(sorted, TAIL), quantileSorted(sorted, 1 - TAIL)];
+  if (low === undefined || high === undefined) return [];
+  const rough = Math.max(high - low, high / WANTED_BANDS) / WANTED_BANDS;
+  const magnitude = 10 ** Math.floor(Math.log10(rough));
+  const steps = ROUND_STEPS.map((step) => step * magnitude);
+  const step = least(steps, (each) => Math.abs(Math.log(each / rough))) ?? magnitude;
+  const first = Math.max(Math.round(low / step), 1);
+  return range(first, Math.max(Math.round(high / step), first) + 1).map((multiple) => multiple * step);
+}
+
+/** Short only where that loses nothing: an agent's own break at $412,500 stays as it is. */
+function formatBreak(price: number) {
+  const precision = price >= 1_000_000 ? 10_000 : 1000;
+  return price % precision === 0 ? formatShortMoney(price) : formatMoney(price);
+}
+
+/** One more band than breaks. Each includes its lower bound. */
+export function bandsOf(breaks: number[]) {
+  return [0, ...breaks].map((from, index) => {
+    const to = breaks[index];
+    if (to === undefined) return { key: `${from}-`, label: `${formatBreak(from)} and up` };
+    const label = from === 0 ? `Under ${formatBreak(to)}` : `${formatBreak(from)}–${formatBreak(to)}`;
+    return { key: `${from}-${to}`, label };
+  });
+}
