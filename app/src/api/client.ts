@@ -2,7 +2,7 @@ import { AxiosError, type AxiosRequestConfig, create, isAxiosError } from 'axios
 import { SERVER_URL } from '@/config/serverUrl';
 import { useConnectionStore } from '@/stores/connectionStore';
 import { useSessionStore } from '@/stores/sessionStore';
-import { type ApiError, refusal, timedOut, unreachable } from './errors';
+import { ApiError, refusal, timedOut, unreachable } from './errors';
 
 export const TIMEOUT_MS = 15_000;
 
@@ -37,6 +37,9 @@ async function call<Reply>(config: AxiosRequestConfig): Promise<Reply> {
   try {
     const { data } = await http.request<Reply>({ ...config, headers: authHeaders(token) });
     useConnectionStore.setState({ serverReachable: true });
+    // What was asked for one agent must never reach the next one's stores.
+    if (useSessionStore.getState().token !== token)
+      throw new ApiError('unauthorized', 'You were signed out.');
     return data;
   } catch (error) {
     if (!isAxiosError(error)) throw error;

@@ -15,7 +15,7 @@ export type Routes = {
   SignIn: undefined;
   Verification: undefined;
   Home: undefined;
-  Chat: { conversationId?: string; folderId?: string } | undefined;
+  Chat: { conversationId?: string; folderId?: string; quickAction?: string } | undefined;
   Matches: CardAddress;
   PdfPreview: CardAddress;
   ReportOptions: CardAddress;

@@ -11,4 +11,6 @@ export const useConnectionStore = create<ConnectionState>()(() => ({
   serverReachable: true,
 }));
 
-export const useOnline = () => useConnectionStore((state) => state.deviceOnline && state.serverReachable);
+export const isOnline = (state: ConnectionState) => state.deviceOnline && state.serverReachable;
+
+export const useOnline = () => useConnectionStore(isOnline);

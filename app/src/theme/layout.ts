@@ -19,6 +19,7 @@ export const size = {
   composerMax: 120,
   sidebar: 280,
   form: 400,
+  quickActions: 520,
   content: 700,
   /** From this width the sidebar stays open. */
   wideScreen: 900,
@@ -28,7 +29,7 @@ export const ratio = { photo: 3 / 2, map: 16 / 9 };
 
 export const opacity = { pressed: 0.6, disabled: 0.4 };
 
-export const motion = { quickMs: 200, calmMs: 300, rise: 10 };
+export const motion = { quickMs: 200, calmMs: 300 };
 
 /** The one centered column that content sits in. */
 export const column = {

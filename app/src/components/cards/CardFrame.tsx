@@ -1,8 +1,8 @@
 import type { Card } from '@mls/core/contracts';
-import { formatDay } from '@mls/core/format';
 import type { ReactNode } from 'react';
 import { Inline, Panel, Stack, Text } from '@/components/ui';
 import { useUser } from '@/stores/sessionStore';
+import { dataDateText } from '@/utils/mlsText';
 
 interface Props {
   card: Pick<Card, 'dataDate'>;
@@ -15,7 +15,7 @@ interface Props {
 
 /** What every card shares: its box, its title, its buttons and the date of its data. */
 export function CardFrame({ card, title, subtitle, actions, children }: Props) {
-  const source = useUser()?.mls?.invented ? 'Invented demo data' : 'MLS data';
+  const invented = useUser()?.mls?.invented ?? false;
   return (
     <Panel role="group" aria-label={title}>
       <Stack>
@@ -35,7 +35,7 @@ export function CardFrame({ card, title, subtitle, actions, children }: Props) {
         </Inline>
       )}
       <Text variant="tag" tone="faint">
-        {source} as of {formatDay(card.dataDate)}
+        {dataDateText({ invented, dataDate: card.dataDate })}
       </Text>
     </Panel>
   );

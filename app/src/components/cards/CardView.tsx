@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { CompsCardView } from '@/components/comps/CompsCardView';
 import { Notice } from '@/components/ui';
+import { reportCrash } from '@/services/crashReports';
 import { ListingsCardView } from './ListingsCardView';
 import type { CardProps } from './types';
 
@@ -16,6 +17,7 @@ export function CardView(props: CardProps<Card>) {
   const View = VIEWS[props.card.type] as ComponentType<CardProps<Card>>;
   return (
     <ErrorBoundary
+      onError={reportCrash}
       resetKeys={[props.card]}
       fallback={<Notice tone="error" text="This result can’t be shown. Ask again for a fresh one." />}
     >

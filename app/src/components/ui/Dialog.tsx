@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, useContext } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, size, space, themedStyles } from '@/theme';
@@ -17,35 +17,54 @@ interface Props {
   onClose: () => void;
 }
 
+const Hosted = createContext(false);
+
+/** The window that dialogs open in. A series of them shares one, as iOS drops a modal that opens while another closes. */
+export function DialogHost({
+  label,
+  children,
+  onClose,
+}: Pick<Props, 'children' | 'onClose'> & { label: string }) {
+  const styles = useStyles();
+  if (useContext(Hosted)) return children;
+  return (
+    <Modal transparent statusBarTranslucent aria-label={label} onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <InSheet value={false}>
+          <Hosted value>{children}</Hosted>
+        </InSheet>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
 /** A question or a short form over the screen. It is open while it is mounted. */
 export function Dialog({ title, text, children, action, error, onClose }: Props) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal transparent statusBarTranslucent animationType="fade" aria-label={title} onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <View style={[styles.dialog, { marginTop: top + space.lg, marginBottom: bottom + space.lg }]}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            <Text role="heading" variant="heading">
-              {title}
+    <DialogHost label={title} onClose={onClose}>
+      <View style={[styles.dialog, { marginTop: top + space.lg, marginBottom: bottom + space.lg }]}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          {text !== undefined && (
+            <Text variant="body" tone="secondary">
+              {text}
             </Text>
-            {text !== undefined && (
-              <Text variant="body" tone="secondary">
-                {text}
-              </Text>
+          )}
+          {children}
+          <ErrorNotice error={error} />
+          <Inline gap="sm" wrap>
+            <Button kind="secondary" label="Cancel" onPress={onClose} style={styles.button} />
+            {action && (
+              <Button {...action} kind={action.danger ? 'danger' : 'primary'} style={styles.button} />
             )}
-            <InSheet value={false}>{children}</InSheet>
-            <ErrorNotice error={error} />
-            <Inline gap="sm" wrap>
-              <Button kind="secondary" label="Cancel" onPress={onClose} style={styles.button} />
-              {action && (
-                <Button {...action} kind={action.danger ? 'danger' : 'primary'} style={styles.button} />
-              )}
-            </Inline>
-          </ScrollView>
-        </View>
-      </KeyboardAvoidingView>
-    </Modal>
+          </Inline>
+        </ScrollView>
+      </View>
+    </DialogHost>
   );
 }
 

@@ -1,0 +1,70 @@
+import { QUICK_ACTIONS } from '@mls/core/quick-actions';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import { DataDate } from '@/components/shell/DataDate';
+import { StatusBanner } from '@/components/shell/StatusBanner';
+import { Wordmark } from '@/components/shell/Wordmark';
+import { ErrorNotice, Screen, Stack } from '@/components/ui';
+import { startConversation } from '@/services/conversations';
+import { draftText, NEW_CHAT, useDraftStore } from '@/stores/draftStore';
+import { isReplaceable } from '@/utils/templates';
+import { Composer, type ComposerHandle } from './Composer';
+import { QuickActions } from './QuickActions';
+
+interface Props {
+  folderId?: string;
+  quickAction?: string;
+  onStarted: (conversationId: string) => void;
+}
+
+const readDraft = () => draftText(NEW_CHAT)(useDraftStore.getState());
+
+function prefill(template: string | undefined, composer: { current: ComposerHandle | null }) {
+  if (template === undefined || !isReplaceable(readDraft())) return;
+  useDraftStore.getState().write(NEW_CHAT, template);
+  // The blank can be selected only once the input shows it.
+  requestAnimationFrame(() => composer.current?.edit());
+}
+
+/** A chat with no question yet. The conversation is created with the first one, so an unused chat leaves nothing behind. */
+export function NewChat({ folderId, quickAction, onStarted }: Props) {
+  const composer = useRef<ComposerHandle>(null);
+  const replaceable = useDraftStore((state) => isReplaceable(draftText(NEW_CHAT)(state)));
+  useEffect(
+    () => prefill(QUICK_ACTIONS.find(({ id }) => id === quickAction)?.template, composer),
+    [quickAction],
+  );
+
+  const start = useMutation({
+    mutationFn: (text: string) => startConversation(text, folderId),
+    onSuccess: (conversationId, sent) => {
+      // What was typed since Send goes along to the conversation.
+      const { write, discard } = useDraftStore.getState();
+      write(conversationId, readDraft().replace(sent, '').trimStart());
+      discard(NEW_CHAT);
+    },
+  });
+
+  return (
+    <Screen title="New chat" banner={<StatusBanner />}>
+      <Stack gap="xl" style={styles.middle}>
+        <Wordmark tagline="Ask the MLS in your own words." />
+        <Stack gap="md">
+          <QuickActions disabled={!replaceable} onChoose={({ template }) => prefill(template, composer)} />
+          <ErrorNotice error={start.error} onRetry={() => composer.current?.send()} />
+          <Composer
+            ref={composer}
+            draftKey={NEW_CHAT}
+            placeholder="Ask about homes, comps, trends"
+            busy={start.isPending}
+            onSend={(text) => start.mutate(text, { onSuccess: onStarted })}
+          />
+          <DataDate align="center" />
+        </Stack>
+      </Stack>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ middle: { marginVertical: 'auto' } });

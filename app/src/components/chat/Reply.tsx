@@ -1,0 +1,75 @@
+import type { Message } from '@mls/core/contracts';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { CardView } from '@/components/cards/CardView';
+import { Inline, Notice, Row, Stack } from '@/components/ui';
+import { ask, askAgain } from '@/services/replies';
+import { useOnline } from '@/stores/connectionStore';
+import { useReplyStore } from '@/stores/replyStore';
+import { useThreadStore } from '@/stores/threadStore';
+import { space } from '@/theme';
+import { CopyButton } from './CopyButton';
+import { ReadAs } from './ReadAs';
+import { ReplyText } from './ReplyText';
+import { Working } from './Working';
+
+interface Props {
+  message: Message;
+  /** Only the latest reply can be redone, or have its question answered. */
+  latest: boolean;
+}
+
+export const Reply = memo(function Reply({ message, latest }: Props) {
+  const { id, conversationId, text, cards, readAs, candidates, status } = message;
+  const progress = useReplyStore((state) => state.replies[conversationId]);
+  const running = progress?.state === 'running';
+  const onAsk = useOnline() && !running ? (question: string) => ask(conversationId, question) : undefined;
+  const retry = latest && onAsk ? { label: 'Retry', onPress: () => askAgain(message) } : undefined;
+  const reason = latest && progress?.state === 'failed' ? ` ${progress.error.message}` : '';
+
+  // The list reuses this component for other replies, so whatever has state is keyed by the message.
+  return (
+    <Stack testID="reply" gap="md" style={styles.reply}>
+      {readAs.length > 0 && <ReadAs key={`read as ${id}`} criteria={readAs} />}
+      {text !== '' && <ReplyText text={text} />}
+      {cards.map((card, index) => (
+        <CardView
+          key={`${id} ${index}`}
+          card={card}
+          message={message}
+          onChange={(changed) => useThreadStore.getState().replaceCard(message, index, changed)}
+          onAsk={onAsk}
+        />
+      ))}
+      {latest && candidates.length > 0 && (
+        <Stack role="group" aria-label="Choose an address">
+          {candidates.map(({ label }) => (
+            <Row
+              key={label}
+              icon="location-outline"
+              label={label}
+              disabled={!onAsk}
+              onPress={() => onAsk?.(label)}
+            />
+          ))}
+        </Stack>
+      )}
+      {latest && running ? (
+        <Working />
+      ) : status === 'done' ? (
+        <Inline style={styles.tools}>
+          <CopyButton key={id} text={text} />
+        </Inline>
+      ) : status === 'stopped' ? (
+        <Notice icon="stop-circle-outline" text="You stopped this reply." action={retry} />
+      ) : (
+        <Notice tone="error" text={`This reply failed.${reason}`} action={retry} />
+      )}
+    </Stack>
+  );
+});
+
+const styles = StyleSheet.create({
+  reply: { paddingVertical: space.md },
+  tools: { marginVertical: -space.md, marginLeft: -space.md },
+});

@@ -1,0 +1,45 @@
+import Markdown, { MarkdownIt } from '@ronradtke/react-native-markdown-display';
+import { radius, size, space, themedStyles, typography } from '@/theme';
+
+// A reply may quote a listing's remarks, which must not load a picture or link anywhere.
+const parser = new MarkdownIt().disable(['image', 'link', 'autolink', 'reference', 'fence', 'code']);
+
+export function ReplyText({ text }: { text: string }) {
+  return (
+    <Markdown markdownit={parser} style={useStyles()}>
+      {text}
+    </Markdown>
+  );
+}
+
+const useStyles = themedStyles((colors) => {
+  const heading = { ...typography.strong, marginTop: space.sm };
+  const listMark = { marginLeft: space.xs, marginRight: space.sm };
+  return {
+    body: { ...typography.body, color: colors.text, gap: space.sm },
+    paragraph: { marginTop: 0, marginBottom: 0 },
+    // Each weight is a font of its own, which must not be made bold again.
+    strong: { fontFamily: typography.label.fontFamily, fontWeight: 'normal' },
+    heading1: heading,
+    heading2: heading,
+    heading3: heading,
+    heading4: heading,
+    bullet_list: { gap: space.xs },
+    ordered_list: { gap: space.sm },
+    bullet_list_icon: listMark,
+    ordered_list_icon: listMark,
+    blockquote: {
+      marginLeft: 0,
+      paddingHorizontal: space.md,
+      borderLeftWidth: size.thickLine,
+      borderColor: colors.accent,
+      backgroundColor: colors.transparent,
+    },
+    code_inline: { ...typography.row, padding: 0, borderWidth: 0, backgroundColor: colors.raised },
+    hr: { backgroundColor: colors.border },
+    table: { ...typography.small, borderColor: colors.border, borderRadius: radius.control },
+    tr: { borderColor: colors.border },
+    th: { ...typography.label, padding: space.sm },
+    td: { padding: space.sm },
+  };
+});

@@ -1,0 +1,51 @@
+import { StyleSheet, View } from 'react-native';
+import { EmptyState, ErrorNotice, ErrorState, Loading } from '@/components/ui';
+import { useThread } from '@/hooks/useThread';
+import { useOnline } from '@/stores/connectionStore';
+import { useReplying } from '@/stores/replyStore';
+import { column, space } from '@/theme';
+import { MessageList } from './MessageList';
+
+export function ThreadView({ conversationId }: { conversationId: string }) {
+  const { thread, error, refetch, olderError, loadOlder } = useThread(conversationId);
+  const replying = useReplying(conversationId);
+  const online = useOnline();
+
+  if (!thread)
+    return error ? (
+      <ErrorState title="Couldn’t open this chat" error={error} onRetry={refetch} />
+    ) : (
+      <Loading />
+    );
+  if (thread.messages.length === 0) {
+    return (
+      <EmptyState
+        icon="chatbubble-outline"
+        title="No messages yet"
+        text="Ask about homes, comps, the market or other agents."
+      />
+    );
+  }
+  const older = olderError ? (
+    <ErrorNotice error={olderError} onRetry={loadOlder} />
+  ) : (
+    <Loading label="Loading earlier messages" />
+  );
+  return (
+    <>
+      {online && error && (
+        <View style={styles.notice}>
+          <ErrorNotice error={error} onRetry={refetch} />
+        </View>
+      )}
+      <MessageList
+        messages={thread.messages}
+        replying={replying}
+        header={thread.olderCursor === null ? undefined : older}
+        onStartReached={loadOlder}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ notice: { ...column, paddingTop: space.sm } });

@@ -1,0 +1,14 @@
+import { useQuery } from '@tanstack/react-query';
+import { getLatestVerification } from '@/api/verification';
+import { refreshUser } from './useUserRefresh';
+
+const CHECK_EVERY_MS = 10_000;
+
+/** The latest request, or null. The user is fetched with it, so an approval leads straight to Home. */
+export const useVerification = () =>
+  useQuery({
+    queryKey: ['verification'],
+    queryFn: async () => (await Promise.all([getLatestVerification(), refreshUser()]))[0],
+    gcTime: 0,
+    refetchInterval: ({ state }) => state.data?.status === 'pending' && CHECK_EVERY_MS,
+  });

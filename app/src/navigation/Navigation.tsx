@@ -1,0 +1,53 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DefaultTheme, type LinkingOptions, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { type ComponentType, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Menu } from '@/components/shell/Menu';
+import { useUserRefresh } from '@/hooks/useUserRefresh';
+import { useSessionStore } from '@/stores/sessionStore';
+import { useTheme } from '@/theme';
+import type { Routes } from './routes';
+import { reachableScreens, SCREENS } from './screens';
+
+const Stack = createStackNavigator<Routes>();
+
+const linking: LinkingOptions<Routes> = {
+  prefixes: ['mls-assistant://'],
+  config: {
+    // The web build shares its origin with the API.
+    path: 'app',
+    initialRouteName: 'Home',
+    screens: Object.fromEntries(Object.entries(SCREENS).map(([name, { path }]) => [name, path])),
+  },
+};
+
+export function Navigation() {
+  useUserRefresh();
+  const status = useSessionStore((state) => state.user?.mlsStatus);
+  const { dark, colors } = useTheme();
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: colors.page } }),
+    [dark, colors],
+  );
+
+  return (
+    <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
+      <BottomSheetModalProvider>
+        <View style={styles.beside}>
+          {status === 'verified' && <Menu />}
+          <View role="main" style={styles.fill}>
+            {/* Without a card that fills the window, a browser scrolls the document and lists draw every row. */}
+            <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: styles.fill }}>
+              {reachableScreens(status).map((name) => (
+                <Stack.Screen key={name} name={name} component={SCREENS[name].component as ComponentType} />
+              ))}
+            </Stack.Navigator>
+          </View>
+        </View>
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({ beside: { flex: 1, flexDirection: 'row' }, fill: { flex: 1 } });

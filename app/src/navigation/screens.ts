@@ -1,0 +1,37 @@
+import type { User } from '@mls/core/contracts';
+import type { ComponentType } from 'react';
+import { ChatScreen } from '@/screens/ChatScreen';
+import { FoldersScreen } from '@/screens/FoldersScreen';
+import { HomeScreen } from '@/screens/HomeScreen';
+import { ListingScreen } from '@/screens/ListingScreen';
+import { MatchesScreen } from '@/screens/MatchesScreen';
+import { MyListingsScreen } from '@/screens/MyListingsScreen';
+import { SettingsScreen } from '@/screens/SettingsScreen';
+import { SignInScreen } from '@/screens/SignInScreen';
+import { VerificationScreen } from '@/screens/VerificationScreen';
+import type { Routes, ScreenProps } from './routes';
+
+type RouteName = keyof Routes;
+
+/** `path` is the screen's address in a browser, under /app. */
+export const SCREENS: { [Name in RouteName]: { path: string; component: ComponentType<ScreenProps<Name>> } } =
+  {
+    SignIn: { path: 'sign-in', component: SignInScreen },
+    Verification: { path: 'verification', component: VerificationScreen },
+    Home: { path: 'home', component: HomeScreen },
+    Chat: { path: 'chat', component: ChatScreen },
+    Matches: { path: 'matches', component: MatchesScreen },
+    Listing: { path: 'listing', component: ListingScreen },
+    MyListings: { path: 'my-listings', component: MyListingsScreen },
+    Folders: { path: 'folders', component: FoldersScreen },
+    Settings: { path: 'settings', component: SettingsScreen },
+  };
+
+/** The screens that exist for an account, starting with the one that it lands on. */
+export function reachableScreens(status: User['mlsStatus'] | undefined): RouteName[] {
+  if (status === undefined) return ['SignIn'];
+  // An agent whose membership lapses in mid-chat stays there, under the Re-verify banner.
+  if (status === 'expired') return ['Verification', 'Home', 'Chat'];
+  if (status !== 'verified') return ['Verification'];
+  return (Object.keys(SCREENS) as RouteName[]).filter((name) => name !== 'SignIn' && name !== 'Verification');
+}

@@ -1,0 +1,73 @@
+import type { Listing } from '@mls/core/contracts';
+import { formatAddress, formatSize, formatStreet } from '@mls/core/format';
+import { useQuery } from '@tanstack/react-query';
+import { getListing } from '@/api/listings';
+import { Facts } from '@/components/listings/Facts';
+import { Gallery } from '@/components/listings/Gallery';
+import { ListingActions } from '@/components/listings/ListingActions';
+import { StatusTag } from '@/components/listings/StatusTag';
+import { DataDate } from '@/components/shell/DataDate';
+import { StatusBanner } from '@/components/shell/StatusBanner';
+import { ErrorState, Inline, Loading, Screen, Section, Stack, Text } from '@/components/ui';
+import type { ScreenProps } from '@/navigation/routes';
+import { homeFacts, saleFacts } from '@/utils/listingFacts';
+import { priceText, timingText } from '@/utils/listingText';
+
+export function ListingScreen({ route }: ScreenProps<'Listing'>) {
+  const { listingKey } = route.params;
+  const {
+    data: listing,
+    error,
+    refetch,
+  } = useQuery({ queryKey: ['listing', listingKey], queryFn: () => getListing(listingKey) });
+  return (
+    <Screen
+      title={listing ? formatStreet(listing) : 'Listing'}
+      banner={<StatusBanner />}
+      footer={listing && <ListingActions listing={listing} />}
+    >
+      {listing ? (
+        <Details listing={listing} />
+      ) : error ? (
+        <ErrorState error={error} onRetry={refetch} />
+      ) : (
+        <Loading />
+      )}
+    </Screen>
+  );
+}
+
+function Details({ listing }: { listing: Listing }) {
+  return (
+    <>
+      <Gallery urls={listing.photoUrls} />
+      <Stack gap="xs">
+        <Inline gap="md" wrap>
+          <Text variant="title">{priceText(listing)}</Text>
+          <StatusTag status={listing.status} />
+        </Inline>
+        <Text>{formatSize(listing)}</Text>
+        <Text selectable variant="body">
+          {formatAddress(listing)}
+        </Text>
+        <Text variant="caption" tone="secondary">
+          {timingText(listing)}
+        </Text>
+      </Stack>
+      {listing.remarks !== null && (
+        <Section title="Remarks">
+          <Text selectable variant="body">
+            {listing.remarks}
+          </Text>
+        </Section>
+      )}
+      <Section title="The home">
+        <Facts facts={homeFacts(listing)} />
+      </Section>
+      <Section title="The listing">
+        <Facts facts={saleFacts(listing)} />
+      </Section>
+      <DataDate align="center" />
+    </>
+  );
+}

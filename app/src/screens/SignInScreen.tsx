@@ -1,0 +1,24 @@
+import { useState } from 'react';
+import { DemoSignIn } from '@/components/account/DemoSignIn';
+import { CodeForm, EmailForm, PasswordForm, type SignInStep } from '@/components/account/SignInForms';
+import { Wordmark } from '@/components/shell/Wordmark';
+import { Screen, Stack } from '@/components/ui';
+
+const FORMS = { email: EmailForm, code: CodeForm, password: PasswordForm };
+
+export function SignInScreen() {
+  const [{ step, email }, setProgress] = useState<{ step: SignInStep; email: string }>({
+    step: 'email',
+    email: '',
+  });
+  const Form = FORMS[step];
+  return (
+    <Screen layout="form">
+      <Stack gap="xxl" style={{ marginVertical: 'auto' }}>
+        <Wordmark tagline="For licensed agents with an MLS membership." />
+        <Form email={email} onStep={(next, typed) => setProgress({ step: next, email: typed })} />
+        {step !== 'code' && <DemoSignIn />}
+      </Stack>
+    </Screen>
+  );
+}

@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { DeleteAccountDialog } from '@/components/account/DeleteAccountDialog';
+import { PendingVerification } from '@/components/account/PendingVerification';
+import { VerificationForm } from '@/components/account/VerificationForm';
+import {
+  Button,
+  ErrorNotice,
+  ErrorState,
+  Inline,
+  Loading,
+  Notice,
+  Screen,
+  Stack,
+  Text,
+} from '@/components/ui';
+import { useVerification } from '@/hooks/useVerification';
+import { signOut } from '@/services/session';
+import { useUser } from '@/stores/sessionStore';
+
+export function VerificationScreen() {
+  const email = useUser()?.email;
+  const [deleting, setDeleting] = useState(false);
+  return (
+    <Screen title="MLS verification" leading="none" layout="form">
+      <Progress />
+      <Stack>
+        <Text variant="caption" tone="secondary" align="center">
+          Signed in as {email}
+        </Text>
+        <Inline justify="center" wrap>
+          <Button kind="quiet" compact label="Sign out" onPress={signOut} />
+          <Button kind="quiet" compact label="Delete account" onPress={() => setDeleting(true)} />
+        </Inline>
+      </Stack>
+      {deleting && <DeleteAccountDialog onClose={() => setDeleting(false)} />}
+    </Screen>
+  );
+}
+
+function Progress() {
+  const { data: latest, error, refetch } = useVerification();
+  const [editing, setEditing] = useState(false);
+  if (latest === undefined) return error ? <ErrorState error={error} onRetry={refetch} /> : <Loading />;
+
+  return (
+    <Stack gap="lg">
+      <ErrorNotice error={error} onRetry={refetch} />
+      {latest?.status === 'pending' && !editing ? (
+        <PendingVerification
+          verification={latest}
+          onChanged={() => refetch()}
+          onEdit={() => setEditing(true)}
+        />
+      ) : (
+        <>
+          <Text variant="body">
+            Listing data is for MLS members only. Enter your details as your MLS has them.
+          </Text>
+          {latest?.status === 'rejected' && (
+            <Notice tone="error" text={`Rejected: ${latest.rejectReason ?? 'no reason was given.'}`} />
+          )}
+          {latest?.status === 'expired' && (
+            <Notice
+              tone="accent"
+              text="Your verification has expired. Re-verify to get your conversations back."
+            />
+          )}
+          <VerificationForm previous={latest} onSent={() => refetch().then(() => setEditing(false))} />
+        </>
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,33 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createJSONStorage } from 'zustand/middleware';
+import { useSessionStore } from '@/stores/sessionStore';
+
+const PREFIX = 'cache:';
+
+/** The signed-in agent's own record, which lets the app start offline. */
+export const CACHED_USER_KEY = `${PREFIX}user`;
+
+/** The server has the originals, so a full or failing disk costs only offline reading. */
+async function withKey<Result>(name: string, use: (key: string) => Promise<Result>) {
+  const { user } = useSessionStore.getState();
+  return user && use(`${PREFIX}${user.id}:${name}`).catch(() => null);
+}
+
+/** Storage under the signed-in agent's id. With nobody signed in, it holds and takes nothing. */
+export const userCache = {
+  getItem: (name: string) => withKey(name, (key) => AsyncStorage.getItem(key)),
+  setItem: (name: string, value: string) => withKey(name, (key) => AsyncStorage.setItem(key, value)),
+  removeItem: (name: string) => withKey(name, (key) => AsyncStorage.removeItem(key)),
+};
+
+/** Options for a store that persists in the agent's cache. It is read when a session opens. */
+export const cachedAs = <Saved>(name: string) => ({
+  name,
+  storage: createJSONStorage<Saved>(() => userCache),
+  skipHydration: true,
+});
+
+export async function clearCache() {
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX));
+  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+}
