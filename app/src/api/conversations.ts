@@ -8,8 +8,6 @@ import type {
 } from '@mls/core/contracts';
 import { api } from './client';
 
-const PAGE_SIZE = 50;
-
 export const getFolders = async () => (await api.get<Page<Folder>>('/folders')).items;
 
 export const createFolder = (name: string) => api.post<Folder>('/folders', { name });
@@ -19,7 +17,9 @@ export const renameFolder = (id: string, name: string) => api.patch<Folder>(`/fo
 export const deleteFolder = (id: string) => api.delete(`/folders/${id}`);
 
 export const getConversations = (filter: ConversationFilter, cursor?: string) =>
-  api.get<Page<Conversation>>('/conversations', { ...filter, cursor, limit: PAGE_SIZE });
+  api.get<Page<Conversation>>('/conversations', { ...filter, cursor });
+
+export const getConversation = (id: string) => api.get<Conversation>(`/conversations/${id}`);
 
 export const createConversation = (input: ConversationInput) =>
   api.post<Conversation>('/conversations', input);

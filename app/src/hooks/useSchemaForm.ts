@@ -6,7 +6,7 @@ import type { z } from 'zod';
 /** A form whose rules are the server's own schema. When `save` fails, the values stay and `error` says why. */
 export function useSchemaForm<Values extends FieldValues, Parsed>(
   schema: z.ZodType<Parsed, Values>,
-  defaultValues: DefaultValues<Values>,
+  defaultValues: NoInfer<DefaultValues<Values>>,
   save: (values: Parsed) => unknown,
 ) {
   const form = useForm<Values, unknown, Parsed>({ resolver: zodResolver(schema), defaultValues });

@@ -6,6 +6,7 @@ import { Facts } from '@/components/listings/Facts';
 import { Gallery } from '@/components/listings/Gallery';
 import { ListingActions } from '@/components/listings/ListingActions';
 import { StatusTag } from '@/components/listings/StatusTag';
+import { ListingConditionPanel } from '@/components/photos';
 import { DataDate } from '@/components/shell/DataDate';
 import { StatusBanner } from '@/components/shell/StatusBanner';
 import { ErrorState, Inline, Loading, Screen, Section, Stack, Text } from '@/components/ui';
@@ -66,6 +67,9 @@ function Details({ listing }: { listing: Listing }) {
       </Section>
       <Section title="The listing">
         <Facts facts={saleFacts(listing)} />
+      </Section>
+      <Section title="Condition">
+        <ListingConditionPanel listingKey={listing.listingKey} />
       </Section>
       <DataDate align="center" />
     </>

@@ -1,5 +1,5 @@
 import type { Message, MessageStatus } from '@mls/core/contracts';
-import { getConversations, stopReply } from '@/api/conversations';
+import { getConversation, stopReply } from '@/api/conversations';
 import type { ApiError } from '@/api/errors';
 import { queryClient } from '@/api/queryClient';
 import { queryKeys } from '@/api/queryKeys';
@@ -107,7 +107,7 @@ class Exchange {
       .getState()
       .report(question.conversationId, error && { state: unsent ? 'unsent' : 'failed', error });
     // The server has given the conversation its title, snippet and time.
-    if (reply) getConversations({}).then((page) => useConversationStore.getState().putPage({}, page), ignore);
+    if (reply) getConversation(question.conversationId).then(useConversationStore.getState().put, ignore);
   }
 }
 

@@ -31,7 +31,7 @@ export function VerificationForm(props: Props) {
 function Fields({ choices, previous, onSent }: Props & { choices: MlsChoice[] }) {
   const user = useUser();
   const defaults = {
-    mlsId: previous?.mlsId ?? (choices.length === 1 ? choices[0]?.id : ''),
+    mlsId: previous?.mlsId ?? (choices.length === 1 ? choices[0]?.id : undefined) ?? '',
     memberId: previous?.memberId ?? '',
     legalName: previous?.legalName ?? user?.displayName,
     brokerageName: user?.brokerageName,

@@ -17,7 +17,7 @@ interface Props {
 export function CardFrame({ card, title, subtitle, actions, children }: Props) {
   const invented = useUser()?.mls?.invented ?? false;
   return (
-    <Panel role="group" aria-label={title}>
+    <Panel testID="card" role="group" aria-label={title}>
       <Stack>
         <Text role="heading" variant="strong">
           {title}

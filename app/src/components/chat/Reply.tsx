@@ -29,7 +29,7 @@ export const Reply = memo(function Reply({ message, latest }: Props) {
 
   // The list reuses this component for other replies, so whatever has state is keyed by the message.
   return (
-    <Stack testID="reply" gap="md" style={styles.reply}>
+    <Stack testID={latest ? 'latest reply' : 'reply'} gap="md" style={styles.reply}>
       {readAs.length > 0 && <ReadAs key={`read as ${id}`} criteria={readAs} />}
       {text !== '' && <ReplyText text={text} />}
       {cards.map((card, index) => (
