@@ -1,11 +1,6 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import type { Session, VerificationStatus } from '@mls/core/contracts';
 import type { APIRequestContext, Page } from '@playwright/test';
-
-/** Sign-in is limited by the caller's address, so each test poses as its own visitor behind a proxy. */
-export const visitorHeaders = () => ({
-  'x-forwarded-for': [10, randomInt(256), randomInt(256), randomInt(256)].join('.'),
-});
 
 export const newEmail = () => `agent-${randomUUID().slice(0, 8)}@example.com`;
 

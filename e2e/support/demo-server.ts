@@ -23,7 +23,6 @@ export async function startDemo() {
         DATA_DIR: folder,
         AS_OF_DATE: '2026-12-15',
         RATE_LIMIT_PER_MINUTE: '1000000',
-        TRUSTED_PROXIES: '1',
         MODEL_BASE_URL: '',
       },
       stdio: ['ignore', 'pipe', 'pipe'],

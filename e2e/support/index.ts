@@ -3,7 +3,7 @@ import { test as base, expect, type Page } from '@playwright/test';
 import { App } from '../pages/app';
 import { Chat } from '../pages/chat';
 import { Home } from '../pages/home';
-import { Account, visitorHeaders } from './account';
+import { Account } from './account';
 
 export { expect };
 
@@ -22,7 +22,6 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
-  extraHTTPHeaders: ({ extraHTTPHeaders }, use) => use({ ...extraHTTPHeaders, ...visitorHeaders() }),
   page: async ({ page }, use) => {
     const uncaught: Error[] = [];
     page.on('pageerror', (error) => uncaught.push(error));
