@@ -1,0 +1,97 @@
+import { isTypoOf, squeeze } from './likeness';
+import { readStreet, type Street, streetKeyOf } from './streets';
+import { type Division, isAt, type Locality, type TypedAddress } from './typed-address';
+
+/** In a shorter name, one letter makes another street: Elk and Elm. */
+const SHORTEST_CORRECTED_NAME = 5;
+
+export interface KnownStreet extends Locality {
+  streetKey: string;
+}
+
+/**
+ * Best first. `shortened` leaves out a direction or suffix. `different` contradicts the known street
+ * or its town, so it can be offered but never settled on.
+ */
+export const FITS = ['exact', 'shortened', 'misspelled', 'different'] as const;
+export type Fit = (typeof FITS)[number];
+
+export interface StreetMatch {
+  known: KnownStreet;
+  fit: Fit;
+  unit: string | null;
+  /** Whether a town or ZIP was typed. */
+  isLocated: boolean;
+}
+
+interface Entry {
+  known: KnownStreet;
+  street: Street;
+}
+
+const whole = (street: Street) => squeeze(streetKeyOf(street));
+const directionsOf = ({ before, after }: Street) => [before, after].filter(Boolean).sort().join(' ');
+
+/** A name may have lost a word to the suffix or the direction: Fox Run (Ct), North Shore (Northshore). */
+const namesOf = ({ before, name, suffix }: Street) =>
+  new Set([name, `${name} ${suffix}`, `${before} ${name}`].map(squeeze));
+
+function fitOf(typed: Street, known: Street): Fit {
+  if (whole(typed) === whole(known)) return 'exact';
+  const directions = directionsOf(typed);
+  if (directions !== '' && !directionsOf(known).split(' ').concat(directionsOf(known)).includes(directions))
+    return 'different';
+
+  const name = squeeze(known.name);
+  const typedNames = [
+    ...(typed.suffix === '' || typed.suffix === known.suffix ? [typed.name] : []),
+    `${typed.name} ${typed.suffix}`,
+  ].map(squeeze);
+  if (typedNames.includes(name)) return 'shortened';
+  const isTypo = name.length >= SHORTEST_CORRECTED_NAME && typedNames.some((each) => isTypoOf(each, name));
+  return isTypo ? 'misspelled' : 'different';
+}
+
+/** The streets of one market, for finding those that a typed address may mean. */
+export class StreetDirectory {
+  private readonly byName = new Map<string, Entry[]>();
+
+  constructor(readonly streets: KnownStreet[]) {
+    for (const known of streets) {
+      const street = readStreet(known.streetKey.split(' '));
+      for (const name of new Set([street.name, `${street.before} ${street.name}`].map(squeeze))) {
+        const entries = this.byName.get(name) ?? [];
+        entries.push({ known, street });
+        this.byName.set(name, entries);
+      }
+    }
+  }
+
+  /** Best fit first. Spelling is doubted only when no street fits as typed. */
+  match(address: TypedAddress): StreetMatch[] {
+    const asTyped = this.matchBy(address, (name) => [name]);
+    if (asTyped.some(({ fit }) => fit !== 'different')) return asTyped;
+    const names = [...this.byName.keys()];
+    return this.matchBy(address, (name) => names.filter((known) => isTypoOf(name, known)));
+  }
+
+  private matchBy({ divisions, zip }: TypedAddress, knownNames: (typed: string) => string[]) {
+    const matchOf = ({ street, unit, locality }: Division, entry: Entry): StreetMatch => ({
+      known: entry.known,
+      fit: isAt(entry.known, locality, zip) ? fitOf(street, entry.street) : 'different',
+      unit,
+      isLocated: zip !== null || locality.length > 0,
+    });
+    const matches = divisions.flatMap((division) =>
+      [...namesOf(division.street)]
+        .flatMap(knownNames)
+        .flatMap((name) => this.byName.get(name) ?? [])
+        .map((entry) => matchOf(division, entry)),
+    );
+    matches.sort((a, b) => FITS.indexOf(a.fit) - FITS.indexOf(b.fit));
+
+    const best = new Map<KnownStreet, StreetMatch>();
+    for (const match of matches) if (!best.has(match.known)) best.set(match.known, match);
+    return [...best.values()];
+  }
+}

@@ -1,0 +1,10 @@
+export { exclusionReason } from './arms-length';
+export { findCandidates, isOwnSale, milesApart, type SaleSource } from './candidates';
+export { differencesOf } from './differences';
+export * from './labels';
+export { type SuggestedRange, suggestedRange } from './range';
+export { compsMeantBy } from './references';
+export * from './rules';
+export { scorerFor } from './similarity';
+export type { Candidate, FormulaSubject, Sale } from './types';
+export { hasLargeConcessions, warningsOf } from './warnings';

@@ -1,0 +1,60 @@
+import type { CompSearch, Penalty, PenaltyTerm, SubjectFacts } from '../contracts';
+import { countOf, formatMiles, formatMoney, formatNumber } from '../format';
+import type { SuggestedRange } from './range';
+
+export const TERM_LABELS: Record<PenaltyTerm, string> = {
+  sqft: 'Size',
+  beds: 'Beds',
+  baths: 'Baths',
+  age: 'Age',
+  distance: 'Distance',
+  recency: 'Time since sale',
+  condition: 'Condition',
+};
+
+export const FACT_LABELS: Record<keyof SubjectFacts, string> = {
+  propertyType: 'type',
+  livingSqft: 'living area',
+  beds: 'beds',
+  bathsTotal: 'baths',
+  yearBuilt: 'year built',
+  lotSqft: 'lot size',
+  stories: 'stories',
+  garageSpaces: 'garage spaces',
+  pool: 'pool',
+  waterfront: 'waterfront',
+  view: 'view',
+  fireplace: 'fireplace',
+  conditionScore: 'condition',
+};
+
+const tenths = (value: number) => Number(value.toFixed(1));
+
+const GAPS: Record<PenaltyTerm, (gap: number) => string> = {
+  sqft: (gap) => `${formatNumber(tenths(gap))}% apart`,
+  beds: (gap) => `${formatNumber(gap)} apart`,
+  baths: (gap) => `${formatNumber(gap)} apart`,
+  age: (gap) => `${countOf(gap, 'year')} apart`,
+  distance: formatMiles,
+  recency: (gap) => countOf(tenths(gap), 'month'),
+  condition: (gap) => `${countOf(tenths(gap), 'point')} apart`,
+};
+
+/** "10% apart", "3 months" */
+export function formatGap({ term, difference }: Penalty) {
+  if (difference === null) return term === 'distance' ? 'unknown' : 'unknown, typical gap';
+  return difference === 0 && term !== 'distance' && term !== 'recency' ? 'same' : GAPS[term](difference);
+}
+
+/** "$489,850 to $520,150", or null when no comp is included. */
+export const formatRange = ({ suggestedLow: low, suggestedHigh: high }: SuggestedRange) =>
+  low === null || high === null ? null : `${formatMoney(low)} to ${formatMoney(high)}`;
+
+/** "within 1 mile", "in the same ZIP" */
+export function formatSearchArea({ radiusMiles, area }: CompSearch) {
+  const places = [
+    radiusMiles !== null && `within ${countOf(radiusMiles, 'mile')}`,
+    area && `in the same ${area === 'zip' ? 'ZIP' : 'subdivision'}`,
+  ];
+  return places.filter(Boolean).join(' or ');
+}
