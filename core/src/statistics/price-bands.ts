@@ -1,4 +1,4 @@
-import { least, quantileSorted, range } from 'd3-array';
+import { least, quantile, range } from 'd3-array';
 import { formatMoney, formatShortMoney } from '../format';
 
 /** Steps that people think in, each times a power of ten. */
@@ -9,8 +9,7 @@ const TAIL = 0.05;
 
 /** Round prices that cut the bulk of `prices` into about six equal steps. */
 export function roundBreaks(prices: number[]) {
-  const sorted = Float64Array.from(prices).sort();
-  const [low, high] = [quantileSorted(sorted, TAIL), quantileSorted(sorted, 1 - TAIL)];
+  const [low, high] = [quantile(prices, TAIL), quantile(prices, 1 - TAIL)];
   if (low === undefined || high === undefined) return [];
   const rough = Math.max(high - low, high / WANTED_BANDS) / WANTED_BANDS;
   const magnitude = 10 ** Math.floor(Math.log10(rough));

@@ -1,0 +1,53 @@
+import type { ProductionCard, ProductionQuery } from '@mls/core/contracts';
+import { escapeMarkdown, formatPeriod, joinWords } from '@mls/core/format';
+import { productionHeadline, productionReply, rankProducers } from '@mls/core/production';
+import { coverageNote, happenedIn, periodAsked, sentences } from '@mls/core/statistics';
+import { memoize, omit } from 'es-toolkit';
+import { isPlaceholder } from '../accounts/roster';
+import type { Answerer } from '../assistant/answer';
+import type { Mls } from '../listings/mls';
+import { findNames, nameScope } from './names';
+import { openMarket } from './scope';
+
+const LIMITS = 'Each side counts the full price. Only this MLS is covered, and a team’s sales may stand under its leader.';
+
+async function productionCard(mls: Mls, query: ProductionQuery): Promise<ProductionCard> {
+  const role = query.kind === 'agents' ? 'agent' : 'office';
+  // "Top agents at Harborline" is about the office's agents on either side, not about its listings.
+  const officeIds = role === 'agent' ? query.criteria.office : undefined;
+  const scope = officeIds ? omit(query.criteria, ['office']) : query.criteria;
+  const market = await openMarket(mls, scope);
+  const period = periodAsked(query.period, mls.today);
+  const sales = market.records.filter(happenedIn('closeDay', period));
+  const isUnranked = memoize((id: string) => isPlaceholder(mls, id));
+  const { standings, producers } = rankProducers(sales, query, isUnranked);
+
+  const ids = standings.map(({ id }) => id);
+  const names = await findNames(mls, role, ids);
+  const officeNames = await findNames(mls, 'office', officeIds);
+  const rows = standings.map((standing) => {
+    const { name, officeName = null } = names.get(standing.id) ?? {};
+    return { ...standing, name: name ?? `ID ${standing.id}`, officeName };
+  });
+  const lacksBuyers = sales.length > 0 && sales.every((sale) => (sale.buyerAgentId ?? sale.buyerOfficeId) === null);
+  const notes = sentences([
+    officeIds &&
+      `Only sides closed at ${joinWords(officeIds.map((id) => officeNames.get(id)?.name ?? `office ${id}`), 'or')} count.`,
+    coverageNote(market.coverage, [period]),
+    lacksBuyers && 'The data does not name the buying side of these sales.',
+    LIMITS,
+  ]);
+  const data = { scope: await nameScope(mls, scope), period, closedCount: sales.length, invented: mls.row.invented, rows, notes };
+  const card = { type: query.kind, queryParams: query, resultIds: ids, total: producers, dataDate: mls.dataDate, summary: '', data };
+  return { ...card, summary: productionHeadline(card) };
+}
+
+export const answerProduction: Answerer<ProductionQuery> = async (query, { agent }) => {
+  const card = await productionCard(agent.mls, query);
+  if (card.total > 0) return { outcome: 'answered', text: productionReply(card), cards: [card] };
+  const { scope, period, closedCount, notes } = card.data;
+  const sales = `sales of ${scope} from ${formatPeriod(period)}`;
+  const reason = closedCount === 0 ? `I found no ${sales}.` : `No ${query.kind} are credited with the ${sales}.`;
+  const text = [reason, ...notes.filter((note) => note !== LIMITS)].join(' ');
+  return { outcome: 'noResults', text: escapeMarkdown(text) };
+};
