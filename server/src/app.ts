@@ -10,6 +10,7 @@ import { folderRoutes } from './conversations/folder-routes';
 import { messageRoutes } from './conversations/message-routes';
 import type { Responder } from './conversations/responder';
 import { listingRoutes } from './listings/routes';
+import { marketRoutes } from './market';
 import type { Http, Routes } from './platform/http/routes';
 import { createHttp } from './platform/http/server';
 import type { Services } from './platform/services';
@@ -54,6 +55,7 @@ export async function buildApp(services: Services, extras: Extras = {}): Promise
     conversationRoutes,
     messageRoutes(respond),
     listingRoutes,
+    marketRoutes,
   ]);
   return http;
 }

@@ -39,7 +39,13 @@ function keepBooks(sales: MarketRecord[], query: ProductionQuery, isPlaceholder:
   const books = new Map<string, Book>();
   const offices = query.kind === 'agents' ? query.criteria.office : undefined;
   const sides = sidesAsked(query);
-  const credit = (sale: MarketRecord, side: Side, id: string | null, office: string | null, share: number) => {
+  const credit = (
+    sale: MarketRecord,
+    side: Side,
+    id: string | null,
+    office: string | null,
+    share: number,
+  ) => {
     if (id === null || (offices && !offices.includes(office ?? ''))) return;
     const book = books.get(id) ?? new Book(id);
     book.add(sale, side, share);
@@ -62,7 +68,11 @@ const medianOf = (sales: MarketRecord[], field: 'price' | 'dom') =>
   median(sales.map((sale) => sale[field]).filter((value) => value !== null)).value;
 
 /** The leaders, or those asked for, among everyone with a side in `sales`. */
-export function rankProducers(sales: MarketRecord[], query: ProductionQuery, isPlaceholder: (id: string) => boolean) {
+export function rankProducers(
+  sales: MarketRecord[],
+  query: ProductionQuery,
+  isPlaceholder: (id: string) => boolean,
+) {
   const { rankBy = 'volume', ids, limit = DEFAULT_ROWS } = query;
   const tieBreak = rankBy === 'volume' ? 'sides' : 'volume';
   const inOrder = (a: Book, b: Book) =>
@@ -70,18 +80,16 @@ export function rankProducers(sales: MarketRecord[], query: ProductionQuery, isP
   const ranked = keepBooks(sales, query, isPlaceholder).sort(inOrder);
   const named = ids && [...new Set(ids)].map((id) => ranked.find((book) => book.id === id) ?? new Book(id));
   const allSides = sales.length * sidesAsked(query).length;
-  const standings = (named?.sort(inOrder) ?? ranked.slice(0, limit)).map(
-    (book): Standing => ({
-      id: book.id,
-      rank: book.sides > 0 ? 1 + ranked.findIndex((other) => other[rankBy] === book[rankBy]) : null,
-      sides: book.sides,
-      listingSides: book.credit.listing,
-      buyingSides: book.credit.buying,
-      volume: book.volume,
-      marketShare: allSides > 0 ? book.sides / allSides : null,
-      medianPrice: medianOf(book.sales, 'price'),
-      medianDom: medianOf(book.sales, 'dom'),
-    }),
-  );
+  const standings = (named?.sort(inOrder) ?? ranked.slice(0, limit)).map((book): Standing => ({
+    id: book.id,
+    rank: book.sides > 0 ? 1 + ranked.findIndex((other) => other[rankBy] === book[rankBy]) : null,
+    sides: book.sides,
+    listingSides: book.credit.listing,
+    buyingSides: book.credit.buying,
+    volume: book.volume,
+    marketShare: allSides > 0 ? book.sides / allSides : null,
+    medianPrice: medianOf(book.sales, 'price'),
+    medianDom: medianOf(book.sales, 'dom'),
+  }));
   return { standings, producers: ranked.length };
 }

@@ -1,5 +1,13 @@
 import type { ProductionCard, ProductionRow } from '../contracts';
-import { countOf, escapeMarkdown, formatNumber, formatPercent, formatPeriod, formatShortMoney, joinWords } from '../format';
+import {
+  countOf,
+  escapeMarkdown,
+  formatNumber,
+  formatPercent,
+  formatPeriod,
+  formatShortMoney,
+  joinWords,
+} from '../format';
 
 /** The card lists the rest. */
 const MOST_NAMED = 3;
@@ -9,7 +17,10 @@ const totals = ({ sides, volume }: ProductionRow, side: ProductionCard['queryPar
 
 const share = ({ marketShare }: ProductionRow) => `${formatPercent(marketShare ?? 0)} of the market`;
 
-function describeRows({ type, total, queryParams, data }: ProductionCard, nameOf: (row: ProductionRow) => string) {
+function describeRows(
+  { type, total, queryParams, data }: ProductionCard,
+  nameOf: (row: ProductionRow) => string,
+) {
   const { ids, side, rankBy = 'volume' } = queryParams;
   const field = countOf(total, type === 'agents' ? 'agent' : 'office');
   const shown = data.rows.slice(0, MOST_NAMED);
@@ -24,7 +35,10 @@ function describeRows({ type, total, queryParams, data }: ProductionCard, nameOf
   if (!leader) return [];
   const leads = others[0]?.rank === 1 ? 'shares the lead among' : 'leads';
   const next = joinWords(others.map((row) => `${nameOf(row)} (${totals(row, side)})`));
-  return [`${nameOf(leader)} ${leads} ${field} by ${rankBy}, with ${totals(leader, side)}: ${share(leader)}.`, next && `Next: ${next}.`];
+  return [
+    `${nameOf(leader)} ${leads} ${field} by ${rankBy}, with ${totals(leader, side)}: ${share(leader)}.`,
+    next && `Next: ${next}.`,
+  ];
 }
 
 const describeBasis = ({ closedCount, period }: ProductionCard['data'], scope: string) =>
@@ -37,4 +51,6 @@ export function productionReply(card: ProductionCard) {
 }
 
 export const productionHeadline = (card: ProductionCard) =>
-  `${describeRows(card, ({ name }) => name).join(' ').trim()} ${describeBasis(card.data, card.data.scope)}`;
+  `${describeRows(card, ({ name }) => name)
+    .join(' ')
+    .trim()} ${describeBasis(card.data, card.data.scope)}`;

@@ -19,5 +19,7 @@ export function valueAxis(values: (number | null)[], { fromZero = false, leastSt
   const [low, high] = nice(bottom, top, WANTED_STEPS);
   const step = tickStep(low, high, WANTED_STEPS);
   const first = Math.floor(low / step + 1e-9);
-  return range(first, Math.ceil(high / step - 1e-9) + 1).map((multiple) => Number((multiple * step).toPrecision(12)));
+  return range(first, Math.ceil(high / step - 1e-9) + 1).map((multiple) =>
+    Number((multiple * step).toPrecision(12)),
+  );
 }

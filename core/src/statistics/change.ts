@@ -31,7 +31,10 @@ const lastDayYearBefore = (day: Day) =>
 
 /** The figure on the same dates a year before, if the data covers them all. */
 export function measureYearBefore(market: Market, metric: Metric, when: When): Measure {
-  const { from, to } = { ...when.period, to: coveredPart(market.coverage, when.period)?.to ?? when.period.to };
+  const { from, to } = {
+    ...when.period,
+    to: coveredPart(market.coverage, when.period)?.to ?? when.period.to,
+  };
   const period = { from: addMonths(from, -12), to: lastDayYearBefore(to) };
   if (!isSnapshot(metric) && !covers(market.coverage, period)) return UNKNOWN;
   return market.measure(metric, { period, day: lastDayYearBefore(when.day) });

@@ -46,7 +46,9 @@ export function surveyRecords(records: readonly MarketRecord[]): Omit<Coverage, 
   const mostSalesHave = (field: keyof MarketRecord) =>
     2 * sales.filter((sale) => sale[field] !== null).length > sales.length;
   return {
-    ...(sales.length > 0 ? salesSpan(sales.map(({ closeDay }) => closeDay ?? 0)) : { sales: null, span: null }),
+    ...(sales.length > 0
+      ? salesSpan(sales.map(({ closeDay }) => closeDay ?? 0))
+      : { sales: null, span: null }),
     hasActives: records.some(({ active }) => active),
     hasListDates: mostSalesHave('listDay'),
     hasContractDates: mostSalesHave('contractDay'),

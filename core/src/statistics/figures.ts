@@ -41,13 +41,15 @@ const DEFINITIONS: Record<Metric, Omit<Figure, 'label'>> = {
     shortLabel: 'Median price',
     unit: UNITS.price,
     basis: 'sale',
-    definition: 'The middle close price of the sales that closed in the period, before any seller concessions.',
+    definition:
+      'The middle close price of the sales that closed in the period, before any seller concessions.',
   },
   averagePrice: {
     shortLabel: 'Average price',
     unit: UNITS.price,
     basis: 'sale',
-    definition: 'Dollar volume divided by the sales in it. A few expensive homes move it more than the median.',
+    definition:
+      'Dollar volume divided by the sales in it. A few expensive homes move it more than the median.',
   },
   medianPricePerSqft: {
     shortLabel: 'Price per sq ft',
@@ -79,25 +81,29 @@ const DEFINITIONS: Record<Metric, Omit<Figure, 'label'>> = {
   inventory: {
     shortLabel: 'Inventory',
     unit: UNITS.listings,
-    definition: 'Listings that are active now. Past inventory is rebuilt from listing dates, for the last day of each month.',
+    definition:
+      'Listings that are active now. Past inventory is rebuilt from listing dates, for the last day of each month.',
   },
   monthsOfSupply: {
     shortLabel: 'Months of supply',
     unit: UNITS.months,
     basis: 'sale',
-    definition: 'Active listings divided by the average monthly sales of the last 6 months, whatever the period.',
+    definition:
+      'Active listings divided by the average monthly sales of the last 6 months, whatever the period.',
   },
   medianDom: {
     shortLabel: 'Days on market',
     unit: UNITS.days,
     basis: 'sale',
-    definition: 'The median of the MLS’s days on market for the period’s sales. Where blank, list date to contract date.',
+    definition:
+      'The median of the MLS’s days on market for the period’s sales. Where blank, list date to contract date.',
   },
   saleToList: {
     shortLabel: 'Sale to list',
     unit: UNITS.fraction,
     basis: 'sale',
-    definition: 'Each close price divided by the last list price; then the median. Ratios outside 50% to 150% are left out.',
+    definition:
+      'Each close price divided by the last list price; then the median. Ratios outside 50% to 150% are left out.',
   },
   saleToOriginalList: {
     shortLabel: 'Sale to original',
@@ -115,12 +121,14 @@ const DEFINITIONS: Record<Metric, Omit<Figure, 'label'>> = {
     shortLabel: 'Price cuts',
     unit: UNITS.fraction,
     basis: 'active listing',
-    definition: 'The share of today’s active listings that ask less than their first list price. It has no history.',
+    definition:
+      'The share of today’s active listings that ask less than their first list price. It has no history.',
   },
   expiredCount: {
     shortLabel: 'Expired',
     unit: UNITS.events,
-    definition: 'Listings that expired unsold in the period. Withdrawn and canceled listings are not counted.',
+    definition:
+      'Listings that expired unsold in the period. Withdrawn and canceled listings are not counted.',
   },
 };
 
@@ -171,4 +179,8 @@ export function whoseMarket(monthsOfSupply: number) {
   return tenths(monthsOfSupply) > BALANCED_SUPPLY.most ? 'buyers' : 'balanced';
 }
 
-export const MARKET_LABELS = { sellers: 'seller’s market', balanced: 'balanced market', buyers: 'buyer’s market' };
+export const MARKET_LABELS = {
+  sellers: 'seller’s market',
+  balanced: 'balanced market',
+  buyers: 'buyer’s market',
+};

@@ -23,7 +23,9 @@ export const isOrdered = (groupBy: GroupBy) => groupBy === 'priceRange' || group
 function byPrice(records: Records, { priceBreaks }: StatsQuery, period: Period): Group[] {
   const closed = happenedIn('closeDay', period);
   const prices = records.filter((record) => record.active || closed(record)).map(({ price }) => price);
-  const breaks = priceBreaks ? sort(new Set(priceBreaks)) : roundBreaks(prices.filter((price) => price !== null));
+  const breaks = priceBreaks
+    ? sort(new Set(priceBreaks))
+    : roundBreaks(prices.filter((price) => price !== null));
   const found = group(records, ({ price }) => (price === null ? null : bisectRight(breaks, price)));
   return bandsOf(breaks).map((band, index) => ({
     ...band,
@@ -41,7 +43,11 @@ function byBeds(records: Records): Group[] {
   }));
 }
 
-function byName(records: Records, field: Exclude<GroupBy, 'priceRange' | 'beds'>, named: string[] = []): Group[] {
+function byName(
+  records: Records,
+  field: Exclude<GroupBy, 'priceRange' | 'beds'>,
+  named: string[] = [],
+): Group[] {
   const found = group(records, (record) => record[field]);
   const keys = new Set([...named, ...found.keys()].filter((key) => key !== null));
   return [...keys].map((key) => ({
@@ -53,12 +59,19 @@ function byName(records: Records, field: Exclude<GroupBy, 'priceRange' | 'beds'>
 }
 
 /** A listing that lacks the field is in no group. */
-export function splitIntoGroups(records: Records, query: StatsQuery, groupBy: GroupBy, period: Period): Group[] {
+export function splitIntoGroups(
+  records: Records,
+  query: StatsQuery,
+  groupBy: GroupBy,
+  period: Period,
+): Group[] {
   const { criteria } = query;
   if (groupBy === 'priceRange') return byPrice(records, query, period);
   if (groupBy === 'beds') return byBeds(records);
   if (groupBy === 'type' || !criteria.anyPlace || !criteria[groupBy])
     return byName(records, groupBy, criteria[groupBy]);
   // "Lakemont against 78710": each place whole, whatever its kind.
-  return PLACE_FIELDS.flatMap((field) => byName(records, field, criteria[field]).filter(({ named }) => named));
+  return PLACE_FIELDS.flatMap((field) =>
+    byName(records, field, criteria[field]).filter(({ named }) => named),
+  );
 }

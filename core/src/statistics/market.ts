@@ -3,7 +3,14 @@ import { lastMonths } from '../calendar';
 import { type Day, type Figures, Metric, type Period } from '../contracts';
 import { type Coverage, coveredPart, covers } from './coverage';
 import { mean, type Measure, tally, UNKNOWN } from './measures';
-import { type DayNumber, dayNumber, dayNumbers, type EventDay, happenedIn, type MarketRecord } from './records';
+import {
+  type DayNumber,
+  dayNumber,
+  dayNumbers,
+  type EventDay,
+  happenedIn,
+  type MarketRecord,
+} from './records';
 import {
   COUNT_RULES,
   hasPriceCut,
@@ -28,7 +35,10 @@ export interface When {
 export const atEndOf = (period: Period): When => ({ period, day: period.to });
 
 export function byMetric<Value>(valueOf: (metric: Metric) => Value) {
-  return Object.fromEntries(Metric.options.map((metric) => [metric, valueOf(metric)])) as Record<Metric, Value>;
+  return Object.fromEntries(Metric.options.map((metric) => [metric, valueOf(metric)])) as Record<
+    Metric,
+    Value
+  >;
 }
 
 function once<Key, Value>(make: (key: Key) => Value) {
@@ -89,8 +99,14 @@ export class Market {
   /** The listings that a figure is made of, latest first. */
   listingsBehind(metric: Metric, when: When) {
     if (this.measure(metric, when).value === null) return [];
-    const latest = isCountMetric(metric) ? COUNT_RULES[metric].on : isSalesMetric(metric) ? 'closeDay' : 'listDay';
-    return this.records.filter(this.countsIn(metric, when)).sort((a, b) => (b[latest] ?? 0) - (a[latest] ?? 0));
+    const latest = isCountMetric(metric)
+      ? COUNT_RULES[metric].on
+      : isSalesMetric(metric)
+        ? 'closeDay'
+        : 'listDay';
+    return this.records
+      .filter(this.countsIn(metric, when))
+      .sort((a, b) => (b[latest] ?? 0) - (a[latest] ?? 0));
   }
 
   private countsIn(metric: Metric, { period, day }: When): (record: MarketRecord) => boolean {
@@ -127,14 +143,14 @@ export class Market {
   }
 
   private priceCuts() {
-    return this.actives
-      .map(hasPriceCut)
-      .filter((cut) => cut !== null);
+    return this.actives.map(hasPriceCut).filter((cut) => cut !== null);
   }
 
   private readonly eventDays = once((event: EventDay) => sortedDays(this.records, event));
 
-  private readonly spellDays = once((end: 'listDay' | 'leftDay') => sortedDays(this.records.filter(hasSpell), end));
+  private readonly spellDays = once((end: 'listDay' | 'leftDay') =>
+    sortedDays(this.records.filter(hasSpell), end),
+  );
 
   private readonly salesValues = once((of: SalesRule['of']) => {
     const days: DayNumber[] = [];

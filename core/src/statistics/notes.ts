@@ -40,11 +40,14 @@ function sampleNotes({ metric, counts, figures }: Unnoted): Note[] {
 
 function groupNotes({ groupBy, groups = [], figures }: Unnoted, leftOut: number): Note[] {
   if (!groupBy) return [];
-  if (leftOut > 0) return [`Only the ${groups.length} busiest of ${countOf(groups.length + leftOut, 'area')} are shown.`];
+  if (leftOut > 0)
+    return [`Only the ${groups.length} busiest of ${countOf(groups.length + leftOut, 'area')} are shown.`];
   const grouped = groups.reduce((sum, group) => sum + (group.figures.closedCount ?? 0), 0);
   const ungrouped = (figures.closedCount ?? 0) - grouped;
   const field = groupBy === 'priceRange' ? 'price' : GROUP_LABELS[groupBy];
-  return [ungrouped > 0 && `The breakdown leaves out ${countOf(ungrouped, 'sale')} with no ${field} recorded.`];
+  return [
+    ungrouped > 0 && `The breakdown leaves out ${countOf(ungrouped, 'sale')} with no ${field} recorded.`,
+  ];
 }
 
 export function statsNotes(coverage: Coverage, data: Unnoted, groupsLeftOut: number) {
@@ -59,7 +62,9 @@ export function statsNotes(coverage: Coverage, data: Unnoted, groupsLeftOut: num
     missingDataNote(coverage, figures[metric] === null ? metric : 'inventory'),
     ...sampleNotes(data),
     ...groupNotes(data, groupsLeftOut),
-    trend.length === MOST_TREND_MONTHS && coveredFrom.slice(0, 7) < first && 'The trend shows the last five years.',
+    trend.length === MOST_TREND_MONTHS &&
+      coveredFrom.slice(0, 7) < first &&
+      'The trend shows the last five years.',
     isRebuilt &&
       `Past inventory is rebuilt from listing dates${coverage.hasExpirations ? '' : ', and runs low: the data has no expired listings'}.`,
   ]);

@@ -58,7 +58,8 @@ function timeline({ status, daysOnMarket, ...dates }: RecordSource) {
   const dom = [daysOnMarket, daysToContract].find((days) => days !== null && days >= 0) ?? null;
   const byDom = listDay !== null && dom !== null ? listDay + dom : null;
   // Many MLSs give a sale's closing as its off-market date, weeks after it left the market.
-  const leftDay = contractDay ?? (status === 'closed' ? (byDom ?? offMarketDay ?? closeDay) : (offMarketDay ?? byDom));
+  const leftDay =
+    contractDay ?? (status === 'closed' ? (byDom ?? offMarketDay ?? closeDay) : (offMarketDay ?? byDom));
   const expiredDay = status === 'expired' ? leftDay : null;
   return { listDay, contractDay, closeDay, expiredDay, dom, leftDay: status === 'active' ? null : leftDay };
 }

@@ -27,7 +27,13 @@ const TO_CLIENT: Voice = {
 };
 
 /** What a client asks about next. */
-const CLIENT_FIGURES: Metric[] = ['medianPrice', 'medianPricePerSqft', 'medianDom', 'saleToList', 'inventory'];
+const CLIENT_FIGURES: Metric[] = [
+  'medianPrice',
+  'medianPricePerSqft',
+  'medianDom',
+  'saleToList',
+  'inventory',
+];
 
 const paragraphs = (all: Note[][]) =>
   all
@@ -47,8 +53,12 @@ function story(card: StatsCard, voice: Voice): Note[][] {
 /** Markdown: the answer, then what it means. */
 export function statsReply(card: StatsCard) {
   const { metric, counts, figures } = card.data;
-  const isThin = isSmallSample(metric, counts[metric]) || (figures[metric] === null && figures.closedCount === 0);
-  return paragraphs([...story(card, TO_AGENT), [isThin && 'A wider area or a longer period would give a steadier figure.']]);
+  const isThin =
+    isSmallSample(metric, counts[metric]) || (figures[metric] === null && figures.closedCount === 0);
+  return paragraphs([
+    ...story(card, TO_AGENT),
+    [isThin && 'A wider area or a longer period would give a steadier figure.'],
+  ]);
 }
 
 /** One plain sentence, for lists and for a model's memory of the thread. */
@@ -60,7 +70,10 @@ export function clientSummary(card: StatsCard) {
   const { metric, figures, counts, notes, invented } = card.data;
   const others = CLIENT_FIGURES.filter(
     (each) => each !== metric && figures[each] !== null && !isSmallSample(each, counts[each]),
-  ).map((each) => `• ${each === 'inventory' ? 'For sale now' : FIGURES[each].label}: ${TO_CLIENT.figure(each, figures[each])}`);
+  ).map(
+    (each) =>
+      `• ${each === 'inventory' ? 'For sale now' : FIGURES[each].label}: ${TO_CLIENT.figure(each, figures[each])}`,
+  );
   const source = `Source: ${invented ? 'invented demo data' : 'MLS data'} as of ${formatDay(card.dataDate)}.`;
   return paragraphs([...story(card, TO_CLIENT), [others.join('\n')], [...notes, source]]);
 }

@@ -74,7 +74,12 @@ export function comparisonSentences({ metric, periods, changes, asOf }: StatsDat
   const isPast = main && isSnapshot(metric) && main.period.to < asOf;
   const compared = others.map((other) =>
     other.change
-      ? changeSentence(metric, other.change, `${isSnapshot(metric) ? `on ${formatDay(other.period.to)}` : `in ${formatPeriod(other.period)}`}`, voice)
+      ? changeSentence(
+          metric,
+          other.change,
+          `${isSnapshot(metric) ? `on ${formatDay(other.period.to)}` : `in ${formatPeriod(other.period)}`}`,
+          voice,
+        )
       : valueIn(other),
   );
   const yearly = changes[metric] && changeSentence(metric, changes[metric], 'a year earlier', voice);
@@ -93,10 +98,14 @@ export function groupsSentence({ metric, groupBy, groups = [] }: StatsData, voic
   if (known.length === 0) return null;
   if (known.length <= MOST_NAMED) return `${by}: ${joinWords(known.map(named))}.`;
   const solid = known.filter(({ count }) => !isSmallSample(metric, count));
-  const ranked = [...(solid.length > 1 ? solid : known)].sort((a, b) => (b.figures[metric] ?? 0) - (a.figures[metric] ?? 0));
+  const ranked = [...(solid.length > 1 ? solid : known)].sort(
+    (a, b) => (b.figures[metric] ?? 0) - (a.figures[metric] ?? 0),
+  );
   const [highest, lowest] = [ranked[0], ranked.at(-1)];
   const aside = ranked.length < known.length ? ', small samples aside' : '';
-  return highest && lowest && `${by}${aside}, the highest is ${named(highest)} and the lowest is ${named(lowest)}.`;
+  return (
+    highest && lowest && `${by}${aside}, the highest is ${named(highest)} and the lowest is ${named(lowest)}.`
+  );
 }
 
 /** Where the line stands and where it has been, from whole months with enough behind them. */
@@ -106,8 +115,11 @@ export function trendSentence({ data: { metric, trend }, queryParams }: StatsCar
   );
   if (!queryParams.trend || solid.length < 3) return null;
   const ranked = [...solid].sort((a, b) => (a.figures[metric] ?? 0) - (b.figures[metric] ?? 0));
-  const point = (month = solid[0]) => month && `${voice.figure(metric, month.figures[metric])} in ${formatMonth(month.key)}`;
-  const each = queryParams.rollingMonths ? `Over rolling ${queryParams.rollingMonths}-month windows` : 'By month';
+  const point = (month = solid[0]) =>
+    month && `${voice.figure(metric, month.figures[metric])} in ${formatMonth(month.key)}`;
+  const each = queryParams.rollingMonths
+    ? `Over rolling ${queryParams.rollingMonths}-month windows`
+    : 'By month';
   return `${each}, it ranged from ${point(ranked[0]) ?? ''} to ${point(ranked.at(-1)) ?? ''}.`;
 }
 
@@ -120,17 +132,25 @@ export function mixSentence({ metric, changes, periods }: StatsData): Note {
   if (!isPrice || !price || !perSqft || periods.length > 1 || perSqft.verdict === 'tooFew') return null;
   const moved = `Price per sq ft is ${perSqft.verdict} ${formatChangeSize('medianPricePerSqft', perSqft)}`;
   if (!isClear(price))
-    return isClear(perSqft) && `${moved}, though, so a change in which homes sold may be hiding a move in prices.`;
+    return (
+      isClear(perSqft) && `${moved}, though, so a change in which homes sold may be hiding a move in prices.`
+    );
   if (perSqft.verdict === price.verdict)
     return `${moved}, so prices themselves ${price.verdict === 'up' ? 'rose' : 'fell'}, not only the mix of homes sold.`;
   return `${isClear(perSqft) ? moved : 'Price per sq ft shows no clear change'}, so this may reflect which homes sold more than a move in prices.`;
 }
 
-export function marketSentence({ metric, figures: { monthsOfSupply }, counts }: StatsData, voice: Voice): Note {
+export function marketSentence(
+  { metric, figures: { monthsOfSupply }, counts }: StatsData,
+  voice: Voice,
+): Note {
   if (monthsOfSupply === null || isSmallSample('monthsOfSupply', counts.monthsOfSupply)) return null;
   const side = whoseMarket(monthsOfSupply);
   const { least, most } = BALANCED_SUPPLY;
   const rule = { sellers: `under ${least}`, balanced: `${least} to ${most}`, buyers: `over ${most}` }[side];
-  const subject = metric === 'monthsOfSupply' ? 'That makes it' : `With ${formatFigure('monthsOfSupply', monthsOfSupply)} of supply today, it is`;
+  const subject =
+    metric === 'monthsOfSupply'
+      ? 'That makes it'
+      : `With ${formatFigure('monthsOfSupply', monthsOfSupply)} of supply today, it is`;
   return `${subject} a ${voice.stress(MARKET_LABELS[side])}, by the rule of thumb of ${rule} months.`;
 }

@@ -1,6 +1,16 @@
 import { descending, sort } from 'd3-array';
 import { lastMonths } from '../calendar';
-import { type Day, type Evidence, type GroupBy, Metric, type Period, type StatsData, type StatsGroup, type StatsPeriod, type StatsQuery } from '../contracts';
+import {
+  type Day,
+  type Evidence,
+  type GroupBy,
+  Metric,
+  type Period,
+  type StatsData,
+  type StatsGroup,
+  type StatsPeriod,
+  type StatsQuery,
+} from '../contracts';
 import { areComparable, changeBetween, yearOverYear } from './change';
 import { type Group, isOrdered, splitIntoGroups } from './groups';
 import { atEndOf, byMetric, figuresOf, Market, type When } from './market';
@@ -54,7 +64,8 @@ function buildGroups(market: Market, groupBy: GroupBy, asked: Asked) {
     }),
   }));
   const value = (group: StatsGroup) => group.figures[metric] ?? -1;
-  if (!isOrdered(groupBy)) groups.sort((a, b) => descending(value(a), value(b)) || a.label.localeCompare(b.label));
+  if (!isOrdered(groupBy))
+    groups.sort((a, b) => descending(value(a), value(b)) || a.label.localeCompare(b.label));
   return { groups, leftOut: present.length - kept.length };
 }
 
@@ -75,7 +86,11 @@ export interface StatsContext {
 }
 
 /** Every figure on a stats card, from the listings in the query's scope. */
-export function buildStats(market: Market, query: StatsQuery, { today, scope, invented }: StatsContext): StatsData {
+export function buildStats(
+  market: Market,
+  query: StatsQuery,
+  { today, scope, invented }: StatsContext,
+): StatsData {
   const { coverage } = market;
   const metric = leadMetric(query);
   const period = periodAsked(query.period, today);
@@ -84,7 +99,9 @@ export function buildStats(market: Market, query: StatsQuery, { today, scope, in
   const groupBy = groupingOf(query);
   const breakdown = groupBy && buildGroups(market, groupBy, { query, metric, when, months });
   const measures = market.measures(when);
-  const changes = Metric.options.map((each) => [each, yearOverYear(market, each, when, measures[each])] as const);
+  const changes = Metric.options.map(
+    (each) => [each, yearOverYear(market, each, when, measures[each])] as const,
+  );
   const others = (query.comparePeriods ?? []).map((other) => periodAsked(other, today));
   const data = {
     metric,

@@ -1,5 +1,6 @@
 import type { Query } from '@mls/core/contracts';
 import type { Turn } from '../conversations/responder';
+import { answerProduction, answerStats } from '../market';
 import type { Answer } from './answer';
 
 /** The one way from a Query to its answer, however the question was read. */
@@ -9,11 +10,11 @@ export function runQuery(query: Query, turn: Turn): Promise<Answer> {
       return pending(turn);
 
     case 'stats':
-      return pending(turn);
+      return answerStats(query, turn);
 
     case 'agents':
     case 'offices':
-      return pending(turn);
+      return answerProduction(query, turn);
 
     case 'comps':
       return pending(turn);

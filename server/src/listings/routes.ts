@@ -16,7 +16,7 @@ import { findListing, listMatches } from './search';
 const SEARCH_PAGE = 25;
 const MY_LISTINGS_PAGE = 100;
 
-const Offset = z
+export const Offset = z
   .string()
   .regex(/^\d{1,9}$/, 'Use a nextCursor from an earlier page.')
   .transform(Number)

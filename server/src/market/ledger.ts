@@ -35,7 +35,7 @@ function sharingText() {
 async function readRecords(mls: Mls) {
   const records: MarketRecord[] = [];
   const shareText = sharingText();
-  for (let after: SQL | undefined; ; ) {
+  for (let after: SQL | undefined; ;) {
     const rows: RecordSource[] = await mls.select(COLUMNS, after).orderBy(listings.listingKey).limit(PAGE);
     for (const row of rows) {
       shareText(row);

@@ -37,7 +37,9 @@ export async function findNames(mls: Mls, role: Role, ids: string[] = []) {
   const missing = ids.filter((id) => !known.some((row) => row.id === id));
   const { id, name } = ON_LISTINGS[role];
   const listed: Named[] =
-    missing.length > 0 ? await mls.select({ id, name }, inArray(id, missing), isNotNull(name)).groupBy(id, name) : [];
+    missing.length > 0
+      ? await mls.select({ id, name }, inArray(id, missing), isNotNull(name)).groupBy(id, name)
+      : [];
   return new Map([...listed, ...known].map((row) => [row.id, row]));
 }
 

@@ -9,7 +9,8 @@ import type { Mls } from '../listings/mls';
 import { findNames, nameScope } from './names';
 import { openMarket } from './scope';
 
-const LIMITS = 'Each side counts the full price. Only this MLS is covered, and a team’s sales may stand under its leader.';
+const LIMITS =
+  'Each side counts the full price. Only this MLS is covered, and a team’s sales may stand under its leader.';
 
 async function productionCard(mls: Mls, query: ProductionQuery): Promise<ProductionCard> {
   const role = query.kind === 'agents' ? 'agent' : 'office';
@@ -29,16 +30,35 @@ async function productionCard(mls: Mls, query: ProductionQuery): Promise<Product
     const { name, officeName = null } = names.get(standing.id) ?? {};
     return { ...standing, name: name ?? `ID ${standing.id}`, officeName };
   });
-  const lacksBuyers = sales.length > 0 && sales.every((sale) => (sale.buyerAgentId ?? sale.buyerOfficeId) === null);
+  const lacksBuyers =
+    sales.length > 0 && sales.every((sale) => (sale.buyerAgentId ?? sale.buyerOfficeId) === null);
   const notes = sentences([
     officeIds &&
-      `Only sides closed at ${joinWords(officeIds.map((id) => officeNames.get(id)?.name ?? `office ${id}`), 'or')} count.`,
+      `Only sides closed at ${joinWords(
+        officeIds.map((id) => officeNames.get(id)?.name ?? `office ${id}`),
+        'or',
+      )} count.`,
     coverageNote(market.coverage, [period]),
     lacksBuyers && 'The data does not name the buying side of these sales.',
     LIMITS,
   ]);
-  const data = { scope: await nameScope(mls, scope), period, closedCount: sales.length, invented: mls.row.invented, rows, notes };
-  const card = { type: query.kind, queryParams: query, resultIds: ids, total: producers, dataDate: mls.dataDate, summary: '', data };
+  const data = {
+    scope: await nameScope(mls, scope),
+    period,
+    closedCount: sales.length,
+    invented: mls.row.invented,
+    rows,
+    notes,
+  };
+  const card = {
+    type: query.kind,
+    queryParams: query,
+    resultIds: ids,
+    total: producers,
+    dataDate: mls.dataDate,
+    summary: '',
+    data,
+  };
   return { ...card, summary: productionHeadline(card) };
 }
 
@@ -47,7 +67,8 @@ export const answerProduction: Answerer<ProductionQuery> = async (query, { agent
   if (card.total > 0) return { outcome: 'answered', text: productionReply(card), cards: [card] };
   const { scope, period, closedCount, notes } = card.data;
   const sales = `sales of ${scope} from ${formatPeriod(period)}`;
-  const reason = closedCount === 0 ? `I found no ${sales}.` : `No ${query.kind} are credited with the ${sales}.`;
+  const reason =
+    closedCount === 0 ? `I found no ${sales}.` : `No ${query.kind} are credited with the ${sales}.`;
   const text = [reason, ...notes.filter((note) => note !== LIMITS)].join(' ');
   return { outcome: 'noResults', text: escapeMarkdown(text) };
 };
