@@ -1,0 +1,146 @@
+import { eq } from 'drizzle-orm';
+import { describe, expect, test } from 'vitest';
+import { namesAgree } from '../../src/accounts/roster';
+import { verifications } from '../../src/accounts/schema';
+import { afterDataLoad } from '../../src/listings/after-load';
+import { members, mlses } from '../../src/listings/schema';
+import { runCli } from '../support/cli';
+import { useMailbox } from '../support/mailbox';
+import { useServer } from '../support/server';
+import { signIn } from '../support/sign-in';
+
+const mailbox = useMailbox();
+const server = useServer(() => ({ SMTP_URL: mailbox.url() }));
+
+const ROSTER = [
+  { memberId: 'A1', fullName: 'Inés Muñoz', email: 'Ines@Example.com' },
+  { memberId: 'A2', fullName: 'Lou Gone', email: 'lou@example.com', active: false },
+  { memberId: 'A3', fullName: 'Ned Nomail' },
+  { memberId: 'NONMEM', fullName: 'Non Member', email: 'non@example.com' },
+];
+
+let count = 0;
+const newUser = (email = `user${++count}@example.com`) => signIn(server.url, mailbox, email);
+const ask = async (user, mls, memberId, legalName) =>
+  (
+    await user.post('/mls/verifications', {
+      mlsId: mls.id,
+      memberId,
+      legalName,
+      brokerageName: 'Quarry Realty',
+    })
+  ).body;
+const canChat = async (user) => (await user.get('/conversations')).status === 200;
+
+describe('with a roster', () => {
+  test("the roster's own email is verified at once", async () => {
+    const [mls, user] = [await server.addMls({ members: ROSTER }), await newUser('ines@example.com')];
+    expect((await user.get('/conversations')).body.code).toBe('locked');
+    expect(await ask(user, mls, 'a1', 'Ines Maria Munoz')).toMatchObject({
+      status: 'verified',
+      memberId: 'A1',
+    });
+    expect((await user.get('/me')).body).toMatchObject({
+      mlsStatus: 'verified',
+      brokerageName: 'Quarry Realty',
+      mls: { id: mls.id },
+    });
+  });
+
+  test("any other email needs the code that goes to the roster's", async () => {
+    const [mls, user] = [await server.addMls({ members: ROSTER }), await newUser()];
+    expect(await ask(user, mls, 'A1', 'Inés Muñoz')).toMatchObject({
+      status: 'pending',
+      codeSentTo: 'i•••@example.com',
+    });
+    expect(await canChat(user)).toBe(false);
+
+    const code = mailbox.codeFor('ines@example.com');
+    const stranger = await newUser();
+    await ask(stranger, mls, 'A1', 'Inés Muñoz');
+    expect((await stranger.post('/mls/verifications/confirm', { code })).status).toBe(400);
+    expect((await user.post('/mls/verifications/confirm', { code })).body.status).toBe('verified');
+  });
+
+  test('a wrong name, an unknown id, a former member and a placeholder are rejected alike, and may try again', async () => {
+    const [mls, user] = [await server.addMls({ members: ROSTER }), await newUser()];
+    const requests = [
+      ['A1', 'Someone Else'],
+      ['A9', 'Inés Muñoz'],
+      ['A2', 'Lou Gone'],
+      ['NONMEM', 'Non Member'],
+    ];
+    for (const [memberId, name] of requests) {
+      expect(await ask(user, mls, memberId, name)).toMatchObject({
+        status: 'rejected',
+        rejectReason: expect.stringMatching(/^No active member/),
+      });
+    }
+    expect(await ask(user, mls, 'A3', 'Ned Nomail')).toMatchObject({ status: 'pending', codeSentTo: null });
+  });
+});
+
+test('with no roster, the operator approves or rejects by a command while the server runs', async () => {
+  const [mls, user] = [await server.addMls(), await newUser('pat@example.com')];
+  expect((await ask(user, mls, 'B7', 'Pat Lee')).status).toBe('pending');
+  expect((await runCli(server.env, 'user', 'list')).stdout).toContain(
+    '{"email":"pat@example.com","status":"pending"',
+  );
+
+  await runCli(server.env, 'user', 'reject', 'pat@example.com', '--reason', 'Send your license.');
+  expect((await user.get('/mls/verifications/latest')).body.rejectReason).toBe('Send your license.');
+  await runCli(server.env, 'user', 'approve', 'pat@example.com');
+  expect(await canChat(user)).toBe(true);
+});
+
+describe('the 30-day check', () => {
+  const daysAgo = (days) => new Date(Date.now() - days * 86_400_000).toISOString();
+
+  async function checkedDaysAgo(days, data = { members: ROSTER }) {
+    const mls = await server.addMls(data);
+    const agent = await server.agentIn(mls, 'A1');
+    const conversationId = await agent.newConversation();
+    await server.db
+      .update(verifications)
+      .set({ checkedAt: daysAgo(days) })
+      .where(eq(verifications.mlsId, mls.id));
+    return { mls, agent, conversationId };
+  }
+
+  test('renews a member who is still on the roster', async () => {
+    const { agent } = await checkedDaysAgo(31);
+    const { status, checkedAt } = (await agent.get('/mls/verifications/latest')).body;
+    expect([status, checkedAt > daysAgo(1)]).toEqual(['verified', true]);
+  });
+
+  test('expires a member who cannot be checked, and not before the day', async () => {
+    expect(await canChat((await checkedDaysAgo(29, {})).agent)).toBe(true);
+    expect((await (await checkedDaysAgo(30, {})).agent.get('/me')).body.mlsStatus).toBe('expired');
+
+    const { mls, agent } = await checkedDaysAgo(31);
+    await server.db
+      .update(mlses)
+      .set({ rosterLoadedAt: daysAgo(31) })
+      .where(eq(mlses.id, mls.id));
+    expect(await canChat(agent)).toBe(false);
+  });
+
+  test('locks out a member who has left at the next load, and keeps their conversations', async () => {
+    const { mls, agent, conversationId } = await checkedDaysAgo(1);
+    await server.db.update(members).set({ active: false }).where(mls.owns(members));
+    await afterDataLoad(server.services, mls.id);
+    expect((await agent.get('/conversations')).body.code).toBe('locked');
+
+    await runCli(server.env, 'user', 'approve', (await agent.get('/me')).body.email);
+    expect((await agent.get('/conversations')).body.items.map(({ id }) => id)).toEqual([conversationId]);
+  });
+});
+
+test.each([
+  ['Robert J. O’Neil Jr.', "Bob O'Neil", true],
+  ['Mei Chen-Alvarez', 'Alvarez, Mei', true],
+  ['Bob Neil', "Bob O'Neil", false],
+  ['Inés', 'Inés Muñoz', false],
+])('the legal name %s against the roster name %s: %s', (legalName, rosterName, agrees) => {
+  expect(namesAgree(legalName, rosterName)).toBe(agrees);
+});
