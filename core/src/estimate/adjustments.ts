@@ -1,7 +1,7 @@
 import { AdjustmentKind, type AdjustmentLine } from '../contracts';
 import { type ByFact, FACT_NAMES, FACTS } from './facts';
 import { meanOf, sumOf } from './numbers';
-import { effectOf, type Rates } from './rates';
+import { effectOf, levelOn, type Rates } from './rates';
 
 /** One side of a comparison. `location` is the log price of its place, where that can be told. */
 export interface Side {
@@ -19,7 +19,7 @@ const MOST_CAUSES = 3;
 
 /** What one kind of difference does to the log price. A fact that either side lacks earns nothing. */
 function step(rates: Rates, kind: AdjustmentKind, comp: Side, subject: Side) {
-  if (kind === 'market') return effectOf(rates, 'day', subject.day) - effectOf(rates, 'day', comp.day);
+  if (kind === 'market') return levelOn(rates, subject.day) - levelOn(rates, comp.day);
   if (kind === 'location')
     return subject.location === null || comp.location === null ? 0 : subject.location - comp.location;
   return sumOf(FACT_NAMES, (name) => {

@@ -7,7 +7,7 @@ import { krige } from './kriging';
 import { type FindNeighbors, LEAST_NEIGHBORS, neighborFinder } from './neighbors';
 import { huberWeight, sumOf } from './numbers';
 import { isDwelling, type Sale } from './sales';
-import { dayNumber, DAYS_PER_YEAR, type Evidence, placeOf, type Site } from './site';
+import { dayNumber, DAYS_PER_YEAR, DAYS_TO_CLOSE, type Evidence, placeOf, type Site } from './site';
 import { surveyor } from './survey';
 import { valueSite } from './valuation';
 
@@ -76,7 +76,9 @@ export class FittedEstimator implements Estimator {
     const barred = new Set([...ownSales, ...comps.flatMap((comp) => (comp.included ? [] : comp.listingKey))]);
     const near = (site: Site) => this.findNeighbors(site, (sale) => !barred.has(sale.listingKey));
     const survey =
-      isDwelling(subject) && daysOld <= DAYS_PER_YEAR ? this.survey(subject, dayNumber(today), near) : null;
+      isDwelling(subject) && daysOld <= DAYS_PER_YEAR
+        ? this.survey(subject, dayNumber(today) + DAYS_TO_CLOSE, near)
+        : null;
     if (!survey?.neighbors.some((sale) => sale.type === subject.propertyType))
       return unavailable('noSimilarSales');
 

@@ -55,6 +55,12 @@ const within = (value: number | null, least: number, most: number) =>
 
 const logOf = (value: number | null) => (value === null ? null : Math.log(value));
 
+/** A condo's lot is its building's, or blank. All count alike. */
+const CONDO_LOT_SQFT = 1000;
+
+const ownLot = ({ propertyType, lotSqft }: Home) =>
+  propertyType === 'condo' ? CONDO_LOT_SQFT : within(lotSqft, 100, Infinity);
+
 const basementShare = ({ belowGradeSqft, livingSqft }: Home) =>
   belowGradeSqft === null || !livingSqft ? null : within(belowGradeSqft / livingSqft, 0, 3);
 
@@ -72,7 +78,7 @@ const isType = (type: ListingType): Fact => ({
 
 const TABLE = {
   size: { kind: 'size', read: (home) => logOf(within(home.livingSqft, 100, 100_000)), rises: true },
-  lot: { kind: 'lot', read: (home) => logOf(within(home.lotSqft, 100, Infinity)), rises: true },
+  lot: { kind: 'lot', read: (home) => logOf(ownLot(home)), rises: true },
   yearBuilt: { kind: 'age', read: (home) => within(home.yearBuilt, 1600, 2100) },
   beds: { kind: 'rooms', read: (home) => within(home.beds, 0, 20) },
   baths: { kind: 'rooms', read: (home) => within(home.bathsTotal, 0.5, 20), rises: true },

@@ -1,11 +1,12 @@
 import { median, quantile } from 'simple-statistics';
 import type { Day } from '../contracts';
-import { type Kernel, tuneKernel } from './kriging';
+import type { Kernel } from './kernel';
+import { tuneKernel } from './kriging';
 import { LEAST_NEIGHBORS, neighborFinder } from './neighbors';
 import { evenSample, meanOf, robustSpread, trimmed } from './numbers';
 import { fitRates, ratedValue } from './rates';
 import { chooseReading, type Reading, type RecordedSale, toSoldSites, usableSales } from './sales';
-import type { Evidence, SoldSite } from './site';
+import { DAYS_TO_CLOSE, type Evidence, type SoldSite } from './site';
 import { boost, type Boosting } from './trees';
 import { firstLook, type Market, valueSite } from './valuation';
 
@@ -122,7 +123,7 @@ function trial(sites: SoldSite[]) {
   const fitted = fitMarket(sites.slice(0, -heldBack), TREE_ROWS.trial);
   if (!fitted) return null;
 
-  const day = fitted.sales.at(-1)?.day ?? 0;
+  const day = (fitted.sales.at(-1)?.day ?? 0) + DAYS_TO_CLOSE;
   const tests = evenSample(sites.slice(-heldBack), TESTED.most).flatMap((sale) => {
     const site = { type: sale.type, place: sale.place, facts: sale.facts, day };
     const neighbors = fitted.findNeighbors(site, () => true);

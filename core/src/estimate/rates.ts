@@ -4,9 +4,19 @@ import { LeastSquares } from './least-squares';
 import { clamp, groupBy, huberWeight, meanOf, robustSpread, sumOf } from './numbers';
 import { DAYS_PER_YEAR, type Site, type SoldSite } from './site';
 
+/** The date as the rates see it: a trend, and two waves that make a yearly season. */
+const CLOCKS = {
+  day: (day: number) => day,
+  spring: (day: number) => Math.sin((2 * Math.PI * day) / DAYS_PER_YEAR),
+  winter: (day: number) => Math.cos((2 * Math.PI * day) / DAYS_PER_YEAR),
+};
+type Clock = keyof typeof CLOCKS;
+
+const isClock = (of: Segment['of']): of is Clock => of === 'day' || of === 'spring' || of === 'winter';
+
 /** One straight piece of a rate: the log price rises by `rise` as the fact goes from `from` to `to`. */
 interface Segment {
-  of: FactName | 'day';
+  of: FactName | Clock;
   from: number;
   to: number;
   rise: number;
@@ -20,12 +30,14 @@ export type Rates = Segment[];
 const KNOT_QUANTILES = [0.002, 0.05, 0.2, 0.4, 0.6, 0.8, 0.95, 0.998];
 const DAYS_PER_SEGMENT = 30;
 const MOST_TIME_SEGMENTS = 48;
+const CARRIED_DAYS = 90;
+const USUAL_SEASON = 0.02;
 
 /** What a rise and a bend are expected to be before any sale is seen, in log price. */
 const USUAL_RISE = 0.1;
 const USUAL_BEND = 0.03;
-const USUAL_MONTHLY_MOVE = 0.015;
-const USUAL_MONTHLY_BEND = 0.01;
+const USUAL_MONTHLY_MOVE = 0.012;
+const USUAL_MONTHLY_BEND = 0.002;
 const FIRST_SPREAD = 0.15;
 
 const HALF_LIFE_YEARS = 4;
@@ -43,11 +55,17 @@ function progress({ from, to, open }: Segment, value: number) {
   );
 }
 
-const valueIn = (site: Site, { of }: Segment) => (of === 'day' ? site.day : site.facts[of]);
+const valueIn = (site: Site, { of }: Segment) => (isClock(of) ? CLOCKS[of](site.day) : site.facts[of]);
 
-/** The log price that the rates give one fact's value, or one day. Only differences mean anything. */
-export const effectOf = (rates: Rates, of: Segment['of'], value: number) =>
+/** The log price that the rates give one fact's value. Only differences mean anything. */
+export const effectOf = (rates: Rates, of: FactName, value: number) =>
   sumOf(rates, (segment) => (segment.of === of ? segment.rise * progress(segment, value) : 0));
+
+/** The market's level on a day, in log price. */
+export const levelOn = (rates: Rates, day: number) =>
+  sumOf(rates, (segment) =>
+    isClock(segment.of) ? segment.rise * progress(segment, CLOCKS[segment.of](day)) : 0,
+  );
 
 export const ratedValue = (rates: Rates, site: Site) =>
   sumOf(rates, (segment) => segment.rise * progress(segment, valueIn(site, segment)));
@@ -69,10 +87,14 @@ function timeSegments(sales: readonly SoldSite[]) {
   const first = sales[0]?.day ?? 0;
   const span = (sales.at(-1)?.day ?? 0) - first;
   const count = Math.min(MOST_TIME_SEGMENTS, Math.floor(span / DAYS_PER_SEGMENT));
-  return between(
-    'day',
-    Array.from({ length: count + 1 }, (_, step) => first + (span * step) / count),
-  );
+  const knots = Array.from({ length: count + 1 }, (_, step) => first + (span * step) / count);
+  return [...between('spring', [-1, 1]), ...between('winter', [-1, 1]), ...between('day', knots)];
+}
+
+/** Carries the last year's trend on for a while, since the newest sale is always some weeks old. */
+function carriedTrend(rates: Rates, latest: number): Segment {
+  const pace = (levelOn(rates, latest) - levelOn(rates, latest - DAYS_PER_YEAR)) / DAYS_PER_YEAR;
+  return { of: 'day', from: latest, to: latest + CARRIED_DAYS, rise: pace * CARRIED_DAYS };
 }
 
 /** Sales grouped by the smallest area that holds several, so that no rate takes credit for a location. */
@@ -116,7 +138,11 @@ function addPriors(problem: LeastSquares, segments: Segment[], spread: number) {
     const width = segment.to - segment.from;
     const months = width / DAYS_PER_SEGMENT;
     const isTime = segment.of === 'day';
-    const rise = isTime ? USUAL_MONTHLY_MOVE * months : USUAL_RISE * (segment.of === 'size' ? 3 : 1);
+    const rise = isTime
+      ? USUAL_MONTHLY_MOVE * months
+      : isClock(segment.of)
+        ? USUAL_SEASON
+        : USUAL_RISE * (segment.of === 'size' ? 3 : 1);
     problem.penalize([[index, 1]], (spread / rise) ** 2);
 
     const before = segments[index - 1];
@@ -137,7 +163,7 @@ function addPriors(problem: LeastSquares, segments: Segment[], spread: number) {
 /** Fits the rates to sales, oldest first, by comparing each with the others on its block. */
 export function fitRates(sales: readonly SoldSite[]): Rates {
   let rates = [...FACT_NAMES.flatMap((name) => factSegments(sales, name)), ...timeSegments(sales)];
-  const floors = rates.map(({ of }) => (of !== 'day' && FACTS[of].rises ? 0 : -Infinity));
+  const floors = rates.map(({ of }) => (!isClock(of) && FACTS[of].rises ? 0 : -Infinity));
   const latest = sales.at(-1)?.day ?? 0;
   const rows = blocksOf(sales).flatMap((block) => contrasts(block, rates));
 
@@ -155,5 +181,5 @@ export function fitRates(sales: readonly SoldSite[]): Rates {
     const rises = problem.solve(floors);
     rates = rates.map((segment, index) => ({ ...segment, rise: rises[index] ?? 0 }));
   }
-  return rates;
+  return [...rates, carriedTrend(rates, latest)];
 }

@@ -2,7 +2,7 @@ import { daysBetween } from '../calendar';
 import type { Day, ListingType, Point } from '../contracts';
 import { EARTH_RADIUS_MILES, pointOf } from '../geo';
 import type { ByFact, Home } from './facts';
-import { trimmed } from './numbers';
+import { square, trimmed } from './numbers';
 
 /** Where a home is. An unknown area is ''. */
 export interface Place {
@@ -63,9 +63,12 @@ export function placeOf(
 
 /** Infinite where either place has no coordinates. */
 export const milesApart = ({ point: a }: Place, { point: b }: Place) =>
-  a && b ? Math.sqrt((a.east - b.east) ** 2 + (a.north - b.north) ** 2) : Infinity;
+  a && b ? Math.sqrt(square(a.east - b.east) + square(a.north - b.north)) : Infinity;
 
 const EPOCH: Day = '1970-01-01';
 export const DAYS_PER_YEAR = 365.25;
 
 export const dayNumber = (day: Day) => daysBetween(EPOCH, day);
+
+/** Sales are dated by their closing, so a contract signed today compares with closings this much later. */
+export const DAYS_TO_CLOSE = 30;

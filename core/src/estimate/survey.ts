@@ -1,7 +1,7 @@
 import { median, standardDeviation } from 'simple-statistics';
 import { byFact, type ByFact, FACT_NAMES, type Home, readFacts } from './facts';
 import type { PriceModel } from './fit';
-import { covariance } from './kriging';
+import { covariance, traitReader } from './kernel';
 import { LEAST_NEIGHBORS } from './neighbors';
 import { evenSample, sumOf } from './numbers';
 import { effectOf } from './rates';
@@ -44,8 +44,9 @@ export function surveyor({ reading, kernel, rates, sales }: PriceModel) {
     const unknown = FACT_NAMES.filter((name) => known[name] === null);
     if (unknown.length === 0) return { site, known, neighbors, doubt: 0 };
 
+    const traitsOf = traitReader(kernel, site.facts.size);
     const alike = neighbors
-      .map((sale) => ({ sale, kinship: covariance(kernel, siteWith(sale.facts), sale, sale.facts.size) }))
+      .map((sale) => ({ sale, kinship: covariance(kernel, traitsOf(siteWith(sale.facts)), traitsOf(sale)) }))
       .sort((a, b) => b.kinship - a.kinship)
       .slice(0, LOOK_ALIKES)
       .map(({ sale }) => sale);

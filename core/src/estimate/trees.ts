@@ -1,4 +1,4 @@
-import { clamp, evenSample, sumOf } from './numbers';
+import { clamp, evenSample, square, sumOf } from './numbers';
 
 /** A leaf's value, or a split: rows whose `column` is at most `threshold` go to `low`, and NaN goes to `high`. */
 export type Tree = number | [column: number, threshold: number, low: Tree, high: Tree];
@@ -62,13 +62,13 @@ function bestSplit(column: Column, rows: Int32Array, pulls: Float64Array, total:
     sums[bin] = (sums[bin] ?? 0) + (pulls[row] ?? 0);
     counts[bin] = (counts[bin] ?? 0) + 1;
   }
-  const best = { column, bin: -1, gain: total ** 2 / (rows.length + LEAF_PRIOR_ROWS) };
+  const best = { column, bin: -1, gain: square(total) / (rows.length + LEAF_PRIOR_ROWS) };
   for (let bin = 0, sum = 0, count = 0; bin < column.thresholds.length; bin++) {
     sum += sums[bin] ?? 0;
     count += counts[bin] ?? 0;
     if (count < leastRows || rows.length - count < leastRows) continue;
     const gain =
-      sum ** 2 / (count + LEAF_PRIOR_ROWS) + (total - sum) ** 2 / (rows.length - count + LEAF_PRIOR_ROWS);
+      square(sum) / (count + LEAF_PRIOR_ROWS) + square(total - sum) / (rows.length - count + LEAF_PRIOR_ROWS);
     if (gain > best.gain) [best.bin, best.gain] = [bin, gain];
   }
   return best;

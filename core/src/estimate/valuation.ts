@@ -1,6 +1,7 @@
-import { type Kernel, krige } from './kriging';
+import type { Kernel } from './kernel';
+import { krige } from './kriging';
 import { meanOf } from './numbers';
-import { effectOf, ratedValue, type Rates } from './rates';
+import { levelOn, ratedValue, type Rates } from './rates';
 import { DAYS_PER_YEAR, type Evidence, milesApart, type Site } from './site';
 import { predict, type Tree } from './trees';
 
@@ -29,7 +30,7 @@ export function firstLook(
   const { facts, place } = site;
   const kriged = krige(kernel, site, neighbors);
   const rated = ratedValue(rates, site);
-  const drift = effectOf(rates, 'day', site.day);
+  const drift = levelOn(rates, site.day);
   const timeless = rated - drift;
   const { east, north } = place.point ?? { east: NaN, north: NaN };
   const closest = neighbors.slice(0, CLOSEST);
