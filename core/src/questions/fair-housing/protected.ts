@@ -1,0 +1,23 @@
+import { keyed } from '../text/phrases';
+
+/**
+ * How a phrase names a protected class. A `trait` can also describe a thing ("white kitchen"), a `group` is always
+ * people, and a `household` is as often the client as the neighbors ("a couple with no kids").
+ */
+export type Mention = 'trait' | 'group' | 'household';
+
+const ORIGINS = `indian,chinese,korean,japanese,vietnamese,filipino,mexican,cuban,haitian,dominican,puerto rican,brazilian,colombian,venezuelan,russian,ukrainian,polish,
+  italian,irish,german,greek,armenian,persian,iranian,pakistani,somali,nigerian,ethiopian,jamaican,arab,african,european,american,native american,african american,asian,hispanic,latino,
+  latina,caucasian,anglo,desi,middle eastern,muslim,christian,catholic,protestant,baptist,evangelical,mormon,hindu,sikh,buddhist,atheist,gay,lesbian,immigrant,refugee`.replaceAll(/,\s+/g, ',');
+
+export const PROTECTED = keyed<Mention>({
+  trait: `{${ORIGINS}} | white | black | brown | non white | whiter | whitest | latin | latinx | spanish | jewish | orthodox | islamic | lds | religious | secular | churchgoing | church going | god fearing
+    | ethnic | minority | foreign | foreign born | straight | lgbt{,q,qia} | queer | trans | transgender | same sex | male | female | {english,spanish,chinese,arabic,non english} speaking
+    | diverse | integrated | segregated | multicultural | racially {,mixed} | mixed race | interracial | homogen{e,}ous | able bodied`,
+  group: `{${ORIGINS}}s | whites | blacks | jews | minorities | foreigners | migrants | illegals | illegal aliens | people of color | {spanish,english,non english} speakers | churchgoers
+    | section 8 | {housing,,section 8} voucher{,s} | welfare | subsidized housing | public housing | the projects | low income {housing,people,families,residents,tenants,renters}
+    | group home{,s} | halfway house{,s} | sober {living,home,homes,house,houses} | mentally {ill,disabled,handicapped} | {people,residents,neighbors} {with disabilities,in wheelchairs}`,
+  household: `kids | children | child | teen{,s,agers} | babies | toddlers | families | {young,single,married,unmarried} {people,couples,families,moms,mothers,parents,women,men,folks,professionals}
+    | singles | men | women | seniors | retirees | elderly {,people} | {old,older,younger,retired} {people,folks,couples,residents,crowd} | empty nesters | millennials | boomers
+    | {disabled,handicapped} {,people,folks,residents} | special needs | childless {,couples} | pregnant`,
+});

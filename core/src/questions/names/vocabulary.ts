@@ -1,0 +1,100 @@
+import { NearMisses } from '../text/spelling';
+import type { Member, MlsNames } from '../types';
+import { type NameKind, shortFormsOf, wordsOfName } from './spellings';
+
+export interface Name {
+  kind: NameKind;
+  /** What a Query holds: a place as the MLS spells it, or a member's id. */
+  value: string;
+  /** Tells it from every namesake. */
+  label: string;
+}
+
+/** What one run of words can name: in full, or for short. */
+export interface Meanings {
+  full: Name[];
+  short: Name[];
+}
+
+/** An MLS's names, indexed by their letters alone so that spacing and punctuation do not matter. */
+export interface Vocabulary {
+  meanings: ReadonlyMap<string, Meanings>;
+  words: ReadonlySet<string>;
+  nearMisses: NearMisses;
+}
+
+/** What agents enter where there is no subdivision. */
+const PLACEHOLDER = /^(none|na|no|other|unknown|unk|tbd|0+|notapplicable|notlisted|no(tina?)?subdivision|seeremarks)$/;
+const SHORTEST_FUZZY_KEY = 6;
+
+function labelled(kind: NameKind, { id, name, detail }: Member) {
+  return { kind, value: id, label: `${name} (${[detail, id].filter(Boolean).join(', ')})`, text: name };
+}
+
+function listNames({ cities, zips, subdivisions, counties, agents, offices }: MlsNames) {
+  const places = (kind: NameKind, names: string[]) => names.map((text) => ({ kind, value: text, label: text, text }));
+  return [
+    ...places('city', cities),
+    ...places('zip', zips),
+    ...places('subdivision', subdivisions),
+    ...places('county', counties),
+    ...agents.map((agent) => labelled('agent', agent)),
+    ...offices.map((office) => labelled('office', office)),
+  ];
+}
+
+export function createVocabulary(names: MlsNames): Vocabulary {
+  const meanings = new Map<string, Meanings>();
+  const allWords = new Set<string>();
+  const fuzzyKeys = new Set<string>();
+  const meaningsOf = (key: string) => {
+    const found = meanings.get(key) ?? { full: [], short: [] };
+    meanings.set(key, found);
+    return found;
+  };
+
+  for (const { text, ...name } of listNames(names)) {
+    const words = wordsOfName(text);
+    const key = words.join('');
+    if (key === '' || PLACEHOLDER.test(key)) continue;
+    meaningsOf(key).full.push(name);
+    const shortForms = shortFormsOf(name.kind, words);
+    for (const short of new Set(shortForms.map((form) => form.join('')))) {
+      if (short !== key) meaningsOf(short).short.push(name);
+    }
+    for (const word of words) allWords.add(word);
+    // A lone first or last name is too like thousands of others to guess at.
+    for (const form of [words, ...shortForms]) {
+      if (name.kind !== 'zip' && (name.kind !== 'agent' || form.length > 1)) fuzzyKeys.add(form.join(''));
+    }
+  }
+  const nearMisses = new NearMisses([...fuzzyKeys].filter((key) => key.length >= SHORTEST_FUZZY_KEY));
+  return { meanings, words: allWords, nearMisses };
+}
+
+const LONG_KEY = 11;
+
+/** What a misspelled name means. */
+export function guessMeanings({ meanings, nearMisses }: Vocabulary, key: string): Meanings | undefined {
+  if (key.length < SHORTEST_FUZZY_KEY) return undefined;
+  const found = nearMisses.closestTo(key, key.length < LONG_KEY ? 1 : 2).flatMap((near) => meanings.get(near) ?? []);
+  if (found.length === 0) return undefined;
+  return { full: found.flatMap(({ full }) => full), short: found.flatMap(({ short }) => short) };
+}
+
+/** The names of one kind. A subdivision takes in its phases and sections; any other full name stands alone. */
+export function namesOfKind(meanings: Meanings | undefined, kind: NameKind): Name[] {
+  const [full = [], short = []] = [meanings?.full, meanings?.short].map((names) =>
+    names?.filter((name) => name.kind === kind),
+  );
+  const phases = kind === 'subdivision' ? short.filter(({ value }) => /\d|\b(ph|phase|sec|section)\b/i.test(value)) : [];
+  return [...new Set(full.length > 0 ? [...full, ...phases] : short)];
+}
+
+/** The names that spoken words may mean: none if unknown, several if they collide. */
+export function resolveName(vocabulary: Vocabulary, kind: NameKind, spoken: string): Name[] {
+  const words = wordsOfName(spoken);
+  const keys = [words, ...(kind === 'agent' ? [] : shortFormsOf(kind, words))].map((form) => form.join(''));
+  const exact = keys.map((key) => namesOfKind(vocabulary.meanings.get(key), kind)).find((names) => names.length > 0);
+  return exact ?? namesOfKind(guessMeanings(vocabulary, words.join('')), kind);
+}

@@ -1,0 +1,30 @@
+import type { Criteria, Day, Period, Query } from '../../contracts';
+import type { ReadingContext } from '../context';
+import type { Clues } from '../readers/clues';
+import type { Span } from '../text/message';
+import { omit } from './criteria';
+
+/** A Query, and what was understood but has no place in it. */
+export interface Draft {
+  query: Query;
+  unused: Span[];
+}
+
+/** What a builder works from. `earlier` is the question that this one follows up, if it does. */
+export interface Turn {
+  clues: Clues;
+  context: ReadingContext;
+  earlier?: Query;
+}
+
+export const criteriaOf = (query: Query | null | undefined): Criteria =>
+  query && 'criteria' in query ? query.criteria : {};
+
+export const scopeOf = (criteria: Criteria) => omit(criteria, 'status', 'closeDate', 'listDate');
+
+/** The period that a question covers, for a follow-up of another kind. */
+export function periodOf(query: Query | undefined, today: Day): Period | undefined {
+  if (query?.kind !== 'search') return query && 'period' in query ? query.period : undefined;
+  const dates = query.criteria.closeDate;
+  return dates?.gte ? { from: dates.gte, to: dates.lte ?? today } : undefined;
+}

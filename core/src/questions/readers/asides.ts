@@ -1,0 +1,45 @@
+import type { Message } from '../text/message';
+import { phrases } from '../text/phrases';
+
+/** Turns of speech whose words would otherwise pass for criteria. */
+const IDIOMS = phrases(`
+  open house{,s} | house hunt{,ing} | in house | a lot {of,more,less} | lots of | {thanks,matters} a lot | point of view | to view
+  | {listing,list} {appointment,appt,presentation}{,s} | new {agent,agents,job,baby,puppy,to town,to the area} | {long,short,back,whole,true} story
+  | {buyer,agent,talent} pool | pool of | {car,office} {ride,meeting} | sales meeting | team meeting | {at,in,from} the office | real estate
+  | first time {,home} buyer{,s} | {high,low} priority | sold on {it,the idea} | {1st,2nd} {home,house} | {give me,wait,just} {a,1} {2nd,sec}
+  | to land | close to closing | {easy,quick,fast} {1,question} | {1,1 more,1 last} {thing,question} | no {rush,worries,problem,idea,pressure,luck,offers,showings}
+  | not sure | {worth,the} {a look,seeing,showing,a shot,trying} | {good,best} deal{,s} | big deal | deal with | if {not,any} | why not
+`);
+
+/** What opens a piece of the client's history, up to the end of its clause. */
+const STORY = phrases(`
+  {sold,selling,sell,listed,listing,outgrew,outgrown,outgrowing,leaving,closed on,closing on} {their,his,her}
+  | {i,we,they,he,she} {,just,finally,already,recently} {bought,toured,saw,lost,paid,rented,own,owns,called,texted,emailed,met}
+  | {they,he,she,who} {just,finally,already} {sold,closed} | {i,we} just {sold,closed,showed,got} | met {a,this,some,them,her,him}
+  | {moving,relocating,relocated,moved,downsizing,upsizing,transferring,coming,flying} {,here,in,up,down,over} {from,out of}
+  | {currently,now,been,are,is,theyre,shes,hes} {renting,living} | {they,he,she,who} {,currently,both} {live,lives,rent,rents}
+  | {theyre,shes,hes,are,is} currently in | {works,working,teaches,job,job is,commutes,commuting} {in,at,to} | {they,both} work {in,at}
+  | {got,were,was,been,getting} outbid | {missed,lost} out on | lease {is up,ends,runs out} | fell through | backed out
+  | {need,needs,have,has,want,wants} to {close,move,be in,be moved in} by | family of
+`);
+
+/** The home that they have now: history in a search, but the very subject of comps. */
+const PRESENT_HOME = phrases(`
+  {their,his,her} {current,old,last,previous,existing} | {their,his,her} {house,condo,place,townhouse,townhome} {in,just,finally,is,was,sold,went,closed}
+`);
+
+const BACK_TO_BUSINESS = phrases(`
+  and | but | so | to | want{,s} | need{,s} | looking | would | show | find | pull | what{,s} | how | who wants | can you | now
+`);
+
+/** Sets aside what the agent tells about the client, so that "they sold their condo" asks for no sold condos. */
+export function skipAsides(message: Message, isAboutOneHome: boolean) {
+  const openings = [...message.find(STORY), ...(isAboutOneHome ? [] : message.find(PRESENT_HOME))];
+  for (const opening of openings) {
+    const rest = message.runFrom(opening.to, (at) => message.at(BACK_TO_BUSINESS, at) !== undefined);
+    // "Family of five 4 beds" goes straight on to the search.
+    message.claim(opening, message.word(opening.from) === 'family' ? { from: opening.to, to: opening.to + 1 } : rest);
+  }
+}
+
+export const skipIdioms = (message: Message) => message.take(IDIOMS);

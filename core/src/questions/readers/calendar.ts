@@ -1,0 +1,147 @@
+import { UTCDate } from '@date-fns/utc';
+import { isExists } from 'date-fns/isExists';
+import { startOfWeek } from 'date-fns/startOfWeek';
+import { addDays, addMonths, endOfMonth } from '../../calendar';
+import type { Day, Period } from '../../contracts';
+import { cover, type Match, type Message, spanAt } from '../text/message';
+import { table, wordSet } from '../text/phrases';
+
+/** A run of months that has a name; `first` counts from 1. */
+interface Season {
+  first: number;
+  months: number;
+}
+
+const MONTH_NAMES = 'jan{,uary} feb{,ruary} mar{,ch} apr{,il} may jun{,e} jul{,y} aug{,ust} sep{,t,tember} oct{,ober} nov{,ember} dec{,ember}';
+const ORDINALS = ['1st', '2nd', '3rd', '4th'];
+
+const SEASONS = table<Season>([
+  ...MONTH_NAMES.split(' ').map((name, at) => [{ first: at + 1, months: 1 }, `{,the month of} ${name}`] as const),
+  ...ORDINALS.map((nth, at) => [{ first: 3 * at + 1, months: 3 }, `q${at + 1} | ${at + 1}q | ${nth} {quarter,qtr} | quarter ${at + 1}`] as const),
+  [{ first: 1, months: 6 }, 'h1 | 1st half {,of the year}'],
+  [{ first: 7, months: 6 }, 'h2 | 2nd half {,of the year}'],
+  [{ first: 3, months: 3 }, 'spring'],
+  [{ first: 6, months: 3 }, 'summer'],
+  [{ first: 9, months: 3 }, 'fall | autumn'],
+  [{ first: 12, months: 3 }, 'winter'],
+]);
+/** Names of seasons that are also everyday words, and what must lead them. */
+const EVERYDAY = /^(may|mar|spring|fall|summer|winter)$/;
+const LEADS = /^(in|since|for|last|this|during|from|to|through|and|vs|versus|of|about|over|before|after|between|-)$/;
+
+const RELATIVE_YEARS = table([
+  [0, 'this year'],
+  [1, 'last year'],
+]);
+const OF = wordSet('of');
+
+/** This or the last week, month, quarter or year. */
+const CURRENT = table<{ months: number; back: number }>([
+  [{ months: 12, back: 0 }, '{this,current,this calendar} {year,yr,years} {,so far,to date} | ytd | {year,yr} to date | {the,} {start,beginning,1st} of {the,this} year'],
+  [{ months: 12, back: 1 }, '{last,previous,prior,last calendar} {year,yr,years} | ly'],
+  [{ months: 12, back: 2 }, 'year before last'],
+  [{ months: 3, back: 0 }, '{this,current} {quarter,qtr} | qtd | quarter to date'],
+  [{ months: 3, back: 1 }, '{last,previous,prior} {quarter,qtr}'],
+  [{ months: 1, back: 0 }, '{this,current} month{,s} | mtd | month to date'],
+  [{ months: 1, back: 1 }, '{last,previous,prior} {month,months,mo}'],
+]);
+const WEEKS = table([
+  [0, 'this week{,s}'],
+  [1, 'last week{,s}'],
+]);
+
+const OLDEST_YEAR = 1980;
+const yearOf = (day: Day) => Number(day.slice(0, 4));
+const pad = (value: number) => String(value).padStart(2, '0');
+
+function monthsFrom(year: number, first: number, months: number): Period {
+  const from = `${year}-${pad(first)}-01`;
+  return { from, to: endOfMonth(addMonths(from, months - 1)) };
+}
+
+/** Reads the periods that the calendar has names for. Without a year, each is the latest that has begun. */
+export class CalendarReader {
+  constructor(
+    private readonly message: Message,
+    private readonly today: Day,
+  ) {}
+
+  private yearAt(at: number): Match<number> | undefined {
+    const figure = this.message.numberAt(at);
+    const isYear = figure?.plain && figure.value >= OLDEST_YEAR && figure.value <= yearOf(this.today) + 1;
+    if (isYear) return { ...spanAt(at), value: figure.value };
+    const isShort = figure?.plain && figure.value < 100 && /['’]/.test(this.message.text.charAt((this.message.tokens[at]?.start ?? 0) - 1));
+    return isShort ? { ...spanAt(at), value: 2000 + figure.value } : undefined;
+  }
+
+  private latest(periodIn: (year: number) => Period, isOver = false) {
+    const period = periodIn(yearOf(this.today));
+    return (isOver ? period.to : period.from) > this.today ? periodIn(yearOf(this.today) - 1) : period;
+  }
+
+  private day(year: number | undefined, month: number, date: number) {
+    if (!isExists(year ?? yearOf(this.today), month - 1, date)) return undefined;
+    const dayIn = (each: number) => addDays(`${each}-${pad(month)}-01`, date - 1);
+    const periodIn = (each: number) => ({ from: dayIn(each), to: dayIn(each) });
+    return year ? periodIn(year) : this.latest(periodIn);
+  }
+
+  /** 3/1/2026 and 2026-03-01, and 3/1 where it cannot be beds and baths. */
+  private numericAt(from: number): Match<Period> | undefined {
+    const { message } = this;
+    const sign = message.word(from + 1);
+    if (sign !== '/' && sign !== '-') return undefined;
+    const [a, b] = [message.numberAt(from)?.value, message.numberAt(from + 2)?.value];
+    const c = message.word(from + 3) === sign ? message.numberAt(from + 4)?.value : undefined;
+    if (a === undefined || b === undefined || ![a, b, c ?? 0].every(Number.isInteger)) return undefined;
+    if (c !== undefined && (a > OLDEST_YEAR || c >= 10)) {
+      const [year, month, date] = a > OLDEST_YEAR ? [a, b, c] : [c < 100 ? 2000 + c : c, a, b];
+      const value = year >= OLDEST_YEAR && year < 2200 ? this.day(year, month, date) : undefined;
+      return value && { from, to: from + 5, value };
+    }
+    const isDate = sign === '/' && (b > 9 || a > 8 || /^(since|after|before|between|through|thru|until)$/.test(message.word(from - 1)));
+    const value = isDate ? this.day(undefined, a, b) : undefined;
+    return value && { from, to: from + 3, value };
+  }
+
+  private seasonAt(at: number): Match<Period> | undefined {
+    const { message } = this;
+    const leadingYear = this.yearAt(at);
+    const lead = /^(last|this)$/.test(message.word(at)) ? at + 1 + Number(message.word(at + 1) === 'past') : at;
+    const season = message.at(SEASONS, leadingYear?.to ?? lead);
+    if (!season) return undefined;
+    const wordBefore = message.word(season.from - 1 - Number(message.word(season.from - 1) === 'the'));
+    if (EVERYDAY.test(message.word(season.from)) && !LEADS.test(wordBefore) && !this.yearAt(season.to) && message.tokens.length > 2) return undefined;
+
+    const { first, months } = season.value;
+    const date = message.tokens[season.to]?.number?.value ?? Infinity;
+    const hasDate = months === 1 && date <= 31 && message.sameClause(at, season.to) && !this.yearAt(season.to) && !/^(\/|bed|beds|br|bd|bedroom)$/.test(message.word(season.to + 1));
+    const span = { from: at, to: season.to + Number(hasDate) };
+    const relative = message.after(span, RELATIVE_YEARS, OF);
+    const stated = leadingYear ?? this.yearAt(span.to + Number(message.word(span.to) === 'of'));
+    const year = stated?.value ?? (relative && yearOf(this.today) - relative.value);
+    const periodIn = (each: number) => monthsFrom(each, first, months);
+    const value = hasDate ? this.day(year, first, date) : year ? periodIn(year) : this.latest(periodIn, message.word(at) === 'last');
+    return value && { ...cover(span, stated, relative), value };
+  }
+
+  private currentAt(at: number): Match<Period> | undefined {
+    const week = this.message.at(WEEKS, at);
+    if (week) {
+      const monday = startOfWeek(new UTCDate(this.today), { weekStartsOn: 1 }).toISOString().slice(0, 10);
+      const from = addDays(monday, -7 * week.value);
+      return { ...week, value: { from, to: addDays(from, 6) } };
+    }
+    const match = this.message.at(CURRENT, at);
+    if (!match) return undefined;
+    const { months, back } = match.value;
+    const month = Number(this.today.slice(5, 7));
+    const start = addMonths(`${yearOf(this.today)}-${pad(month - ((month - 1) % months))}-01`, -months * back);
+    return { ...match, value: monthsFrom(yearOf(start), Number(start.slice(5, 7)), months) };
+  }
+
+  at(from: number): Match<Period> | undefined {
+    const year = this.yearAt(from);
+    return this.numericAt(from) ?? this.currentAt(from) ?? this.seasonAt(from) ?? (year && { ...year, value: monthsFrom(year.value, 1, 12) });
+  }
+}

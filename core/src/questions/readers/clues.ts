@@ -1,0 +1,152 @@
+import type { Criteria, Day, GroupBy, Metric, Sort } from '../../contracts';
+import { findUnrated } from '../fair-housing/screen-question';
+import type { Vocabulary } from '../names/vocabulary';
+import type { Message, Span } from '../text/message';
+import { phrases, table } from '../text/phrases';
+import { skipAsides, skipIdioms } from './asides';
+import { type Cue, findCues } from './cues';
+import { type FeatureMention, readAgeRestriction, readFeatures, readLiteralRemarks, takeLookalikes } from './features';
+import { GROUPS, MEASURES, METRICS, OTHER_FIGURES } from './figures';
+import { type HomeMention, readHomes, readStreets } from './homes';
+import { findLeftovers } from './leftovers';
+import { type NameMention, readNames } from './names';
+import { type PeriodMention, readPeriods } from './periods';
+import { positionAt } from './positions';
+import { type Quantity, readQuantities } from './quantities';
+import { isNear, readRadius } from './radius';
+import { readLimit, readSort } from './sorts';
+import { readTopics } from './topics';
+import { readWishes, type Wish } from './wishes';
+
+/** Everything that the readers found in one message. */
+export interface Clues {
+  message: Message;
+  homes: HomeMention[];
+  /** Streets named without a number. */
+  streets: Span[];
+  /** The home that is the center of a search, not its subject. */
+  center?: HomeMention;
+  radius?: Span & { miles: number };
+  /** A place in the latest results. */
+  position?: number;
+  names: NameMention[];
+  wishes: Wish[];
+  /** Criteria to drop: "any price". */
+  waived: (keyof Criteria)[];
+  quantities: Quantity[];
+  periods: PeriodMention[];
+  /** Words that speak of coming on the market. */
+  listed: Span[];
+  metrics: Metric[];
+  measures: Metric[];
+  groupBy?: GroupBy;
+  rollingMonths?: 3 | 12;
+  sort?: Sort;
+  limit?: number;
+  cues: ReadonlySet<Cue>;
+  /** What was asked about that the MLS does not record. */
+  topics: string[];
+  unrated: string[];
+  unread: Span[];
+}
+
+export interface Setting {
+  today: Day;
+  vocabulary: Vocabulary;
+  earlier: Criteria;
+  earlierSort?: Sort;
+  /** The conversation is about one home. */
+  isAboutHome: boolean;
+  /** The conversation is about sales over time. */
+  isAboutPeriod: boolean;
+  hasResults: boolean;
+}
+
+const LISTED = phrases(`{,newly,just} listed | {hit,hits,hitting} {,the} {market,mls} | {came,come,coming,went,put} on {,the} {,market} | {went,gone} live | new {to,on} {,the} market | {whats,anything} new | list date | popped up`);
+const ROLLING = table([
+  [3, '{rolling,moving} 3 {,month,months,mo} {,average} | 3 {month,mo} {rolling,moving} {,average} | rolling average | moving average | smoothed'],
+  [12, '{rolling,moving} 12 {,month,months,mo} {,average} | 12 {month,mo} {rolling,moving} {,average}'],
+]);
+const SORTING = phrases('sort{,ed} | order{,ed}');
+/** Cues whose words would otherwise be read as a period or a number. */
+const EARLY_CUES = new Set<Cue>(['yearOverYear', 'afresh', 'myOffice']);
+const FIGURE_CUES: Cue[] = ['agents', 'offices', 'who', 'middle', 'mean'];
+
+const valuesOf = <Value>(matches: { value: Value }[]) => [...new Set(matches.map(({ value }) => value))];
+
+/** Names go first, since any word may be in one, and what is only part of a story is set aside. */
+function readNamed(message: Message, { vocabulary, isAboutHome }: Setting) {
+  const remarks = readLiteralRemarks(message);
+  const homes = readHomes(message, vocabulary, isAboutHome);
+  const radius = readRadius(message);
+  const center = homes.find((home) => radius !== undefined || isNear(message, home));
+  skipAsides(message, homes.length > 0 || isAboutHome);
+  const streets = readStreets(message, vocabulary);
+  const names = readNames(message, vocabulary);
+  message.claim(...names);
+  skipIdioms(message);
+  return { remarks, homes, radius, center, streets, names };
+}
+
+function readUnanswerable(message: Message) {
+  const unrated = findUnrated(message);
+  message.claim(...unrated);
+  const topics = readTopics(message);
+  const spans = [...unrated, ...topics, ...takeLookalikes(message), ...message.take(OTHER_FIGURES)];
+  return { unrated: [...new Set(unrated.map(({ note }) => note))], topics: valuesOf(topics), spans };
+}
+
+function readNumbers(message: Message, setting: Setting, isAboutFigures: boolean) {
+  const { today, earlier, isAboutPeriod, hasResults } = setting;
+  const [rollingMonths] = valuesOf(message.take(ROLLING));
+  const periods = readPeriods(message, today, isAboutPeriod || isAboutFigures);
+  const [position] = hasResults ? message.scan((at) => positionAt(message, at)) : [];
+  const limit = readLimit(message);
+  const quantities = readQuantities(message, { thisYear: Number(today.slice(0, 4)), earlier });
+  const isPositionFree = position !== undefined && message.isFree(position.to - 1);
+  return { rollingMonths, periods, position: isPositionFree ? position : undefined, limit, quantities };
+}
+
+/** Runs the readers in turn, the more particular before the more general. */
+export function readClues(message: Message, setting: Setting): Clues {
+  const { remarks, ...named } = readNamed(message, setting);
+  const unanswerable = readUnanswerable(message);
+  const earlyCues = findCues(message, EARLY_CUES);
+  message.claim(...earlyCues);
+  const metrics = valuesOf(message.take(METRICS));
+  const [groupBy] = message.has(SORTING) ? [] : valuesOf(message.take(GROUPS));
+  const senior = readAgeRestriction(message);
+  const { position, ...numbers } = readNumbers(message, setting, metrics.length > 0);
+
+  const listed = message.find(LISTED);
+  const measures = message.find(MEASURES);
+  message.claim(...listed.filter(({ from, to }) => to - from > 1 && message.word(to - 1) !== 'listed'));
+  const features: FeatureMention[] = [...remarks, ...senior, ...readFeatures(message)];
+  const found = [...earlyCues, ...findCues(message)];
+  const cues = new Set(found.map(({ cue }) => cue));
+  const isAboutFigures = metrics.length > 0 || groupBy !== undefined || FIGURE_CUES.some((cue) => cues.has(cue) && (cue === 'middle' || cue === 'mean' || !cues.has('homes')));
+  const sort = isAboutFigures ? undefined : readSort(message, setting.earlierSort);
+  const unsorted = measures.filter(({ from, to }) => !sort || (message.isFree(from) && message.isFree(to - 1)));
+  const { wishes, waived, quantities } = readWishes(message, named.names, features, numbers.quantities);
+  message.claim(...found, ...listed, ...measures, position);
+
+  const leftovers = findLeftovers(message, [...wishes, ...quantities]);
+  return {
+    message,
+    ...named,
+    ...numbers,
+    position: position?.value,
+    wishes,
+    waived,
+    quantities,
+    listed: [...listed, ...measures.filter(({ value }) => value === 'newListings')],
+    metrics,
+    measures: valuesOf(unsorted.filter(({ value }) => !waived.includes(value === 'medianDom' ? 'dom' : 'pricePerSqft'))),
+    groupBy,
+    sort,
+    cues,
+    topics: unanswerable.topics,
+    unrated: unanswerable.unrated,
+    unread: [...unanswerable.spans, ...leftovers],
+  };
+}

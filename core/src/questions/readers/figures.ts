@@ -1,0 +1,51 @@
+import type { GroupBy, Metric } from '../../contracts';
+import { keyed, phrases } from '../text/phrases';
+import { DOM, PRICE_PER_SQFT, SQFT } from './units';
+
+const MIDDLE = '{median,med,typical}';
+const SOLD = '{,sale,sales,sold,selling,close,closed,closing,home}';
+const ASKING = '{asking,ask,list} {,price}';
+const SELL = '{sell,sells,selling,sold,go,goes,going,went,close,closing,trade,trading}';
+
+/** Phrases that ask for a statistic whatever else is said. */
+export const METRICS = keyed<Metric>({
+  medianPrice: `${MIDDLE} ${SOLD} {price,prices,value,values,sp} | {home,property} {values,prices} | values | appreciat{ion,ed,ing,e} | price trend{,s} | going rate`,
+  medianPricePerSqft: `{median,med,typical} ${SOLD} price {per,a,/} {${SQFT},foot,ft}`,
+  closedCount: `{number,#,count,no} of {,closed} {sales,closings,solds,homes sold} | {sales,sold,closed,closing,closings,closed sales} count{,s} | {sales,closing} {activity,pace} | total {sales,closings}`,
+  monthsOfSupply: `{month,months,mos,mo} {,of,worth of} {supply,inventory,inv} | moi | msi | absorption {,rate} | {buyer,buyers,seller,sellers,balanced} market
+    | {favor,favors,favoring} {buyers,sellers} | upper hand | leverage | supply`,
+  medianDom: `how {long,fast,quick,quickly} | how many days | {days,time} {to,until} {sell,contract,pending} | {taking,take,takes} to sell | {selling,moving} {faster,slower,fast,quickly} | {sitting,taking} longer`,
+  saleToList: `{sale,sales,sold,close,closed,sp} {,price} {to,/,vs,versus} {list,lp,ask,asking} {,price} {,ratio} | {list,lp,ask} {,price} {to,/,vs} {sale,sales,sold,sell,close,sp} {,price} {,ratio}
+    | splp | stl | {close,near} to ${ASKING} | {percent,percentage,%,pct} of {,the} ${ASKING} | {off,under,below} {,of,the} ${ASKING} | {getting,get} {,their,full} {asking,ask} {,price}
+    | {over,above} or {under,below} ${ASKING} | {room to negotiate,negotiating room}`,
+  saleToOriginalList: `{sale,sales,sold,close,sp} {,price} {to,/,vs} {original,orig,olp} {,list,asking} {,price} {,ratio} | {percent,percentage,%} of {,the} original {,list,asking} {,price}`,
+  soldOverAskingShare: `{over,above} ${ASKING}`,
+  closedVolume: '{dollar,$,sales,closed,total,sold} volume | volume | total dollars',
+  pendingSales: 'pending sales | contracts {written,signed,accepted} | new {contracts,pendings}',
+});
+
+/** Phrases that name a statistic only in a question about the market; elsewhere they sort or filter. */
+export const MEASURES = keyed<Metric>({
+  medianPricePerSqft: PRICE_PER_SQFT,
+  medianDom: DOM,
+  inventory: 'inventory | inv',
+  newListings: 'new listing{,s} | listings taken',
+  medianPrice: `{sale,sales,sold,selling,closing} price{,s} | prices | pricing | ${SELL} for | cost | costs | {is,are} {more expensive,cheaper,pricier}`,
+});
+
+/** Figures that the statistics do not hold. */
+export const OTHER_FIGURES = phrases(`
+  {median,average,avg,typical} {list,listing,asking} price{,s} | {median,average,avg,typical} {,home,lot} {size,sqft,square footage,age,hoa,hoa fee,dues,concessions}
+`);
+
+const EACH = '{by,per,each,every,across,which,what,for each,between}';
+
+export const GROUPS = keyed<GroupBy>({
+  city: `${EACH} {city,cities,town,towns} | city by city | {compare,rank,all} {,the,all} cities`,
+  zip: `${EACH} {zip,zips,zipcode,zipcodes,zip code,zip codes} | zip by zip | {compare,rank} {,the} {zips,zip codes}`,
+  subdivision: `${EACH} {subdivision,subdivisions,neighborhood,neighborhoods,community,communities,sub,subdiv,area,areas} | {compare,rank} {,the} {subdivisions,neighborhoods}`,
+  county: `${EACH} {county,counties}`,
+  type: `{by,per,each,across,for each} {,property,prop,home,housing} type{,s} | {which,what} {property,home} type{,s}`,
+  priceRange: `${EACH} price {range,band,point,bracket,tier,bucket,segment}{,s} | price {band,bracket,tier,bucket}s`,
+  beds: `{by,per} {,number of} {bed,beds,bedroom,bedrooms} {,count}`,
+});

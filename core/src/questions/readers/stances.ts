@@ -1,0 +1,97 @@
+import type { Message, Span } from '../text/message';
+import { keyed, phrases, wordSet } from '../text/phrases';
+
+/**
+ * What the agent wants done with something named. `remove` undoes it if it was asked for and otherwise rejects it
+ * ("skip the pool"); `waive` only undoes it ("the pool doesn't matter"); `add` widens a list ("condos too").
+ */
+export type Stance = 'want' | 'add' | 'reject' | 'remove' | 'waive';
+
+const NEED = '{need,needs,require,care,mind,have to,has to,need to,matter,worry,bother}';
+
+const BEFORE = keyed<Stance>({
+  reject: `no | not | non | without | w/o | wo | never | nothing | none | neither | nor | zero | sans | anti | dont | doesnt | wont | cant | cannot
+    | isnt | arent | havent | hasnt | shouldnt | hate{,s} | dislike{,s} | avoid{,s,ing} | except | exclud{e,es,ing} | other than | outside {,of} | besides | minus
+    | {anywhere,anything,everywhere,everything,all,any city,any area,any type} but | {sick,tired,scared,afraid} of | done with | allergic to | refuse{,s}
+    | {stay,staying,keep} {away,out} | steer clear | away from | rule{,d} out | opposed to | dead set against | aside from | apart from | nix`,
+  remove: `drop | remove | skip | lose | ditch | scratch | scrap | kill | delete | cut | omit | hide | clear | get rid | toss
+    | {take,leave,filter,throw,cut,knock,weed} {off,out,away} | no longer {want,wants}`,
+  waive: `forget | ignore | disregard | never mind | nevermind | nvm | with or without | regardless | no {need,preference} | flexible | instead of | rather than
+    | {dont,doesnt,do not,does not,no longer,not,wont} {,really,even,actually,necessarily} ${NEED} | not {picky,fussy,worried,set} | {live,do} without | give up`,
+  add: 'add | adding | include | including | also | plus | throw in | as well as | along with | open {,it} {,up} to | {expand,widen,extend} {,it} to',
+});
+
+const AFTER = keyed<Stance>({
+  reject: `{dealbreaker,deal breaker,no go,nonstarter,non starter,hard no,hard pass} | {is,are} {out,a no} | free | wont work | off the {table,list} | excluded`,
+  waive: `{doesnt,dont,does not,do not,no longer} {,really} matter{,s} | optional | or not | either way | {is,are} {negotiable,flexible} | nice to have | can go
+    | {not,isnt,arent,no longer} {,really,a,that,an} {required,necessary,needed,must,important,priority,requirement,dealbreaker,deal breaker,essential,issue,big deal}
+    | would be {nice,great} but | {bonus,plus} but not`,
+  add: 'too | as well | also',
+});
+/** After "no", these make it a waiver: "no pool needed". */
+const LENIENT = phrases('needed | required | necessary | requirement | filter | limit | cap | restriction | preference | {is,are} {fine,ok,okay}');
+
+const LEAD_IN = wordSet(`
+  a an the any some that those these it them anything something ones one homes home houses listings properties places stuff
+  want wants wanting wanna like interested interest in into on of about for to be been being have has had having with do
+  show me see include consider touch take pay paying deal dealing maintain live look at really even at all more longer is are located
+  near big fan fans buy go mention mentions part
+`);
+const LEAD_OUT = wordSet('is are would be a an the really thing part now actually requirement homes total though fine ok okay good works work');
+const LINKS = /^(or|nor|and|\/|the|a|an|in|any)$/;
+
+interface Subject extends Span {
+  /** Mentions of one family can share a stance across "and" or a comma: "skip Lakemont and 78710". */
+  family: string;
+}
+
+function ownStance(message: Message, span: Span): Stance | undefined {
+  const before = message.before(span, BEFORE, LEAD_IN);
+  const after = message.after(span, AFTER, LEAD_OUT);
+  const isNegative = before !== undefined && before.value !== 'add';
+  const outer = isNegative ? message.before(before, BEFORE, LEAD_IN) : undefined;
+  const isDoubled = outer?.value === 'reject' && /^(without|forget|skip|drop|outside)$/.test(message.word(before?.from ?? -1)) && message.word(outer.from) !== 'no';
+  const lenient = before?.value === 'reject' ? message.after(span, LENIENT) : undefined;
+  message.claim(before, after, lenient, isDoubled ? outer : undefined);
+  // "Won't look without a pool" and "no pool is a dealbreaker" both ask for one.
+  if (isDoubled || (before?.value === 'reject' && after?.value === 'reject')) return 'want';
+  if (lenient || after?.value === 'waive') return 'waive';
+  if (before?.value === 'add' && outerNegates(message, before)) return 'reject';
+  return isNegative ? before.value : (after?.value ?? before?.value);
+}
+
+function outerNegates(message: Message, span: Span) {
+  const negation = message.before(span, BEFORE);
+  if (negation?.value === 'reject') message.claim(negation);
+  return negation?.value === 'reject';
+}
+
+function linkBetween(message: Message, left: Span, right: Span) {
+  const words = message.tokens.slice(left.to, right.from).map(({ word }) => word);
+  if (!message.sameSentence(left.from, right.from) || !words.every((word) => LINKS.test(word))) return undefined;
+  if (words.some((word) => /^(or|nor|\/)$/.test(word))) return 'or';
+  return words.includes('and') ? 'and' : words.length === 0 ? 'comma' : undefined;
+}
+
+/** The stance on each mention, which must be in the order said. One stance covers a list: "no pool or HOA". */
+export function readStances<Mention extends Subject>(message: Message, mentions: Mention[]) {
+  const own = mentions.map((mention) => ownStance(message, mention));
+  const links = mentions.map((mention, at) => {
+    const next = mentions[at + 1];
+    const link = next && linkBetween(message, mention, next);
+    return link === 'or' || mention.family === next?.family ? link : undefined;
+  });
+  // "Not Lakemont, Cedar Hollow" is a correction, unless the list goes on.
+  const isListed = (at: number): boolean => links[at] === 'or' || links[at] === 'and' || (links[at] === 'comma' && isListed(at + 1));
+  const stances: Stance[] = [];
+  for (const [at, stance] of own.entries()) {
+    const inherited = isListed(at - 1) ? stances[at - 1] : undefined;
+    const isSeparate = inherited === 'reject' && links[at - 1] === 'and' && mentions[at]?.family === 'feature';
+    stances.push(stance ?? (isSeparate ? undefined : inherited) ?? 'want');
+  }
+  for (let at = stances.length - 2; at >= 0; at--) {
+    const following = stances[at + 1];
+    if (!own[at] && isListed(at) && following === 'add' && stances[at] === 'want') stances[at] = following;
+  }
+  return mentions.map((mention, at) => ({ ...mention, stance: stances[at] ?? 'want', isAlternative: isListed(at - 1) }));
+}

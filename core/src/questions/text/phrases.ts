@@ -1,0 +1,51 @@
+import { expand } from 'brace-expansion';
+import { foldNumbers, NUMBER_WORDS } from './numbers';
+import { splitTokens } from './tokens';
+
+/** A tree of phrases, one word a branch. */
+export interface Phrases<Value> {
+  next: Map<string, Phrases<Value>>;
+  ends?: { value: Value };
+}
+
+/** Every word of every table: what typos are corrected to. */
+export const TRADE_WORDS = new Set(NUMBER_WORDS);
+
+function add<Value>(root: Phrases<Value>, phrase: string, value: Value) {
+  let node = root;
+  for (const { word } of foldNumbers(splitTokens(phrase), phrase)) {
+    TRADE_WORDS.add(word);
+    const branch = node.next.get(word) ?? { next: new Map<string, Phrases<Value>>() };
+    node.next.set(word, branch);
+    node = branch;
+  }
+  node.ends = { value };
+}
+
+/**
+ * A table from phrases to what they mean. Phrases are parted by "|", and braces give alternatives as
+ * in a shell: "price {cut,drop}{,s} | reduced".
+ */
+export function table<const Value>(rows: Iterable<readonly [Value, string]>): Phrases<Value> {
+  const root: Phrases<Value> = { next: new Map() };
+  for (const [value, phrases] of rows) {
+    for (const pattern of phrases.split('|')) {
+      for (const phrase of expand(pattern.trim().replaceAll(/\s+/g, ' '))) add(root, phrase, value);
+    }
+  }
+  return root;
+}
+
+/** A table whose meanings are its keys. */
+export const keyed = <Key extends string>(rows: Partial<Record<Key, string>>) =>
+  table(Object.entries(rows) as [Key, string][]);
+
+/** Phrases that all mean the same. */
+export const phrases = (list: string) => table([[true, list]]);
+
+/** A set of single words, parted by spaces. */
+export function wordSet(list: string): ReadonlySet<string> {
+  const words = list.trim().split(/\s+/);
+  for (const word of words) TRADE_WORDS.add(word);
+  return new Set(words);
+}
