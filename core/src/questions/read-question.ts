@@ -25,7 +25,12 @@ function settingOf({ today, vocabulary, previous }: ReadingContext): Setting {
     earlier,
     earlierSort: query?.kind === 'search' ? query.sort : undefined,
     isAboutHome: query ? !('criteria' in query) : previous?.outcome === 'clarify',
-    isAboutPeriod: query?.kind === 'search' ? earlier.closeDate !== undefined || earlier.listDate !== undefined || earlier.status?.includes('closed') === true : query != null && 'criteria' in query,
+    isAboutPeriod:
+      query?.kind === 'search'
+        ? earlier.closeDate !== undefined ||
+          earlier.listDate !== undefined ||
+          earlier.status?.includes('closed') === true
+        : query != null && 'criteria' in query,
     hasResults: (previous?.resultIds.length ?? 0) > 0,
   };
 }
@@ -36,9 +41,13 @@ const asIs = (query: Query): Reading => ({ kind: 'query', query, unread: [], not
 function notesOn(clues: Clues, query: Query) {
   const notes = [...clues.unrated];
   const access = quoteAll(clues, wanted(clues, 'accessible'));
-  if (access.length > 0) notes.push(`I read ${quoted(access)} as listings that record any accessibility feature, so confirm the details.`);
+  if (access.length > 0)
+    notes.push(
+      `I read ${quoted(access)} as listings that record any accessibility feature, so confirm the details.`,
+    );
   const isMedian = query.kind === 'stats' && /^(median|saleTo)/.test(query.metric ?? '');
-  if (isMedian && says(clues, 'mean')) notes.push('This is the median, which a few unusual sales sway less than an average.');
+  if (isMedian && says(clues, 'mean'))
+    notes.push('This is the median, which a few unusual sales sway less than an average.');
   return notes;
 }
 
@@ -46,29 +55,66 @@ function notesOn(clues: Clues, query: Query) {
 function unknownPlace(clues: Clues) {
   const { message } = clues;
   if (hasPlace(clues) || clues.homes.length > 0 || message.tokens.at(-1)?.sentence !== 0) return undefined;
-  const names = clues.unread.filter(({ from, to }) => /^(in|for|about)$/.test(message.word(from - 1)) && message.tokens.slice(from, to).every(({ proper, raw }) => proper && /\p{Ll}/u.test(raw)));
-  return names.length > 0 ? reply('clarify', `I don't find ${quoted(quoteAll(clues, names))} among this MLS's places, agents or offices. Check the spelling, or try a ZIP.`) : undefined;
+  const names = clues.unread.filter(
+    ({ from, to }) =>
+      /^(in|for|about)$/.test(message.word(from - 1)) &&
+      message.tokens.slice(from, to).every(({ proper, raw }) => proper && /\p{Ll}/u.test(raw)),
+  );
+  return names.length > 0
+    ? reply(
+        'clarify',
+        `I don't find ${quoted(quoteAll(clues, names))} among this MLS's places, agents or offices. Check the spelling, or try a ZIP.`,
+      )
+    : undefined;
 }
 
 function finish(clues: Clues, { query, unused }: Draft): Reading {
   const isAboutMarket = 'criteria' in query;
   const radius = isAboutMarket && clues.radius && !query.criteria.near ? [clues.radius] : [];
-  const spans = isAboutMarket ? [...clues.unread, ...clues.streets, ...radius] : query.kind === 'compsEdit' ? clues.unread : clues.unread.filter(({ from }) => /^(with|has|a|new)$/.test(clues.message.word(from - 1)) && query.kind === 'comps');
-  const reading = { kind: 'query', query, unread: quoteAll(clues, [...spans, ...unused]), notes: notesOn(clues, query) } as const;
+  const spans = isAboutMarket
+    ? [...clues.unread, ...clues.streets, ...radius]
+    : query.kind === 'compsEdit'
+      ? clues.unread
+      : clues.unread.filter(
+          ({ from }) => /^(with|has|a|new)$/.test(clues.message.word(from - 1)) && query.kind === 'comps',
+        );
+  const reading = {
+    kind: 'query',
+    query,
+    unread: quoteAll(clues, [...spans, ...unused]),
+    notes: notesOn(clues, query),
+  } as const;
   return askAboutNamesakes(clues, query) ?? (isAboutMarket ? unknownPlace(clues) : undefined) ?? reading;
 }
 
 /** "What's for sale nearby?" after a question about one home. */
 function aroundHome(clues: Clues, { previous }: ReadingContext): Clues {
   const home = homeOf(previous?.query);
-  if (!home || !('address' in home) || clues.center || hasPlace(clues) || !(clues.radius ?? says(clues, 'nearby', 'there'))) return clues;
+  if (
+    !home ||
+    !('address' in home) ||
+    clues.center ||
+    hasPlace(clues) ||
+    !(clues.radius ?? says(clues, 'nearby', 'there'))
+  )
+    return clues;
   const center = { from: 0, to: 0, address: home.address, isMlsNumber: false, isPlaced: true };
   return { ...clues, center, radius: clues.radius ?? { from: 0, to: 0, miles: NEARBY_MILES } };
 }
 
 /** Words about a place alone, such as "best pizza in Lakemont", are no search. */
 const isStray = (clues: Clues, { query }: Draft, { previous }: ReadingContext) =>
-  query.kind === 'search' && clues.unread.length > 0 && !namesHomes(clues) && countDetails(clues) === 0 && wanted(clues, 'status').length === 0 && !clues.sort && !says(clues, 'list', 'wish', 'again') && (!previous?.query || /^(who|whos|whats|what|how|when|where|why|is|does|tell|write)$/.test(clues.message.word(0))) && clues.message.tokens.length > 3 && !clues.wishes.some(({ from }) => from === 0);
+  query.kind === 'search' &&
+  clues.unread.length > 0 &&
+  !namesHomes(clues) &&
+  countDetails(clues) === 0 &&
+  wanted(clues, 'status').length === 0 &&
+  !clues.sort &&
+  !says(clues, 'list', 'wish', 'again') &&
+  (!previous?.query ||
+    /^(who|whos|whats|what|how|when|where|why|is|does|tell|write)$/.test(clues.message.word(0))) &&
+  clues.message.tokens.length > 3 &&
+  !clues.wishes.some(({ from }) => from === 0);
 
 /** Reads one message of a conversation into the Query that it asks, or into a reply where it asks none. */
 export function readQuestion(text: string, context: ReadingContext): Reading {
@@ -80,7 +126,8 @@ export function readQuestion(text: string, context: ReadingContext): Reading {
 
   const isName = (word: string) => vocabulary.words.has(word);
   const waiting = previous?.query;
-  const chosen = waiting && previous.candidates.length > 0 ? pickCandidate(text, previous.candidates, isName) : undefined;
+  const chosen =
+    waiting && previous.candidates.length > 0 ? pickCandidate(text, previous.candidates, isName) : undefined;
   if (waiting && chosen) return asIs(completeWith(waiting, chosen, previous.candidates));
 
   const setting = settingOf(context);
@@ -96,9 +143,11 @@ export function readQuestion(text: string, context: ReadingContext): Reading {
   const clues = aroundHome(readClues(new Message(text, isName), setting), context);
   if (isWaitingForFacts && isAboutSubject(clues)) {
     const { facts, unused } = readFacts(clues);
-    if (Object.keys(facts).length > 0) return finish(clues, { query: { ...waiting, facts: { ...waiting.facts, ...facts } }, unused });
+    if (Object.keys(facts).length > 0)
+      return finish(clues, { query: { ...waiting, facts: { ...waiting.facts, ...facts } }, unused });
   }
-  const found = declineOffTopic(clues) ?? readHomeQuestion(clues, context) ?? readMarketQuestion(clues, context);
+  const found =
+    declineOffTopic(clues) ?? readHomeQuestion(clues, context) ?? readMarketQuestion(clues, context);
   if (found && 'kind' in found) return found;
   return found && !isStray(clues, found, context) ? finish(clues, found) : smallTalk(clues);
 }

@@ -6,9 +6,13 @@ import { keyed } from '../text/phrases';
  */
 export type Mention = 'trait' | 'group' | 'household';
 
-const ORIGINS = `indian,chinese,korean,japanese,vietnamese,filipino,mexican,cuban,haitian,dominican,puerto rican,brazilian,colombian,venezuelan,russian,ukrainian,polish,
+const ORIGINS =
+  `indian,chinese,korean,japanese,vietnamese,filipino,mexican,cuban,haitian,dominican,puerto rican,brazilian,colombian,venezuelan,russian,ukrainian,polish,
   italian,irish,german,greek,armenian,persian,iranian,pakistani,somali,nigerian,ethiopian,jamaican,arab,african,european,american,native american,african american,asian,hispanic,latino,
-  latina,caucasian,anglo,desi,middle eastern,muslim,christian,catholic,protestant,baptist,evangelical,mormon,hindu,sikh,buddhist,atheist,gay,lesbian,immigrant,refugee`.replaceAll(/,\s+/g, ',');
+  latina,caucasian,anglo,desi,middle eastern,muslim,christian,catholic,protestant,baptist,evangelical,mormon,hindu,sikh,buddhist,atheist,gay,lesbian,immigrant,refugee`.replaceAll(
+    /,\s+/g,
+    ',',
+  );
 
 export const PROTECTED = keyed<Mention>({
   trait: `{${ORIGINS}} | white | black | brown | non white | whiter | whitest | latin | latinx | spanish | jewish | orthodox | islamic | lds | religious | secular | churchgoing | church going | god fearing

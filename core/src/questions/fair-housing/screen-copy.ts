@@ -12,7 +12,9 @@ const UNFAIR = phrases(`
   | able bodied | physically fit | must be {employed,able to} | english {only,speaking} | {safe,exclusive,restricted,integrated,desirable} {neighborhood,neighbourhood,area,community,street,enclave}
   | safe {and,} quiet | quiet {and,} safe | {low,no} crime | crime free | {good,great,nice,quiet} neighbors
 `);
-const DESCRIBED = phrases('home | household | famil{y,ies} | neighborhood | neighbourhood | neighbors | community | area | buyers | couple | people | only | preferred');
+const DESCRIBED = phrases(
+  'home | household | famil{y,ies} | neighborhood | neighbourhood | neighbors | community | area | buyers | couple | people | only | preferred',
+);
 const COLORS = wordSet('white black brown spanish italian american european greek');
 const HOME = phrases('home | family room');
 
@@ -26,5 +28,7 @@ export function screenCopy(text: string): string[] {
     const isOfLooks = COLORS.has(message.word(mention.from)) && message.after(mention, HOME);
     return noun && !isOfLooks ? [cover(mention, noun)] : [];
   });
-  return [...new Set([...stock, ...described].sort((a, b) => a.from - b.from).map((span) => message.quote(span)))];
+  return [
+    ...new Set([...stock, ...described].sort((a, b) => a.from - b.from).map((span) => message.quote(span))),
+  ];
 }

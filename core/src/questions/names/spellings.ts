@@ -33,9 +33,11 @@ export const wordsOfName = (name: string) =>
 
 /** Last words that people leave off. */
 const TAILS: Partial<Record<NameKind, RegExp>> = {
-  subdivision: /^(estates|district|addition|addn?|sub|subdivision|condos?|condominiums?|ph|phase|sec|section|unit|no|\d+|[ivx]+|[a-d])$/,
+  subdivision:
+    /^(estates|district|addition|addn?|sub|subdivision|condos?|condominiums?|ph|phase|sec|section|unit|no|\d+|[ivx]+|[a-d])$/,
   county: /^(county|parish)$/,
-  office: /^(realty|realtors?|real|estate|properties|group|homes|team|brokerage|associates|partners|international|and|co|llc|inc|ltd|corp)$/,
+  office:
+    /^(realty|realtors?|real|estate|properties|group|homes|team|brokerage|associates|partners|international|and|co|llc|inc|ltd|corp)$/,
 };
 
 function shortenings(words: string[], tail: RegExp | undefined): string[][] {
@@ -53,5 +55,7 @@ export function shortFormsOf(kind: NameKind, words: string[]): string[][] {
   const forms = [words, ...shortenings(words, TAILS[kind])];
   const brand = kind === 'office' && words.length > 2 ? [words.slice(0, 2)] : [];
   const withoutArticle = words[0] === 'the' ? forms.map((form) => form.slice(1)) : [];
-  return [...forms.slice(1), ...brand, ...withoutArticle].filter((form) => form.length > 0 && form.at(-1) !== 'and');
+  return [...forms.slice(1), ...brand, ...withoutArticle].filter(
+    (form) => form.length > 0 && form.at(-1) !== 'and',
+  );
 }

@@ -24,7 +24,8 @@ export interface Vocabulary {
 }
 
 /** What agents enter where there is no subdivision. */
-const PLACEHOLDER = /^(none|na|no|other|unknown|unk|tbd|0+|notapplicable|notlisted|no(tina?)?subdivision|seeremarks)$/;
+const PLACEHOLDER =
+  /^(none|na|no|other|unknown|unk|tbd|0+|notapplicable|notlisted|no(tina?)?subdivision|seeremarks)$/;
 const SHORTEST_FUZZY_KEY = 6;
 
 function labelled(kind: NameKind, { id, name, detail }: Member) {
@@ -32,7 +33,8 @@ function labelled(kind: NameKind, { id, name, detail }: Member) {
 }
 
 function listNames({ cities, zips, subdivisions, counties, agents, offices }: MlsNames) {
-  const places = (kind: NameKind, names: string[]) => names.map((text) => ({ kind, value: text, label: text, text }));
+  const places = (kind: NameKind, names: string[]) =>
+    names.map((text) => ({ kind, value: text, label: text, text }));
   return [
     ...places('city', cities),
     ...places('zip', zips),
@@ -77,7 +79,9 @@ const LONG_KEY = 11;
 /** What a misspelled name means. */
 export function guessMeanings({ meanings, nearMisses }: Vocabulary, key: string): Meanings | undefined {
   if (key.length < SHORTEST_FUZZY_KEY) return undefined;
-  const found = nearMisses.closestTo(key, key.length < LONG_KEY ? 1 : 2).flatMap((near) => meanings.get(near) ?? []);
+  const found = nearMisses
+    .closestTo(key, key.length < LONG_KEY ? 1 : 2)
+    .flatMap((near) => meanings.get(near) ?? []);
   if (found.length === 0) return undefined;
   return { full: found.flatMap(({ full }) => full), short: found.flatMap(({ short }) => short) };
 }
@@ -87,7 +91,8 @@ export function namesOfKind(meanings: Meanings | undefined, kind: NameKind): Nam
   const [full = [], short = []] = [meanings?.full, meanings?.short].map((names) =>
     names?.filter((name) => name.kind === kind),
   );
-  const phases = kind === 'subdivision' ? short.filter(({ value }) => /\d|\b(ph|phase|sec|section)\b/i.test(value)) : [];
+  const phases =
+    kind === 'subdivision' ? short.filter(({ value }) => /\d|\b(ph|phase|sec|section)\b/i.test(value)) : [];
   return [...new Set(full.length > 0 ? [...full, ...phases] : short)];
 }
 
@@ -95,6 +100,8 @@ export function namesOfKind(meanings: Meanings | undefined, kind: NameKind): Nam
 export function resolveName(vocabulary: Vocabulary, kind: NameKind, spoken: string): Name[] {
   const words = wordsOfName(spoken);
   const keys = [words, ...(kind === 'agent' ? [] : shortFormsOf(kind, words))].map((form) => form.join(''));
-  const exact = keys.map((key) => namesOfKind(vocabulary.meanings.get(key), kind)).find((names) => names.length > 0);
+  const exact = keys
+    .map((key) => namesOfKind(vocabulary.meanings.get(key), kind))
+    .find((names) => names.length > 0);
   return exact ?? namesOfKind(guessMeanings(vocabulary, words.join('')), kind);
 }

@@ -12,7 +12,11 @@ const MOST_CANDIDATES = 8;
 const LONGEST_CHOICE = 14;
 
 /** The candidate that a reply picks: by its label, by its place in the list, or by words that fit it alone. */
-export function pickCandidate(text: string, candidates: AddressCandidate[], isName: (word: string) => boolean) {
+export function pickCandidate(
+  text: string,
+  candidates: AddressCandidate[],
+  isName: (word: string) => boolean,
+) {
   const whole = candidates.find(({ label }) => label === text.trim());
   const message = new Message(text, isName);
   if (whole ?? message.tokens.length > LONGEST_CHOICE) return whole;
@@ -22,10 +26,14 @@ export function pickCandidate(text: string, candidates: AddressCandidate[], isNa
   if (byPlace) return byPlace;
 
   const labels = candidates.map(({ label }) => wordsOfName(label));
-  const words = wordsOfName(text).filter((word) => word !== '1' && (!isSmallTalk(word) || labels.some((label) => label.includes(word))));
+  const words = wordsOfName(text).filter(
+    (word) => word !== '1' && (!isSmallTalk(word) || labels.some((label) => label.includes(word))),
+  );
   const fitting = labels.filter((label) => words.every((word) => label.includes(word)));
   // "Lakemont" fits "West Lakemont" too, but names the shorter.
-  const shortest = fitting.filter((label) => fitting.every((other) => label.every((word) => /\d/.test(word) || other.includes(word))));
+  const shortest = fitting.filter((label) =>
+    fitting.every((other) => label.every((word) => /\d/.test(word) || other.includes(word))),
+  );
   const [chosen, ...others] = fitting.length > 1 ? shortest : fitting;
   return words.length > 0 && chosen && others.length === 0 ? candidates[labels.indexOf(chosen)] : undefined;
 }
@@ -41,21 +49,44 @@ export function completeWith(query: Query, chosen: AddressCandidate, candidates:
 
   const passedOver = candidates.filter((candidate) => candidate !== chosen).map(idOf);
   const { agent, office, near } = criteriaOf(query);
-  const isNamesake = [agent, office, 'ids' in query ? query.ids : undefined].some((ids) => ids?.includes(idOf(chosen) ?? ''));
-  if (!isNamesake) return near ? { ...query, criteria: { ...query.criteria, near: { ...near, address: chosen.label } } } : query;
+  const isNamesake = [agent, office, 'ids' in query ? query.ids : undefined].some((ids) =>
+    ids?.includes(idOf(chosen) ?? ''),
+  );
+  if (!isNamesake)
+    return near
+      ? { ...query, criteria: { ...query.criteria, near: { ...near, address: chosen.label } } }
+      : query;
   const narrow = (ids: string[]) => ids.filter((id) => !passedOver.includes(id));
-  const criteria = { ...query.criteria, ...(agent && { agent: narrow(agent) }), ...(office && { office: narrow(office) }) };
-  return 'ids' in query && query.ids ? { ...query, criteria, ids: narrow(query.ids) } : { ...query, criteria };
+  const criteria = {
+    ...query.criteria,
+    ...(agent && { agent: narrow(agent) }),
+    ...(office && { office: narrow(office) }),
+  };
+  return 'ids' in query && query.ids
+    ? { ...query, criteria, ids: narrow(query.ids) }
+    : { ...query, criteria };
 }
 
 /** Asks which is meant when several agents or offices share a name. */
 export function askAboutNamesakes({ names, message }: Clues, query: Query): ReplyReading | undefined {
-  const mention = names.find(({ kind, names: found }) => (kind === 'agent' || kind === 'office') && found.length > 1);
+  const mention = names.find(
+    ({ kind, names: found }) => (kind === 'agent' || kind === 'office') && found.length > 1,
+  );
   if (!mention || !('criteria' in query)) return undefined;
   const said = `“${escapeMarkdown(message.quote(mention))}”`;
   if (mention.names.length > MOST_CANDIDATES) {
-    return { kind: 'reply', outcome: 'clarify', text: `${mention.names.length} ${mention.kind}s match ${said}. Ask again with the full name or the MLS ID.` };
+    return {
+      kind: 'reply',
+      outcome: 'clarify',
+      text: `${mention.names.length} ${mention.kind}s match ${said}. Ask again with the full name or the MLS ID.`,
+    };
   }
   const candidates = mention.names.map(({ label }) => ({ listingKey: null, label }));
-  return { kind: 'reply', outcome: 'clarify', text: `More than one ${mention.kind} matches ${said}. Which do you mean?`, candidates, query };
+  return {
+    kind: 'reply',
+    outcome: 'clarify',
+    text: `More than one ${mention.kind} matches ${said}. Which do you mean?`,
+    candidates,
+    query,
+  };
 }

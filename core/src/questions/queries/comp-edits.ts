@@ -5,7 +5,7 @@ import { UNITS } from '../readers/units';
 import { cover, type Match, type Message, type Span, spanAt } from '../text/message';
 import { keyed, phrases, table, wordSet } from '../text/phrases';
 import { isSmallTalk } from '../text/small-words';
-import { omit } from './criteria';
+import { compact } from './objects';
 import type { Draft } from './draft';
 import { hasPlace, says, wanted } from './evidence';
 import { readFacts } from './facts';
@@ -13,7 +13,8 @@ import { readFacts } from './facts';
 type Edits = Omit<CompsEditQuery, 'kind' | 'facts'>;
 
 const VERBS = keyed({
-  exclude: 'drop | remove | exclude | toss {,out} | lose | ditch | skip | ignore | delete | uncheck | get rid of | {take,leave,throw,kick} {,out,off} | {dont,do not} {use,include,count} | without',
+  exclude:
+    'drop | remove | exclude | toss {,out} | lose | ditch | skip | ignore | delete | uncheck | get rid of | {take,leave,throw,kick} {,out,off} | {dont,do not} {use,include,count} | without',
   include: 'add {,back,in} | include | restore | {put,bring} {,back} | use | keep',
 });
 const EXTREMES = keyed({
@@ -21,12 +22,22 @@ const EXTREMES = keyed({
   lowest: 'lowest {,priced} | cheapest | least expensive | low {1,comp,sale,outlier}',
 });
 const REFERENCE_LEAD = wordSet('the that 1 comp sale house home on at in back and mls #');
-const NOT_A_COMP = phrases('pool | fireplace | view | waterfront | garage | new | bed{,room} | bath{,room} | price | it | condo{,s} | a');
+const NOT_A_COMP = phrases(
+  'pool | fireplace | view | waterfront | garage | new | bed{,room} | bath{,room} | price | it | condo{,s} | a',
+);
 
-const PRICING = phrases(`{price,list,put} {it,this,the home,the house} at | {list,price} at | recommend{,ed,ing} {,list} {,price} | {set,make,change} {,the,my} {,list,recommended} price | my {price,number,recommendation} | go with | going with`);
+const PRICING = phrases(
+  `{price,list,put} {it,this,the home,the house} at | {list,price} at | recommend{,ed,ing} {,list} {,price} | {set,make,change} {,the,my} {,list,recommended} price | my {price,number,recommendation} | go with | going with`,
+);
 const ADJUSTING = table([
-  [1, 'add | plus | + | credit | bump {,it} {,up} | adjust {,it} {,up,upward} | raise {,it} | increase {,it}'],
-  [-1, 'subtract | deduct | minus | knock {,off} | take {,off} | adjust {,it} {down,downward} | {lower,reduce} {,it} | dock {,it}'],
+  [
+    1,
+    'add | plus | + | credit | bump {,it} {,up} | adjust {,it} {,up,upward} | raise {,it} | increase {,it}',
+  ],
+  [
+    -1,
+    'subtract | deduct | minus | knock {,off} | take {,off} | adjust {,it} {down,downward} | {lower,reduce} {,it} | dock {,it}',
+  ],
 ]);
 const AMOUNT_BRIDGE = wordSet('at to of is by a an about another $');
 const REASON_LEAD = phrases('{,off} {for,because of,because,due to}');
@@ -48,10 +59,25 @@ function referenceAt(message: Message, from: number): Match<CompReference> | und
     const figure = message.numberAt(at);
     if (figure?.money || message.at(UNITS, at + 1) || message.at(NOT_A_COMP, at)) return undefined;
     const isAlone = !message.sameClause(at, at + 1) || isSmallTalk(message.word(at + 1));
-    if (figure && isAlone && figure.value >= 1 && figure.value <= 20 && figure.plain && /\d|^[^o]/i.test(message.quote(spanAt(at)))) return { from, to: at + 1, value: { rank: figure.value } };
+    if (
+      figure &&
+      isAlone &&
+      figure.value >= 1 &&
+      figure.value <= 20 &&
+      figure.plain &&
+      /\d|^[^o]/i.test(message.quote(spanAt(at)))
+    )
+      return { from, to: at + 1, value: { rank: figure.value } };
     if (REFERENCE_LEAD.has(message.word(at))) continue;
-    const words = message.runFrom(at, (next) => isSmallTalk(message.word(next)) && !/^[nsew]$/.test(message.word(next)) || /^(1|comp|sale)$/.test(message.word(next)));
-    return words.to > at ? { from, to: words.to, value: { words: message.quote(words).slice(0, 200) } } : undefined;
+    const words = message.runFrom(
+      at,
+      (next) =>
+        (isSmallTalk(message.word(next)) && !/^[nsew]$/.test(message.word(next))) ||
+        /^(1|comp|sale)$/.test(message.word(next)),
+    );
+    return words.to > at
+      ? { from, to: words.to, value: { words: message.quote(words).slice(0, 200) } }
+      : undefined;
   }
   return undefined;
 }
@@ -60,12 +86,14 @@ function readReferences(message: Message) {
   const lists = { exclude: [] as CompReference[], include: [] as CompReference[] };
   for (const verb of message.find(VERBS)) {
     let span: Span = verb;
-    for (let found = referenceAt(message, span.to); found && lists[verb.value].length < MOST_EDITS; ) {
+    for (let found = referenceAt(message, span.to); found && lists[verb.value].length < MOST_EDITS;) {
       lists[verb.value].push(found.value);
       span = cover(span, found);
       message.claim(span);
       const next = span.to + Number(/^(1|comp|sale)$/.test(message.word(span.to)));
-      const goesOn = message.word(next) === 'and' || (!message.sameClause(next - 1, next) && message.numberAt(next) !== undefined);
+      const goesOn =
+        message.word(next) === 'and' ||
+        (!message.sameClause(next - 1, next) && message.numberAt(next) !== undefined);
       found = goesOn && !message.at(VERBS, next + 1) ? referenceAt(message, next) : undefined;
     }
   }
@@ -77,13 +105,20 @@ function sumAfter(message: Message, span: Span) {
   let at = span.to;
   while (AMOUNT_BRIDGE.has(message.word(at))) at++;
   const figure = message.numberAt(at);
-  return figure && figure.value < LARGEST_AMOUNT && !message.at(UNITS, at + 1) ? { ...cover(span, spanAt(at)), figure } : undefined;
+  return figure && figure.value < LARGEST_AMOUNT && !message.at(UNITS, at + 1)
+    ? { ...cover(span, spanAt(at)), figure }
+    : undefined;
 }
 
 function readMoney(message: Message): Edits {
-  const price = message.find(PRICING).map((span) => sumAfter(message, span)).find(Boolean);
+  const price = message
+    .find(PRICING)
+    .map((span) => sumAfter(message, span))
+    .find(Boolean);
   message.claim(price);
-  const recommendedPrice = price && Math.round(price.figure.value * (price.figure.value < 20 ? 1e6 : price.figure.value < 5000 ? 1e3 : 1));
+  const recommendedPrice =
+    price &&
+    Math.round(price.figure.value * (price.figure.value < 20 ? 1e6 : price.figure.value < 5000 ? 1e3 : 1));
   for (const verb of message.find(ADJUSTING)) {
     const sum = sumAfter(message, verb);
     if (!sum?.figure.money && !(sum && sum.figure.value >= 500 && message.after(sum, REASON_LEAD))) continue;
@@ -95,7 +130,10 @@ function readMoney(message: Message): Edits {
     const reason = lead && message.runFrom(lead.to, () => false);
     message.claim(cover(sum, reason));
     const note = reason && reason.to > reason.from ? message.quote(reason).slice(0, 200) : '';
-    return { recommendedPrice: recommendedPrice || undefined, adjustment: { amount: verb.value * Math.round(sum.figure.value), note } };
+    return {
+      recommendedPrice: recommendedPrice || undefined,
+      adjustment: { amount: verb.value * Math.round(sum.figure.value), note },
+    };
   }
   return { recommendedPrice: recommendedPrice || undefined };
 }
@@ -105,9 +143,17 @@ const listed = <Item>(items: Item[]) => (items.length > 0 ? items : undefined);
 /** Changes to the comps themselves. They are read first, since "drop" and "add" mean other things in a search. */
 export function readEdits(message: Message): Edits {
   const money = readMoney(message);
-  const improvements = message.take(IMPROVEMENTS).slice(0, MOST_EDITS).map((span) => message.quote(span));
+  const improvements = message
+    .take(IMPROVEMENTS)
+    .slice(0, MOST_EDITS)
+    .map((span) => message.quote(span));
   const { exclude, include } = readReferences(message);
-  return omit({ ...money, improvements: listed(improvements), exclude: listed(exclude), include: listed(include) });
+  return compact({
+    ...money,
+    improvements: listed(improvements),
+    exclude: listed(exclude),
+    include: listed(include),
+  });
 }
 
 /** Whether the rest of the message could be about the subject, and not a new question. */
@@ -123,7 +169,14 @@ export const isAboutSubject = (clues: Clues) =>
 
 export function buildCompsEdit(edits: Edits, clues: Clues): Draft | undefined {
   const { facts, unused } = readFacts(clues);
-  const query: CompsEditQuery = { kind: 'compsEdit', ...edits, ...(Object.keys(facts).length > 0 && { facts }) };
+  const query: CompsEditQuery = {
+    kind: 'compsEdit',
+    ...edits,
+    ...(Object.keys(facts).length > 0 && { facts }),
+  };
   if (Object.keys(query).length === 1 || !isAboutSubject(clues)) return undefined;
-  return { query, unused: [...unused, ...clues.periods, ...clues.quantities.filter(({ field }) => field === 'price')] };
+  return {
+    query,
+    unused: [...unused, ...clues.periods, ...clues.quantities.filter(({ field }) => field === 'price')],
+  };
 }

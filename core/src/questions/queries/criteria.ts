@@ -4,16 +4,12 @@ import type { Quantity } from '../readers/quantities';
 import { NEARBY_MILES } from '../readers/radius';
 import type { Wish } from '../readers/wishes';
 import { isPlace, isWanted, says } from './evidence';
+import { compact, omit } from './objects';
 
 type ListField = keyof NonNullable<Criteria['not']>;
 type Lists = Partial<Record<ListField, string[]>>;
 
 const LONGEST_LIST = 50;
-
-export function omit<Source extends object, Key extends keyof Source>(source: Source, ...keys: Key[]) {
-  const kept = Object.entries(source).filter(([key, value]) => value !== undefined && !keys.some((each) => each === key));
-  return Object.fromEntries(kept) as Omit<Source, Key>;
-}
 
 const lowest = ({ gt, gte }: NumberRange) => gt ?? gte;
 const highest = ({ lt, lte }: NumberRange) => lt ?? lte;
@@ -23,7 +19,12 @@ function mergeRange(earlier: NumberRange | undefined, { range, isAssumed }: Quan
   if (!earlier) return range;
   const [bound, ...others] = Object.keys(earlier);
   const [value] = Object.values(range);
-  if (isAssumed) return bound && others.length === 0 && (bound !== 'eq' || 'eq' in range) ? { [bound]: value } : 'lte' in range ? mergeBounds(earlier, range) : range;
+  if (isAssumed)
+    return bound && others.length === 0 && (bound !== 'eq' || 'eq' in range)
+      ? { [bound]: value }
+      : 'lte' in range
+        ? mergeBounds(earlier, range)
+        : range;
   return mergeBounds(earlier, range);
 }
 
@@ -32,7 +33,7 @@ function mergeBounds(earlier: NumberRange, range: NumberRange): NumberRange {
   const floor = lowest(range) === undefined ? earlier : range;
   const ceiling = highest(range) === undefined ? earlier : range;
   if ((lowest(floor) ?? -Infinity) >= (highest(ceiling) ?? Infinity)) return range;
-  return omit({ gt: floor.gt, gte: floor.gte, lt: ceiling.lt, lte: ceiling.lte });
+  return compact({ gt: floor.gt, gte: floor.gte, lt: ceiling.lt, lte: ceiling.lte });
 }
 
 /** Applies one message's clues to the criteria so far. */
@@ -47,11 +48,18 @@ class CriteriaDraft {
     private readonly earlier: Criteria,
     private readonly clues: Clues,
   ) {
-    const { status, type, city, zip, subdivision, county, agent, office, remarks, not, ...rest } = omit(earlier, ...clues.waived) as Criteria;
+    const { status, type, city, zip, subdivision, county, agent, office, remarks, not, ...rest } = omit(
+      earlier,
+      ...clues.waived,
+    ) as Criteria;
     this.rest = rest;
     this.lists = { status, type, city, zip, subdivision, county, agent, office, remarks };
     this.excluded = omit(not ?? {}, ...(clues.waived.filter((field) => field in this.lists) as ListField[]));
-    if (says(clues, 'everywhere') && !clues.wishes.some((wish) => isPlace(wish.feature.field) && isWanted(wish))) this.clearPlaces();
+    if (
+      says(clues, 'everywhere') &&
+      !clues.wishes.some((wish) => isPlace(wish.feature.field) && isWanted(wish))
+    )
+      this.clearPlaces();
   }
 
   private clearPlaces() {
@@ -61,14 +69,29 @@ class CriteriaDraft {
 
   private include(field: ListField, values: string[], wish: Wish) {
     const family = isPlace(field) ? 'place' : field === 'agent' || field === 'office' ? 'member' : field;
-    const isAdded = wish.stance === 'add' || (family === 'place' && says(this.clues, 'compare') && this.clues.wishes.filter(({ feature }) => isPlace(feature.field)).length === 1);
-    const isReplaced = field === 'remarks' ? says(this.clues, 'instead') && !this.touched.has(family) : wish.isCorrection || !(isAdded || this.touched.has(family));
+    const isAdded =
+      wish.stance === 'add' ||
+      (family === 'place' &&
+        says(this.clues, 'compare') &&
+        this.clues.wishes.filter(({ feature }) => isPlace(feature.field)).length === 1);
+    const isReplaced =
+      field === 'remarks'
+        ? says(this.clues, 'instead') && !this.touched.has(family)
+        : wish.isCorrection || !(isAdded || this.touched.has(family));
     if (isReplaced && family === 'place') this.clearPlaces();
-    else if (isReplaced) for (const each of family === 'member' ? (['agent', 'office'] as const) : [field]) this.lists[each] = undefined;
+    else if (isReplaced)
+      for (const each of family === 'member' ? (['agent', 'office'] as const) : [field])
+        this.lists[each] = undefined;
     if (field === 'status' && isAdded) this.lists.status ??= ['active'];
     // With no type given every dwelling already counts, so "condos too" changes nothing.
-    const isCovered = field === 'type' && isAdded && !this.lists.type && Object.keys(this.earlier).length > 0 && !values.includes('land');
-    const isRestored = isAdded && !this.lists[field] && values.some((value) => this.excluded[field]?.includes(value));
+    const isCovered =
+      field === 'type' &&
+      isAdded &&
+      !this.lists.type &&
+      Object.keys(this.earlier).length > 0 &&
+      !values.includes('land');
+    const isRestored =
+      isAdded && !this.lists[field] && values.some((value) => this.excluded[field]?.includes(value));
     this.strike(this.excluded, field, values);
     if (isCovered || isRestored) return;
     const hasOtherPlaces = PLACE_FIELDS.some((other) => other !== field && this.lists[other]);
@@ -90,7 +113,13 @@ class CriteriaDraft {
     const wasListed = this.strike(this.lists, field, values);
     if (wish.stance === 'waive') this.strike(this.excluded, field, values);
     const isNarrowed = field !== 'remarks' && this.lists[field] !== undefined;
-    if (wish.stance === 'waive' || (wasListed && wish.stance === 'remove') || isNarrowed || field === 'status') return;
+    if (
+      wish.stance === 'waive' ||
+      (wasListed && wish.stance === 'remove') ||
+      isNarrowed ||
+      field === 'status'
+    )
+      return;
     this.excluded[field] = [...new Set([...(this.excluded[field] ?? []), ...values])].slice(0, LONGEST_LIST);
   }
 
@@ -123,8 +152,10 @@ class CriteriaDraft {
   }
 
   finish(): Criteria {
-    const not = omit(this.excluded);
-    return Criteria.parse(omit({ ...this.lists, ...this.rest, not: Object.keys(not).length > 0 ? not : undefined }));
+    const not = compact(this.excluded);
+    return Criteria.parse(
+      compact({ ...this.lists, ...this.rest, not: Object.keys(not).length > 0 ? not : undefined }),
+    );
   }
 }
 

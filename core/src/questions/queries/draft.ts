@@ -2,7 +2,7 @@ import type { Criteria, Day, Period, Query } from '../../contracts';
 import type { ReadingContext } from '../context';
 import type { Clues } from '../readers/clues';
 import type { Span } from '../text/message';
-import { omit } from './criteria';
+import { omit } from './objects';
 
 /** A Query, and what was understood but has no place in it. */
 export interface Draft {

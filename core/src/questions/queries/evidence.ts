@@ -23,7 +23,8 @@ export const hasPlace = (clues: Clues) =>
 
 /** How many criteria besides places, people, types and statuses the message gives. */
 export const countDetails = ({ wishes, quantities }: Clues) =>
-  quantities.length + wishes.filter(({ feature }) => feature.field === 'remarks' || !('values' in feature)).length;
+  quantities.length +
+  wishes.filter(({ feature }) => feature.field === 'remarks' || !('values' in feature)).length;
 
 export const namesHomes = (clues: Clues) => says(clues, 'homes') || wanted(clues, 'type').length > 0;
 
@@ -40,7 +41,14 @@ export function isMine(clues: Clues) {
     const isStatus = wanted(clues, 'status').some((wish) => wish === span);
     return isOwned(span.to) || (isStatus && !MY_CLIENT.test(message.word(span.to)));
   };
-  const isAfterMy = (at: number) => isOwned(at + 1 + Number(/^(own|current|recent|latest|newest|oldest|last|cheapest|biggest)$/.test(message.word(at + 1))));
+  const isAfterMy = (at: number) =>
+    isOwned(
+      at +
+        1 +
+        Number(
+          /^(own|current|recent|latest|newest|oldest|last|cheapest|biggest)$/.test(message.word(at + 1)),
+        ),
+    );
   return says(clues, 'mine') || message.tokens.some(({ word }, at) => word === 'my' && isAfterMy(at));
 }
 

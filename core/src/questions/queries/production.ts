@@ -1,5 +1,6 @@
 import type { ProductionQuery } from '../../contracts';
-import { applyClues, omit } from './criteria';
+import { applyClues } from './criteria';
+import { compact, omit } from './objects';
 import { criteriaOf, type Draft, periodOf, scopeOf, type Turn } from './draft';
 import { isMine, isWanted, says, valuesIn, wanted } from './evidence';
 
@@ -11,8 +12,10 @@ function kindOf({ clues, earlier }: Turn): Kind {
   if (wanted(clues, 'agent').length > 0) return 'agents';
   if (says(clues, 'agents')) return 'agents';
   if (wanted(clues, 'office').length > 0 || says(clues, 'offices', 'myOffice', 'we')) return 'offices';
-  if (says(clues, 'myself')) return 'agents';
-  return earlier?.kind === 'offices' || (earlier?.kind === 'search' && earlier.criteria.office) ? 'offices' : 'agents';
+  if (says(clues, 'myself', 'ownFigures')) return 'agents';
+  return earlier?.kind === 'offices' || (earlier?.kind === 'search' && earlier.criteria.office)
+    ? 'offices'
+    : 'agents';
 }
 
 /** Whom the question is about; nobody in particular for a ranking. */
@@ -20,13 +23,17 @@ function idsOf(turn: Turn, kind: Kind) {
   const { clues, context, earlier } = turn;
   const role = kind === 'agents' ? 'agent' : 'office';
   const mentions = clues.wishes.filter(({ feature }) => feature.field === role);
-  const isSelf = kind === 'agents' ? says(clues, 'myself') || isMine(clues) : says(clues, 'myOffice', 'we', 'myself');
+  const isSelf =
+    kind === 'agents'
+      ? says(clues, 'myself', 'ownFigures') || isMine(clues)
+      : says(clues, 'myOffice', 'we', 'myself');
   const self = kind === 'agents' ? context.asker.memberId : context.asker.officeId;
   const named = [...(isSelf && self ? [self] : []), ...mentions.filter(isWanted).flatMap(valuesIn)];
   const unwanted = mentions.filter((wish) => !isWanted(wish)).flatMap(valuesIn);
 
   const standing = (earlier?.kind === kind ? earlier.ids : criteriaOf(earlier)[role]) ?? [];
-  const isAdded = mentions.some(({ stance }) => stance === 'add') || (says(clues, 'compare') && named.length === 1);
+  const isAdded =
+    mentions.some(({ stance }) => stance === 'add') || (says(clues, 'compare') && named.length === 1);
   const isRanking = named.length === 0 && says(clues, 'ranking', 'who') && !says(clues, 'them');
   const kept = isAdded || (named.length === 0 && !isRanking) ? standing : [];
   const ids = [...new Set([...kept, ...named])].filter((id) => !unwanted.includes(id));
@@ -38,7 +45,11 @@ function rankingOf({ clues }: Turn): ProductionQuery['rankBy'] {
   const isSides = says(clues, 'sides', 'count') || clues.metrics.includes('closedCount');
   if (!isVolume || !isSides) return isSides ? 'sides' : isVolume ? 'volume' : undefined;
   // Both are named in "by deals, not volume".
-  return /\b(not|instead of|rather than)( by)?( \w+)? (volume|dollars)|(unit|transaction|deal) volume/i.test(clues.message.text) ? 'sides' : 'volume';
+  return /\b(not|instead of|rather than)( by)?( \w+)? (volume|dollars)|(unit|transaction|deal) volume/i.test(
+    clues.message.text,
+  )
+    ? 'sides'
+    : 'volume';
 }
 
 export function buildProduction(turn: Turn): Draft {
@@ -46,7 +57,12 @@ export function buildProduction(turn: Turn): Draft {
   const standing = earlier?.kind === 'agents' || earlier?.kind === 'offices' ? earlier : undefined;
   const kind = kindOf(turn);
   const [period, ...otherPeriods] = clues.periods;
-  const side = says(clues, 'listingSide') === says(clues, 'buyingSide') ? undefined : says(clues, 'listingSide') ? 'listing' : 'buying';
+  const side =
+    says(clues, 'listingSide') === says(clues, 'buyingSide')
+      ? undefined
+      : says(clues, 'listingSide')
+        ? 'listing'
+        : 'buying';
   const query: ProductionQuery = {
     kind,
     criteria: omit(scopeOf(applyClues(criteriaOf(earlier), clues)), 'agent', 'office'),
@@ -58,5 +74,5 @@ export function buildProduction(turn: Turn): Draft {
   };
   const offices = kind === 'agents' && !query.ids ? wanted(clues, 'office') : [];
   const statuses = wanted(clues, 'status').filter((wish) => !valuesIn(wish).includes('closed'));
-  return { query: omit(query), unused: [...otherPeriods, ...offices, ...statuses] };
+  return { query: compact(query), unused: [...otherPeriods, ...offices, ...statuses] };
 }

@@ -36,10 +36,21 @@ function measureAt(message: Message, at: number) {
   const inner = message.after(number, BOUND_AFTER);
   const unit = message.after(number, UNITS) ?? (inner && message.after(inner, UNITS));
   // In "under 500k HOA under 200" and "3 bed built after 2010", the word leads the next amount.
-  const leadsNext = unit && message.at(LABELS, unit.from) && /^(hoaFee|yearBuilt)$/.test(unit.value.field) && (figure.value > 9999 || message.after(unit, BOUND_BEFORE) || figure.value < 1600 && unit.value.field === 'yearBuilt');
+  const leadsNext =
+    unit &&
+    message.at(LABELS, unit.from) &&
+    /^(hoaFee|yearBuilt)$/.test(unit.value.field) &&
+    (figure.value > 9999 ||
+      message.after(unit, BOUND_BEFORE) ||
+      (figure.value < 1600 && unit.value.field === 'yearBuilt'));
   const own = leadsNext ? undefined : unit;
   const bound = own && own.from > number.to ? inner?.value : undefined;
-  return { ...cover(number, own), figure: dollars ? { ...figure, money: true } : figure, unit: own?.value, bound };
+  return {
+    ...cover(number, own),
+    figure: dollars ? { ...figure, money: true } : figure,
+    unit: own?.value,
+    bound,
+  };
 }
 
 type Measure = NonNullable<ReturnType<typeof measureAt>>;
@@ -48,7 +59,9 @@ function farEnd(message: Message, first: Measure, between: Span | undefined) {
   const link = message.after(first, TO) ?? (between && message.after(first, AND));
   const second = link && measureAt(message, link.to);
   if (!second) return undefined;
-  const isSameKind = first.unit ? first.unit.field === second.unit?.field : !(first.figure.money && second.unit && second.figure.value < first.figure.value);
+  const isSameKind = first.unit
+    ? first.unit.field === second.unit?.field
+    : !(first.figure.money && second.unit && second.figure.value < first.figure.value);
   const isUpward = second.figure.value > first.figure.value || (!second.unit && second.figure.scale === 1);
   return isSameKind && isUpward ? second : undefined;
 }
@@ -57,10 +70,18 @@ function farEnd(message: Message, first: Measure, between: Span | undefined) {
 function trailingBound(message: Message, span: Span, { figure, unit }: Measure) {
   const bound = message.after(span, BOUND_AFTER);
   if (!bound) return undefined;
-  const next = message.sameClause(span.from, bound.to) ? message.at(LABELS, bound.to)?.to ?? bound.to + Number(message.word(bound.to) === 'of') : -1;
+  const next = message.sameClause(span.from, bound.to)
+    ? (message.at(LABELS, bound.to)?.to ?? bound.to + Number(message.word(bound.to) === 'of'))
+    : -1;
   const following = message.numberAt(next) ?? (message.word(next) === 'to' ? figure : undefined);
   const isSign = message.word(bound.from) === '+' || message.word(bound.from) === 'plus';
-  if (isSign) return message.tokens[bound.from]?.glued || !message.sameClause(span.from, bound.to) || !(unit?.field === 'stories' || figure.money) || message.word(bound.from) === 'plus' && /^(in|with|and)$/.test(message.word(bound.to)) ? bound : undefined;
+  if (isSign)
+    return message.tokens[bound.from]?.glued ||
+      !message.sameClause(span.from, bound.to) ||
+      !(unit?.field === 'stories' || figure.money) ||
+      (message.word(bound.from) === 'plus' && /^(in|with|and)$/.test(message.word(bound.to)))
+      ? bound
+      : undefined;
   if (!following) return bound;
   const isFirm = message.at(FIRM_BOUND, bound.from) !== undefined;
   const isBudget = bound.value === 'lte' && !unit;
@@ -81,10 +102,22 @@ export function amountAt(message: Message, at: number): Amount | undefined {
   const label = message.before(cover(core, direct), LABELS, LABEL_BRIDGE);
   // "Max price 500k", "minimum lot size half an acre".
   const leading = direct ?? (label && message.before(label, BOUND_BEFORE));
-  const trailing = leading && leading.value !== 'about' ? undefined : trailingBound(message, core, last ?? first);
+  const trailing =
+    leading && leading.value !== 'about' ? undefined : trailingBound(message, core, last ?? first);
 
-  const negation = direct && (message.before(direct, NEGATION, NEGATION_BRIDGE) ?? (label && message.before(label, NEGATION, NEGATION_BRIDGE)));
+  const negation =
+    direct &&
+    (message.before(direct, NEGATION, NEGATION_BRIDGE) ??
+      (label && message.before(label, NEGATION, NEGATION_BRIDGE)));
   const stated = first.bound ?? trailing?.value ?? leading?.value;
   const bound = negation && stated ? (OPPOSITE[stated] ?? stated) : stated;
-  return { ...cover(core, leading, trailing), low: first.figure, high: last?.figure, unit: (last ?? first).unit, bound, label, negation };
+  return {
+    ...cover(core, leading, trailing),
+    low: first.figure,
+    high: last?.figure,
+    unit: (last ?? first).unit,
+    bound,
+    label,
+    negation,
+  };
 }

@@ -38,7 +38,10 @@ export function skipAsides(message: Message, isAboutOneHome: boolean) {
   for (const opening of openings) {
     const rest = message.runFrom(opening.to, (at) => message.at(BACK_TO_BUSINESS, at) !== undefined);
     // "Family of five 4 beds" goes straight on to the search.
-    message.claim(opening, message.word(opening.from) === 'family' ? { from: opening.to, to: opening.to + 1 } : rest);
+    message.claim(
+      opening,
+      message.word(opening.from) === 'family' ? { from: opening.to, to: opening.to + 1 } : rest,
+    );
   }
 }
 

@@ -27,7 +27,9 @@ export const BOUND_AFTER = keyed<Bound>({
   about: 'ish | or so | give or take | range',
 });
 
-export const NEGATION = phrases('no | not | nothing | never | none | dont | doesnt | cant | cannot | wont | without | shouldnt | isnt | arent | avoid | exclude | skip | drop | remove | {take,leave,filter} out | get rid of');
+export const NEGATION = phrases(
+  'no | not | nothing | never | none | dont | doesnt | cant | cannot | wont | without | shouldnt | isnt | arent | avoid | exclude | skip | drop | remove | {take,leave,filter} out | get rid of',
+);
 
 /** What may stand between a negation and its bound: "don't want to spend a dime over". */
 export const NEGATION_BRIDGE = wordSet(`

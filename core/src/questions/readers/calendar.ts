@@ -12,12 +12,21 @@ interface Season {
   months: number;
 }
 
-const MONTH_NAMES = 'jan{,uary} feb{,ruary} mar{,ch} apr{,il} may jun{,e} jul{,y} aug{,ust} sep{,t,tember} oct{,ober} nov{,ember} dec{,ember}';
+const MONTH_NAMES =
+  'jan{,uary} feb{,ruary} mar{,ch} apr{,il} may jun{,e} jul{,y} aug{,ust} sep{,t,tember} oct{,ober} nov{,ember} dec{,ember}';
 const ORDINALS = ['1st', '2nd', '3rd', '4th'];
 
 const SEASONS = table<Season>([
-  ...MONTH_NAMES.split(' ').map((name, at) => [{ first: at + 1, months: 1 }, `{,the month of} ${name}`] as const),
-  ...ORDINALS.map((nth, at) => [{ first: 3 * at + 1, months: 3 }, `q${at + 1} | ${at + 1}q | ${nth} {quarter,qtr} | quarter ${at + 1}`] as const),
+  ...MONTH_NAMES.split(' ').map(
+    (name, at) => [{ first: at + 1, months: 1 }, `{,the month of} ${name}`] as const,
+  ),
+  ...ORDINALS.map(
+    (nth, at) =>
+      [
+        { first: 3 * at + 1, months: 3 },
+        `q${at + 1} | ${at + 1}q | ${nth} {quarter,qtr} | quarter ${at + 1}`,
+      ] as const,
+  ),
   [{ first: 1, months: 6 }, 'h1 | 1st half {,of the year}'],
   [{ first: 7, months: 6 }, 'h2 | 2nd half {,of the year}'],
   [{ first: 3, months: 3 }, 'spring'],
@@ -27,7 +36,8 @@ const SEASONS = table<Season>([
 ]);
 /** Names of seasons that are also everyday words, and what must lead them. */
 const EVERYDAY = /^(may|mar|spring|fall|summer|winter)$/;
-const LEADS = /^(in|since|for|last|this|during|from|to|through|and|vs|versus|of|about|over|before|after|between|-)$/;
+const LEADS =
+  /^(in|since|for|last|this|during|from|to|through|and|vs|versus|of|about|over|before|after|between|-)$/;
 
 const RELATIVE_YEARS = table([
   [0, 'this year'],
@@ -37,7 +47,10 @@ const OF = wordSet('of');
 
 /** This or the last week, month, quarter or year. */
 const CURRENT = table<{ months: number; back: number }>([
-  [{ months: 12, back: 0 }, '{this,current,this calendar} {year,yr,years} {,so far,to date} | ytd | {year,yr} to date | {the,} {start,beginning,1st} of {the,this} year'],
+  [
+    { months: 12, back: 0 },
+    '{this,current,this calendar} {year,yr,years} {,so far,to date} | ytd | {year,yr} to date | {the,} {start,beginning,1st} of {the,this} year',
+  ],
   [{ months: 12, back: 1 }, '{last,previous,prior,last calendar} {year,yr,years} | ly'],
   [{ months: 12, back: 2 }, 'year before last'],
   [{ months: 3, back: 0 }, '{this,current} {quarter,qtr} | qtd | quarter to date'],
@@ -70,7 +83,10 @@ export class CalendarReader {
     const figure = this.message.numberAt(at);
     const isYear = figure?.plain && figure.value >= OLDEST_YEAR && figure.value <= yearOf(this.today) + 1;
     if (isYear) return { ...spanAt(at), value: figure.value };
-    const isShort = figure?.plain && figure.value < 100 && /['’]/.test(this.message.text.charAt((this.message.tokens[at]?.start ?? 0) - 1));
+    const isShort =
+      figure?.plain &&
+      figure.value < 100 &&
+      /['’]/.test(this.message.text.charAt((this.message.tokens[at]?.start ?? 0) - 1));
     return isShort ? { ...spanAt(at), value: 2000 + figure.value } : undefined;
   }
 
@@ -99,7 +115,9 @@ export class CalendarReader {
       const value = year >= OLDEST_YEAR && year < 2200 ? this.day(year, month, date) : undefined;
       return value && { from, to: from + 5, value };
     }
-    const isDate = sign === '/' && (b > 9 || a > 8 || /^(since|after|before|between|through|thru|until)$/.test(message.word(from - 1)));
+    const isDate =
+      sign === '/' &&
+      (b > 9 || a > 8 || /^(since|after|before|between|through|thru|until)$/.test(message.word(from - 1)));
     const value = isDate ? this.day(undefined, a, b) : undefined;
     return value && { from, to: from + 3, value };
   }
@@ -107,21 +125,38 @@ export class CalendarReader {
   private seasonAt(at: number): Match<Period> | undefined {
     const { message } = this;
     const leadingYear = this.yearAt(at);
-    const lead = /^(last|this)$/.test(message.word(at)) ? at + 1 + Number(message.word(at + 1) === 'past') : at;
+    const lead = /^(last|this)$/.test(message.word(at))
+      ? at + 1 + Number(message.word(at + 1) === 'past')
+      : at;
     const season = message.at(SEASONS, leadingYear?.to ?? lead);
     if (!season) return undefined;
     const wordBefore = message.word(season.from - 1 - Number(message.word(season.from - 1) === 'the'));
-    if (EVERYDAY.test(message.word(season.from)) && !LEADS.test(wordBefore) && !this.yearAt(season.to) && message.tokens.length > 2) return undefined;
+    if (
+      EVERYDAY.test(message.word(season.from)) &&
+      !LEADS.test(wordBefore) &&
+      !this.yearAt(season.to) &&
+      message.tokens.length > 2
+    )
+      return undefined;
 
     const { first, months } = season.value;
     const date = message.tokens[season.to]?.number?.value ?? Infinity;
-    const hasDate = months === 1 && date <= 31 && message.sameClause(at, season.to) && !this.yearAt(season.to) && !/^(\/|bed|beds|br|bd|bedroom)$/.test(message.word(season.to + 1));
+    const hasDate =
+      months === 1 &&
+      date <= 31 &&
+      message.sameClause(at, season.to) &&
+      !this.yearAt(season.to) &&
+      !/^(\/|bed|beds|br|bd|bedroom)$/.test(message.word(season.to + 1));
     const span = { from: at, to: season.to + Number(hasDate) };
     const relative = message.after(span, RELATIVE_YEARS, OF);
     const stated = leadingYear ?? this.yearAt(span.to + Number(message.word(span.to) === 'of'));
     const year = stated?.value ?? (relative && yearOf(this.today) - relative.value);
     const periodIn = (each: number) => monthsFrom(each, first, months);
-    const value = hasDate ? this.day(year, first, date) : year ? periodIn(year) : this.latest(periodIn, message.word(at) === 'last');
+    const value = hasDate
+      ? this.day(year, first, date)
+      : year
+        ? periodIn(year)
+        : this.latest(periodIn, message.word(at) === 'last');
     return value && { ...cover(span, stated, relative), value };
   }
 
@@ -136,12 +171,20 @@ export class CalendarReader {
     if (!match) return undefined;
     const { months, back } = match.value;
     const month = Number(this.today.slice(5, 7));
-    const start = addMonths(`${yearOf(this.today)}-${pad(month - ((month - 1) % months))}-01`, -months * back);
+    const start = addMonths(
+      `${yearOf(this.today)}-${pad(month - ((month - 1) % months))}-01`,
+      -months * back,
+    );
     return { ...match, value: monthsFrom(yearOf(start), Number(start.slice(5, 7)), months) };
   }
 
   at(from: number): Match<Period> | undefined {
     const year = this.yearAt(from);
-    return this.numericAt(from) ?? this.currentAt(from) ?? this.seasonAt(from) ?? (year && { ...year, value: monthsFrom(year.value, 1, 12) });
+    return (
+      this.numericAt(from) ??
+      this.currentAt(from) ??
+      this.seasonAt(from) ??
+      (year && { ...year, value: monthsFrom(year.value, 1, 12) })
+    );
   }
 }

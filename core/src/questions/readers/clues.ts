@@ -5,7 +5,13 @@ import type { Message, Span } from '../text/message';
 import { phrases, table } from '../text/phrases';
 import { skipAsides, skipIdioms } from './asides';
 import { type Cue, findCues } from './cues';
-import { type FeatureMention, readAgeRestriction, readFeatures, readLiteralRemarks, takeLookalikes } from './features';
+import {
+  type FeatureMention,
+  readAgeRestriction,
+  readFeatures,
+  readLiteralRemarks,
+  takeLookalikes,
+} from './features';
 import { GROUPS, MEASURES, METRICS, OTHER_FIGURES } from './figures';
 import { type HomeMention, readHomes, readStreets } from './homes';
 import { findLeftovers } from './leftovers';
@@ -62,14 +68,19 @@ export interface Setting {
   hasResults: boolean;
 }
 
-const LISTED = phrases(`{,newly,just} listed | {hit,hits,hitting} {,the} {market,mls} | {came,come,coming,went,put} on {,the} {,market} | {went,gone} live | new {to,on} {,the} market | {whats,anything} new | list date | popped up`);
+const LISTED = phrases(
+  `{,newly,just} listed | {hit,hits,hitting} {,the} {market,mls} | {came,come,coming,went,put} on {,the} {,market} | {went,gone} live | new {to,on} {,the} market | {whats,anything} new | list date | popped up`,
+);
 const ROLLING = table([
-  [3, '{rolling,moving} 3 {,month,months,mo} {,average} | 3 {month,mo} {rolling,moving} {,average} | rolling average | moving average | smoothed'],
+  [
+    3,
+    '{rolling,moving} 3 {,month,months,mo} {,average} | 3 {month,mo} {rolling,moving} {,average} | rolling average | moving average | smoothed',
+  ],
   [12, '{rolling,moving} 12 {,month,months,mo} {,average} | 12 {month,mo} {rolling,moving} {,average}'],
 ]);
 const SORTING = phrases('sort{,ed} | order{,ed}');
 /** Cues whose words would otherwise be read as a period or a number. */
-const EARLY_CUES = new Set<Cue>(['yearOverYear', 'afresh', 'myOffice']);
+const EARLY_CUES = new Set<Cue>(['yearOverYear', 'afresh', 'myOffice', 'ownFigures']);
 const FIGURE_CUES: Cue[] = ['agents', 'offices', 'who', 'middle', 'mean'];
 
 const valuesOf = <Value>(matches: { value: Value }[]) => [...new Set(matches.map(({ value }) => value))];
@@ -124,9 +135,14 @@ export function readClues(message: Message, setting: Setting): Clues {
   const features: FeatureMention[] = [...remarks, ...senior, ...readFeatures(message)];
   const found = [...earlyCues, ...findCues(message)];
   const cues = new Set(found.map(({ cue }) => cue));
-  const isAboutFigures = metrics.length > 0 || groupBy !== undefined || FIGURE_CUES.some((cue) => cues.has(cue) && (cue === 'middle' || cue === 'mean' || !cues.has('homes')));
+  const isAboutFigures =
+    metrics.length > 0 ||
+    groupBy !== undefined ||
+    FIGURE_CUES.some((cue) => cues.has(cue) && (cue === 'middle' || cue === 'mean' || !cues.has('homes')));
   const sort = isAboutFigures ? undefined : readSort(message, setting.earlierSort);
-  const unsorted = measures.filter(({ from, to }) => !sort || (message.isFree(from) && message.isFree(to - 1)));
+  const unsorted = measures.filter(
+    ({ from, to }) => !sort || (message.isFree(from) && message.isFree(to - 1)),
+  );
   const { wishes, waived, quantities } = readWishes(message, named.names, features, numbers.quantities);
   message.claim(...found, ...listed, ...measures, position);
 
@@ -141,7 +157,9 @@ export function readClues(message: Message, setting: Setting): Clues {
     quantities,
     listed: [...listed, ...measures.filter(({ value }) => value === 'newListings')],
     metrics,
-    measures: valuesOf(unsorted.filter(({ value }) => !waived.includes(value === 'medianDom' ? 'dom' : 'pricePerSqft'))),
+    measures: valuesOf(
+      unsorted.filter(({ value }) => !waived.includes(value === 'medianDom' ? 'dom' : 'pricePerSqft')),
+    ),
     groupBy,
     sort,
     cues,

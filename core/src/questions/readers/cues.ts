@@ -12,7 +12,8 @@ const CUES = {
   wish: 'want{,s} | need{,s} | must | looking | budget | prefer{,s}',
   them: 'those | these | {of,show,list,see,pull,sort,show me} them | {the,which,any} ones | {his,her,their} {listings,sales,solds}',
   it: 'it | its | {this,that} {1,listing,home,house,property} | the {house,home,subject,property}',
-  there: '{is,are,was,in,over,out,selling,sell,market,prices,sold} there | that {area,zip,city,neighborhood,subdivision,town} | {he,she,his,her,hers} {sold,closed,done,do,have,has,listings,production,volume,numbers}',
+  there:
+    '{is,are,was,in,over,out,selling,sell,market,prices,sold} there | that {area,zip,city,neighborhood,subdivision,town} | {he,she,his,her,hers} {sold,closed,done,do,have,has,listings,production,volume,numbers}',
   what: 'what {did,have,do} | which',
   have: '{have,has,got,carrying}',
   sell: 'sell | sells | selling | close | moved',
@@ -43,18 +44,20 @@ const CUES = {
   production: `production | produc{e,ed,ing} | business | track record | market share | performance | gci | sides | deals | transactions | units sold | how much`,
   sides: `sides | deals | transaction{,s} | units | unit count | {most,by} {sales,closings,homes,houses,listings} | busiest | ends`,
   dollars: 'dollar{,s} | $ | money',
-  listingSide: '{listing,list,seller,sell} side{,s} | listing agents | {top,best} listing agent | as {,the,a} listing agent',
+  listingSide:
+    '{listing,list,seller,sell} side{,s} | listing agents | {top,best} listing agent | as {,the,a} listing agent',
   buyingSide: '{buyer,buyers,buying,buy} side{,s} | {buyer,buyers} agent{,s} | representing buyers',
   myOffice: `${MY} {,own} {office,offices,brokerage,brokerages,firm,company,shop} | our {listings,actives,pendings}`,
   we: '{are,did,have,do} we | {vs,versus,against,to,with} us',
-  ownFigures: `${MY} {,own,total,personal} {production,numbers,volume,sides,stats,rank,ranking,market share} | do i {rank,stand}`,
+  ownFigures: `my {,own,total,personal} {,closed,sales,dollar} {production,numbers,volume,sides,stats,rank,ranking,market share} | do i {rank,stand}`,
   myself: `${MY} {,own,total,personal} {production,numbers,volume,sides,deals,transactions,stats,rank,ranking,market share,business,year} | {am,did,have} i | do i {rank,stack,compare,stand}
     | {ive,i have,i} {closed,sold,done,did} | {me,myself,mine} {vs,versus,and,against,to,with} | {vs,versus,against,to,and,with,than,about,add} {me,mine,myself}`,
   mine: `my {,own,current,other,new} {listing,listings,stuff,pipeline,book} | {do,did,have} i {,currently,still} {have,got,list,listed,sell,sold,close,closed} | what i {have,got,sold,closed} | {i have,ive,ive got,i} listed | listed by me | mine`,
 
   comps: `comp{,s,ed,arable,arables} | cma{,s} | {comparative,competitive} market analysis | bpo | {price,pricing} {opinion,recommendation} | opinion of value | valuation | similar {sales,solds}`,
   worth: `worth | value | apprais{e,al} | estimate | {suggested,recommended} {,list} price | {should,would,do} {i,we,you,they} {price,list,offer,ask} | {price,list} it | fetch | fair price`,
-  review: 'review | feedback | critique | audit | evaluate | assess | 2nd opinion | roast | {honest,candid} {take,opinion,look,assessment} | tear apart',
+  review:
+    'review | feedback | critique | audit | evaluate | assess | 2nd opinion | roast | {honest,candid} {take,opinion,look,assessment} | tear apart',
   stalled: `{not,isnt,hasnt,wont,arent,havent} {,it} {selling,moving,moved,sell,getting} | why {isnt,hasnt,wont,is,no} | {doing,whats,is} wrong | blunt | brutal{,ly} | honest{,ly} | improve | differently | stale | traffic | holding | stuck | antsy | advice`,
   overpriced: `overpriced | over priced | underpriced | priced {right,correctly,well,too,ok} | too high | {cut,drop,lower,reduce} {,the,my} price | should {i,we} {reduce,cut,drop,lower} | {price,pricing} {review,check}`,
   marketing: `marketing | marketed | {write,rewrite,draft,redo} | description | remarks | talking points | checklist | flyer | blurb | ad copy | social {post,media}`,
@@ -69,7 +72,8 @@ const CUES = {
   allTime: 'all time | ever | any time',
 
   help: 'help | what {can,do} you do | what can i ask | how {does this,do you} work | who are you | what are you',
-  thanks: 'thank{,s} | thx | ty | appreciate it | perfect | great | awesome | cool | nice | got it | bye | ok{,ay}',
+  thanks:
+    'thank{,s} | thx | ty | appreciate it | perfect | great | awesome | cool | nice | got it | bye | ok{,ay}',
   greeting: 'hi | hello | hey | good {morning,afternoon,evening}',
 };
 
@@ -79,4 +83,6 @@ const TABLES = Object.entries(CUES).map(([cue, list]) => ({ cue: cue as Cue, tab
 
 /** Every cue in the free words, with where each was found. It claims nothing. */
 export const findCues = (message: Message, only?: ReadonlySet<Cue>) =>
-  TABLES.filter(({ cue }) => only?.has(cue) ?? true).flatMap(({ cue, table }) => message.find(table).map(({ from, to }) => ({ from, to, cue })));
+  TABLES.filter(({ cue }) => only?.has(cue) ?? true).flatMap(({ cue, table }) =>
+    message.find(table).map(({ from, to }) => ({ from, to, cue })),
+  );

@@ -15,47 +15,99 @@ export type Feature =
 const statuses = (values: ListingStatus[], words: string) => [{ field: 'status', values }, words] as const;
 const types = (values: PropertyType[], words: string) => [{ field: 'type', values }, words] as const;
 const flag = (field: Flag, words: string) => [{ field }, words] as const;
-const remark = (phrase: string, words: string) => [{ field: 'remarks', values: [phrase] as string[] }, words] as const;
+const remark = (phrase: string, words: string) =>
+  [{ field: 'remarks', values: [phrase] as string[] }, words] as const;
 
 const HOMES = '{,home,homes,house,houses,residence,residences,residential,property,properties}';
 
 export const FEATURES = table<Feature>([
-  statuses(['active'], 'active{,s} | available | for sale | unsold | {on,still on} {,the} {market,mkt} | currently listed'),
-  statuses(['pending'], '{,sale} pending{,s} | pended | {,active} under contract | in {contract,escrow} | contingent | uc | u/c | under agreement | accepted offer{,s}'),
-  statuses(['closed'], 'sold{,s} | closed | closeds | closing{,s} | sales | {did,i} close | settled | traded | changed hands'),
+  statuses(
+    ['active'],
+    'active{,s} | available | for sale | unsold | {on,still on} {,the} {market,mkt} | currently listed',
+  ),
+  statuses(
+    ['pending'],
+    '{,sale} pending{,s} | pended | {,active} under contract | in {contract,escrow} | contingent | uc | u/c | under agreement | accepted offer{,s}',
+  ),
+  statuses(
+    ['closed'],
+    'sold{,s} | closed | closeds | closing{,s} | sales | {did,i} close | settled | traded | changed hands',
+  ),
   statuses(['expired'], 'expired{,s} | expire | expiries | expirations'),
   statuses(['withdrawn'], 'withdrawn{,s} | cancel{,l}ed{,s} | {pulled,taken} off {,the} market | terminated'),
   statuses(['expired', 'withdrawn'], '{didnt,failed to,never} sell | never sold'),
-  statuses(['active', 'pending', 'closed', 'withdrawn', 'expired'], '{any,all,every} status{,es} | regardless of status'),
+  statuses(
+    ['active', 'pending', 'closed', 'withdrawn', 'expired'],
+    '{any,all,every} status{,es} | regardless of status',
+  ),
 
-  types(['house'], `house{,s} | {single family,single fam,sfr,sfh,sfd} {,detached} ${HOMES} | sfrs | sfhs | detached ${HOMES} | sf {home,homes}`),
+  types(
+    ['house'],
+    `house{,s} | {single family,single fam,sfr,sfh,sfd} {,detached} ${HOMES} | sfrs | sfhs | detached ${HOMES} | sf {home,homes}`,
+  ),
   types(['condo'], 'condo{,s} | condominium{,s}'),
-  types(['townhouse'], 'town{house,home}{,s} | town {house,home}{,s} | th | ths | twnhs | twnhm | row {house,home}{,s} | row{house,home}{,s}'),
-  types(['multifamily'], `{multifamily,multi family,multi fam,multi unit,mf,mfr} ${HOMES} | multi{,s,families} | {du,tri,four,quad}plex{,es} | 4 plex{,es} | income propert{y,ies}`),
+  types(
+    ['townhouse'],
+    'town{house,home}{,s} | town {house,home}{,s} | th | ths | twnhs | twnhm | row {house,home}{,s} | row{house,home}{,s}',
+  ),
+  types(
+    ['multifamily'],
+    `{multifamily,multi family,multi fam,multi unit,mf,mfr} ${HOMES} | multi{,s,families} | {du,tri,four,quad}plex{,es} | 4 plex{,es} | income propert{y,ies}`,
+  ),
   types(['manufactured'], `manufactured ${HOMES} | mobile home{,s} | double wide{,s}`),
-  types(['land'], '{,vacant,raw,bare,unimproved} land | {vacant,empty,buildable,building,unimproved} {lot,lots,acreage,parcel,parcels} | lots | parcels | dirt'),
+  types(
+    ['land'],
+    '{,vacant,raw,bare,unimproved} land | {vacant,empty,buildable,building,unimproved} {lot,lots,acreage,parcel,parcels} | lots | parcels | dirt',
+  ),
 
   flag('pool', '{,swimming,private,inground,in ground} pool{,s}'),
-  flag('waterfront', 'waterfront{,s} | {water,lake,ocean,river,beach} front{,age} | {lake,ocean,river,beach,bay}front | on {,the} {water,lake} | wf | wtrfrnt'),
+  flag(
+    'waterfront',
+    'waterfront{,s} | {water,lake,ocean,river,beach} front{,age} | {lake,ocean,river,beach,bay}front | on {,the} {water,lake} | wf | wtrfrnt',
+  ),
   flag('view', 'view{,s}'),
   flag('fireplace', 'fireplace{,s} | fire place{,s} | fp | fplc | frplc'),
-  flag('newConstruction', `new {construction,build,builds,const,constr,con,built} | newly {built,constructed} | brand new | never {,been} lived in | {spec,builder} home{,s}`),
+  flag(
+    'newConstruction',
+    `new {construction,build,builds,const,constr,con,built} | newly {built,constructed} | brand new | never {,been} lived in | {spec,builder} home{,s}`,
+  ),
   [{ field: 'newConstruction', isAbsent: true }, 'resale{,s} | existing homes | pre owned'],
   flag('hoa', `${HOA} | ${HOA_FEE}`),
-  flag('reduced', `price {cut,drop,reduction,improvement,decrease}{,s} | {,price} {reduced,reductions,reduction} | price {dropped,improved} | marked down
-    | {cut,dropped,lowered,reduced,slashed} {,the,their,its,in} price{,s} | price {has,have} {,been} {cut,dropped,lowered,come down} | {come,came} down {in,on} price`),
-  flag('senior', '{55 +,55 plus,55 and over,55 and older,55 and up,age restricted,active adult,senior living,retirement} {,community,communities} | senior communit{y,ies} | over 55 communit{y,ies}'),
-  flag('accessible', '{wheelchair,wheel chair,handicap,handicapped,ada} {accessible,access,friendly,compliant,accessibility} | accessibility {,features} | accessible {home,homes,house,houses} | ada'),
+  flag(
+    'reduced',
+    `price {cut,drop,reduction,improvement,decrease}{,s} | {,price} {reduced,reductions,reduction} | price {dropped,improved} | marked down
+    | {cut,dropped,lowered,reduced,slashed} {,the,their,its,in} price{,s} | price {has,have} {,been} {cut,dropped,lowered,come down} | {come,came} down {in,on} price`,
+  ),
+  flag(
+    'senior',
+    '{55 +,55 plus,55 and over,55 and older,55 and up,age restricted,active adult,senior living,retirement} {,community,communities} | senior communit{y,ies} | over 55 communit{y,ies}',
+  ),
+  flag(
+    'accessible',
+    '{wheelchair,wheel chair,handicap,handicapped,ada} {accessible,access,friendly,compliant,accessibility} | accessibility {,features} | accessible {home,homes,house,houses} | ada',
+  ),
   [{ field: 'garage' }, '{,attached} garage{,s}'],
 
   remark('solar', 'solar {,panel,panels,power,system}'),
   remark('home office', 'home office{,s} | office space | {an,dedicated} office'),
-  remark('finished basement', '{finished,fin} {basement,basements,bsmt} | basement {,is,thats,that is} finished'),
+  remark(
+    'finished basement',
+    '{finished,fin} {basement,basements,bsmt} | basement {,is,thats,that is} finished',
+  ),
   remark('basement', 'basement{,s} | bsmt'),
   remark('cul-de-sac', 'cul de {sac,sacs,sack} | culdesac{,s} | cul d sac | culde sac'),
-  remark('fenced', '{,fully} fenced {,in} {,yard,yards,backyard,back yard} | fence | {yard,backyard} {,is,thats,that is,has to be,must be} fenced'),
-  remark('hardwood', '{hardwood,hardwoods,hard wood,hdwd} {,floor,floors,flooring,flrs} | wood {floors,flooring}'),
-  remark('RV parking', 'rv {,parking,pad,space,storage,access} | park {their,his,her,the,an,a} {rv,motorhome,camper} | {parking,room,space} for {their,his,her,the,an} rv'),
+  remark(
+    'fenced',
+    '{,fully} fenced {,in} {,yard,yards,backyard,back yard} | fence | {yard,backyard} {,is,thats,that is,has to be,must be} fenced',
+  ),
+  remark(
+    'hardwood',
+    '{hardwood,hardwoods,hard wood,hdwd} {,floor,floors,flooring,flrs} | wood {floors,flooring}',
+  ),
+  remark(
+    'RV parking',
+    'rv {,parking,pad,space,storage,access} | park {their,his,her,the,an,a} {rv,motorhome,camper} | {parking,room,space} for {their,his,her,the,an} rv',
+  ),
   remark('guest house', 'guest {house,houses,cottage,quarters} | guesthouse{,s} | casita{,s}'),
   remark('fixer', 'fixer{,s} {,upper,uppers}'),
   remark('corner lot', 'corner lot{,s}'),
@@ -82,7 +134,10 @@ export const FIELD_NAMES = table<(keyof Criteria)[]>([
   [['dom'], DOM],
   [['stories'], 'story | stories | levels'],
   [['type'], '{,property,home} type{,s} | kind of {home,property}'],
-  [['city', 'zip', 'subdivision', 'county', 'near'], 'city | cities | town | area{,s} | location | zip{,s} {,code} | subdivision{,s} | neighborhood{,s}'],
+  [
+    ['city', 'zip', 'subdivision', 'county', 'near'],
+    'city | cities | town | area{,s} | location | zip{,s} {,code} | subdivision{,s} | neighborhood{,s}',
+  ],
   [['near'], 'radius | distance'],
   [['closeDate', 'listDate'], 'date{,s} {,range} | time {,frame,period} | timeframe'],
   [['agent', 'office'], 'agent{,s} | office | brokerage'],
@@ -103,7 +158,10 @@ export interface FeatureMention extends Span {
 export function readLiteralRemarks(message: Message): FeatureMention[] {
   const { text, tokens } = message;
   const indexAt = (offset: number) => tokens.filter(({ start }) => start < offset).length;
-  const quoted = [...text.matchAll(/["“][^"“”]{2,60}["”]/g)].map(({ 0: quote, index }) => ({ from: indexAt(index), to: indexAt(index + quote.length) }));
+  const quoted = [...text.matchAll(/["“][^"“”]{2,60}["”]/g)].map(({ 0: quote, index }) => ({
+    from: indexAt(index),
+    to: indexAt(index + quote.length),
+  }));
   const endsPhrase = (at: number) => SMALL_WORDS.has(message.word(at)) || message.numberAt(at) !== undefined;
   const leads = message.take(REMARKS_LEAD);
   const trails = message.take(REMARKS_TRAIL);
@@ -113,10 +171,17 @@ export function readLiteralRemarks(message: Message): FeatureMention[] {
   });
   const trailed = trails.map(({ from: to }) => {
     let from = to;
-    while (to - from < LONGEST_REMARK && message.isFree(from - 1) && message.sameClause(to, from - 1) && !endsPhrase(from - 1)) from--;
+    while (
+      to - from < LONGEST_REMARK &&
+      message.isFree(from - 1) &&
+      message.sameClause(to, from - 1) &&
+      !endsPhrase(from - 1)
+    )
+      from--;
     return { from, to };
   });
-  const spans = leads.length + trails.length === 0 ? [] : quoted.length > 0 ? quoted : led.length > 0 ? led : trailed;
+  const spans =
+    leads.length + trails.length === 0 ? [] : quoted.length > 0 ? quoted : led.length > 0 ? led : trailed;
   return spans
     .filter((span) => span.to > span.from && message.at(FEATURES, span.from)?.value.field !== 'remarks')
     .map((span) => {
@@ -129,13 +194,17 @@ export const takeLookalikes = (message: Message): Span[] => message.take(LOOKALI
 
 /** "55+" would pass for a quantity, so it is read first. */
 export function readAgeRestriction(message: Message): FeatureMention[] {
-  const mentions = message.find(FEATURES).filter(({ value, to }) => value.field === 'senior' && !/^(days|dom)$/.test(message.word(to)));
+  const mentions = message
+    .find(FEATURES)
+    .filter(({ value, to }) => value.field === 'senior' && !/^(days|dom)$/.test(message.word(to)));
   message.claim(...mentions);
   return mentions.map(({ value, ...span }) => ({ ...span, feature: value }));
 }
 
 /** Features' words that here name what to sort by: "biggest lots", "days on market". */
-const SORTED_BY = phrases('{largest,biggest,smallest,most,lowest,highest,by} {lots,land,hoa,dues,garage} | {days,time,longest} on');
+const SORTED_BY = phrases(
+  '{largest,biggest,smallest,most,lowest,highest,by} {lots,land,hoa,dues,garage} | {days,time,longest} on',
+);
 
 export function readFeatures(message: Message): FeatureMention[] {
   const mentions = message.find(FEATURES).filter(({ from }) => !message.at(SORTED_BY, from - 1));

@@ -1,4 +1,4 @@
-import { isStreetSuffix } from '../../addresses';
+import { DIRECTIONS, stateCode, STREET_SUFFIXES } from '../../addresses';
 import { namesOfKind, type Vocabulary } from '../names/vocabulary';
 import { cover, type Message, type Span, spanAt } from '../text/message';
 import { phrases, TRADE_WORDS, wordSet } from '../text/phrases';
@@ -20,11 +20,11 @@ const LONGEST_ADDRESS = 200;
 
 const MLS_LABEL = phrases('{mls,ml,listing} {#,number,no,id} {,#} | mls');
 const UNIT_LABEL = phrases('{unit,apt,apartment,suite,ste,number,no} {,#} | #');
-const DIRECTIONS = wordSet('n s e w ne nw se sw north south east west');
-const STATES = /^(A[LKZR]|C[AOT]|D[CE]|FL|GA|HI|I[ADLN]|K[SY]|LA|M[ADEINOST]|N[CDEHJMVY]|O[HKR]|PA|RI|S[CD]|T[NX]|UT|V[AT]|W[AIVY]|tx|ca|fl|wa|Texas|texas)$/;
 const NOT_A_HOUSE_NUMBER = phrases('/ | - | top | last | past | q | zip | built | in | under | 1st');
 /** Suffixes that are rarely anything else. */
-const PLAIN_SUFFIXES = wordSet('st street ave avenue rd road dr drive ln lane ct court blvd boulevard pkwy cir circle ter terrace hwy');
+const PLAIN_SUFFIXES = wordSet(
+  'st street ave avenue rd road dr drive ln lane ct court blvd boulevard pkwy cir circle ter terrace hwy',
+);
 const ADDRESS_LEAD = phrases(`
   {comp,comps,cma,comparables,value,worth,review,price,pricing,listing,feedback,details,info} {,for,on,of,at,out}
   | {mile,miles,mi,radius} {of,from,around} | near | close to | {now,then} do | {how,what} about | same for | tell me about | look up
@@ -39,10 +39,16 @@ function gluedRun(message: Message, from: number): Span {
 
 function mlsNumberAt(message: Message, from: number): HomeMention | undefined {
   const label = message.at(MLS_LABEL, from);
-  const start = label && !message.tokens[label.to]?.glued ? label.to : from + Number(label !== undefined && message.word(from + 1) === '#') * 2;
+  const start =
+    label && !message.tokens[label.to]?.glued
+      ? label.to
+      : from + Number(label !== undefined && message.word(from + 1) === '#') * 2;
   const isSplit = /^ml$/.test(message.word(start)) && message.numberAt(start + 1);
   const id = isSplit ? { from: start, to: start + 2 } : gluedRun(message, start);
-  const text = message.quote(id).replaceAll(' ', '').replace(/^mls(?=\d)/i, '');
+  const text = message
+    .quote(id)
+    .replaceAll(' ', '')
+    .replace(/^mls(?=\d)/i, '');
   const isId = label ? /^[a-z]{0,4}-?\d{4,}[a-z]?$/i.test(text) : /^([a-z]{1,4}\d{5,}|#\d{6,})$/i.test(text);
   if (!isId || /^(under|over|max|min|zip|sub)/i.test(text)) return undefined;
   const address = /^#?\d/.test(text) ? `MLS# ${text.replace('#', '')}` : text;
@@ -65,27 +71,44 @@ class AddressReader {
     const { message } = this;
     const token = message.tokens[at];
     if (token?.number) return token.number.ordinal;
-    return !SMALL_WORDS.has(message.word(at)) || DIRECTIONS.has(message.word(at)) || token?.proper === true && token.word !== 'i';
+    return (
+      !SMALL_WORDS.has(message.word(at)) ||
+      STREET_SUFFIXES.has(message.word(at)) ||
+      DIRECTIONS.has(message.word(at)) ||
+      (token?.proper === true && token.word !== 'i')
+    );
   }
 
   /** The street's words, up to its last suffix before any city. */
   private street(number: Span): Span | undefined {
     const { message } = this;
-    const run = message.runFrom(number.to, (at) => at >= number.to + LONGEST_STREET || !this.canNameStreet(at));
+    const run = message.runFrom(
+      number.to,
+      (at) => at >= number.to + LONGEST_STREET || !this.canNameStreet(at),
+    );
     let suffixEnd: number | undefined;
     for (let at = run.from + 1; at < run.to && !(suffixEnd && this.placeAt(at)); at++) {
-      if (isStreetSuffix(message.word(at))) suffixEnd = at + 1;
+      if (STREET_SUFFIXES.has(message.word(at))) suffixEnd = at + 1;
       if (PLAIN_SUFFIXES.has(message.word(at)) && !DIRECTIONS.has(message.word(at - 1))) break;
     }
-    const isPlain = suffixEnd !== undefined && PLAIN_SUFFIXES.has(message.word(suffixEnd - 1)) && !this.placeAt(suffixEnd - 1);
+    const isPlain =
+      suffixEnd !== undefined &&
+      PLAIN_SUFFIXES.has(message.word(suffixEnd - 1)) &&
+      !this.placeAt(suffixEnd - 1);
     if (isPlain) return { from: run.from, to: suffixEnd ?? run.to };
 
-    const isNameWord = (at: number) => DIRECTIONS.has(message.word(at)) || !TRADE_WORDS.has(message.word(at)) || message.tokens[at]?.number;
-    const bare = message.runFrom(run.from, (at) => at >= run.to || !isNameWord(at) || (at > run.from && this.placeAt(at) !== undefined));
+    const isNameWord = (at: number) =>
+      DIRECTIONS.has(message.word(at)) || !TRADE_WORDS.has(message.word(at)) || message.tokens[at]?.number;
+    const bare = message.runFrom(
+      run.from,
+      (at) => at >= run.to || !isNameWord(at) || (at > run.from && this.placeAt(at) !== undefined),
+    );
     const street = { from: run.from, to: Math.max(suffixEnd ?? 0, bare.to) };
     if (street.to === street.from || this.placeAt(run.from)?.to === street.to) return undefined;
-    const isCued = this.expectsAddress || (message.before(number, ADDRESS_LEAD) ?? message.after(street, ADDRESS_TRAIL));
-    const isWritten = suffixEnd !== undefined && (nameAt(message, this.vocabulary, run.from)?.to ?? 0) < street.to;
+    const isCued =
+      this.expectsAddress || (message.before(number, ADDRESS_LEAD) ?? message.after(street, ADDRESS_TRAIL));
+    const isWritten =
+      suffixEnd !== undefined && (nameAt(message, this.vocabulary, run.from)?.to ?? 0) < street.to;
     return isCued || (isWritten && !message.before(number, BOUND_BEFORE)) ? street : undefined;
   }
 
@@ -94,10 +117,17 @@ class AddressReader {
     if (!message.sameSentence(at - 1, at)) return undefined;
     const label = message.at(UNIT_LABEL, at);
     const id = gluedRun(message, label?.to ?? at);
-    if (message.at(UNITS, id.from + 1) || message.word(id.to) === '/' || message.tokens[id.from]?.number?.money) return undefined;
+    if (
+      message.at(UNITS, id.from + 1) ||
+      message.word(id.to) === '/' ||
+      message.tokens[id.from]?.number?.money
+    )
+      return undefined;
     if (!label) return /^(\d{1,4}-?[a-z]|[a-z]-?\d{1,4})$/i.test(message.quote(id)) ? id : undefined;
     const hasLetter = /^[b-h]$/.test(message.word(id.to)) && message.sameClause(id.from, id.to);
-    return /\d|^[a-z]$/.test(message.word(id.from)) || id.to > id.from + 1 ? { from: at, to: id.to + Number(hasLetter) } : undefined;
+    return /\d|^[a-z]$/.test(message.word(id.from)) || id.to > id.from + 1
+      ? { from: at, to: id.to + Number(hasLetter) }
+      : undefined;
   }
 
   /** The city, state and ZIP that follow a street. */
@@ -109,7 +139,11 @@ class AddressReader {
       const at = to + Number(message.word(to) === 'in');
       const place = this.placeAt(at);
       const raw = message.tokens[to]?.raw ?? '';
-      const text = place?.names[0]?.value ?? (/^\d{5}$/.test(raw) || (parts.length > 0 && STATES.test(raw)) ? raw : undefined);
+      const text =
+        place?.names[0]?.value ??
+        (/^\d{5}$/.test(raw) || (parts.length > 0 && !/^(in|or|me|ok|hi|oh)$/.test(raw) && stateCode(raw))
+          ? raw
+          : undefined);
       if (text === undefined) break;
       parts.push(text);
       to = place?.to ?? to + 1;
@@ -122,12 +156,17 @@ class AddressReader {
     if (!message.numberAt(at)?.plain || message.before(spanAt(at), NOT_A_HOUSE_NUMBER)) return false;
     const isZip = namesOfKind(this.vocabulary.meanings.get(message.word(at)), 'zip').length > 0;
     const isCounted = message.at(UNITS, at + 1) !== undefined || isSmallTalk(message.word(at + 1));
-    return !isZip && (!isCounted || DIRECTIONS.has(message.word(at + 1)) || PLAIN_SUFFIXES.has(message.word(at + 2)));
+    return (
+      !isZip &&
+      (!isCounted || DIRECTIONS.has(message.word(at + 1)) || PLAIN_SUFFIXES.has(message.word(at + 2)))
+    );
   }
 
   private spell({ from, to }: Span) {
     const tokens = this.message.tokens.slice(from, to);
-    return tokens.map(({ raw, word, number, glued }, at) => (at > 0 && !glued ? ' ' : '') + (number ? word : raw)).join('');
+    return tokens
+      .map(({ raw, word, number, glued }, at) => (at > 0 && !glued ? ' ' : '') + (number ? word : raw))
+      .join('');
   }
 
   at(from: number): HomeMention | undefined {
@@ -136,7 +175,10 @@ class AddressReader {
     const hasLetter = message.tokens[from + 1]?.glued && /^[a-d]$/.test(message.word(from + 1));
     const street = this.street({ from, to: from + 1 + Number(hasLetter) });
     if (!street) return undefined;
-    const hasDirection = DIRECTIONS.has(message.word(street.to)) && !this.placeAt(street.to) && !message.sameClause(street.to, street.to + 1);
+    const hasDirection =
+      DIRECTIONS.has(message.word(street.to)) &&
+      !this.placeAt(street.to) &&
+      !message.sameClause(street.to, street.to + 1);
     const streetEnd = street.to + Number(hasDirection && message.sameClause(from, street.to));
     const line = cover({ from, to: streetEnd }, this.unit(streetEnd));
     const place = this.place(line.to);
@@ -159,7 +201,12 @@ export function readStreets(message: Message, vocabulary: Vocabulary): Span[] {
     if (!PLAIN_SUFFIXES.has(message.word(at)) || nameAt(message, vocabulary, at)) return undefined;
     let from = at;
     const isNameWord = (before: number) =>
-      message.isFree(before) && message.sameClause(before, at) && (!TRADE_WORDS.has(message.word(before)) || Boolean(message.tokens[before]?.proper) || Boolean(message.tokens[before]?.number?.ordinal) || message.word(before) === 'run');
+      message.isFree(before) &&
+      message.sameClause(before, at) &&
+      (!TRADE_WORDS.has(message.word(before)) ||
+        Boolean(message.tokens[before]?.proper) ||
+        Boolean(message.tokens[before]?.number?.ordinal) ||
+        message.word(before) === 'run');
     while (at - from < LONGEST_STREET && isNameWord(from - 1)) from--;
     const isNamed = from < at && /^(my|the|on|our|off|for|of|in)$/.test(message.word(from - 1));
     return isNamed && nameAt(message, vocabulary, from)?.to !== at + 1 ? { from, to: at + 1 } : undefined;

@@ -11,15 +11,25 @@ const OF_HOMES = wordSet(`
   school schools elementary district zoned flood foreclosure foreclosures reo auction assumable financing va fha usda pets pet horses adu
   gym theater garden storage stairs ramp concept layout floorplan cheap affordable big large small spacious older newer bigger smaller larger
 `);
-const WISHES = wordSet('with w need needs want wants wanting must require requires prefer prefers no without near zoned only');
+const WISHES = wordSet(
+  'with w need needs want wants wanting must require requires prefer prefers no without near zoned only',
+);
 const JOINTS = wordSet('in on at and or + plus has have having to from');
 const ARTICLES = wordSet('a an the some any have be');
-const NARRATION = wordSet('i im ive id ill we were they theyre theyve theyd he hes she shes my our her his their sorry thanks');
+const NARRATION = wordSet(
+  'i im ive id ill we were they theyre theyve theyd he hes she shes my our her his their sorry thanks',
+);
 /** Small words that belong to the phrase around them. */
 const INNER = wordSet('in to of from the a at on house side lot size area');
 
 function runAt(message: Message, from: number): Span | undefined {
-  const isContent = (at: number) => message.isFree(at) && message.sameClause(from, at) && !isSmallTalk(message.word(at)) && message.word(at) !== '1' && message.word(at) !== '1st' && message.word(at).length > Number(!message.tokens[at]?.number);
+  const isContent = (at: number) =>
+    message.isFree(at) &&
+    message.sameClause(from, at) &&
+    !isSmallTalk(message.word(at)) &&
+    message.word(at) !== '1' &&
+    message.word(at) !== '1st' &&
+    message.word(at).length > Number(!message.tokens[at]?.number);
   if (!isContent(from)) return undefined;
   let to = from + 1;
   for (let at = to; message.isFree(at) && message.sameClause(from, at) && at <= to + 2; at++) {
@@ -53,5 +63,9 @@ export function findLeftovers(message: Message, criteria: Span[]): Span[] {
       if (WISHES.has(message.word(lead))) return isBusiness || !/^(with|w|no|only)$/.test(message.word(lead));
       return clauses.has(clause) && (JOINTS.has(message.word(lead)) || !message.isFree(lead));
     })
-    .map((span) => (/^(near|no|without|not)$/.test(message.word(span.from - 1)) && message.isFree(span.from - 1) ? { ...span, from: span.from - 1 } : span));
+    .map((span) =>
+      /^(near|no|without|not)$/.test(message.word(span.from - 1)) && message.isFree(span.from - 1)
+        ? { ...span, from: span.from - 1 }
+        : span,
+    );
 }

@@ -27,14 +27,18 @@ const KIND_BEFORE = keyed<NameKind>({
   office: 'office | brokerage',
 });
 const ARTICLE = wordSet('the');
-const PLACE_LEAD = phrases('in | near | around | within | inside | try | vs | versus | {how,what} about | same for');
+const PLACE_LEAD = phrases(
+  'in | near | around | within | inside | try | vs | versus | {how,what} about | same for',
+);
 const MEMBER_LEAD = phrases(
   'does | did | has | is | hows | by | vs | versus | against | compare | meant | {how,what} about | {compare,compared,compares} {to,with} | {stats,numbers,production,same} {for,on} | look up',
 );
 const MEMBER_TRAIL = phrases(
   'vs | versus | production | numbers | volume | sides | deals | listings | actives | pendings | solds | sales | stats | market share',
 );
-const CLIENT_LEAD = phrases('{client,buyer,seller,friend,investor}{,s} {,is,are,named} | mr | mrs | ms | {met,talked,spoke,phone} {,with,to}');
+const CLIENT_LEAD = phrases(
+  '{client,buyer,seller,friend,investor}{,s} {,is,are,named} | mr | mrs | ms | {met,talked,spoke,phone} {,with,to}',
+);
 const CLIENT_TRAIL = phrases('want{,s} | need{,s} | {is,are} looking | would like | called | family');
 const MARKET_TRAIL = phrases('market | prices | trends | agents | offices | for sale');
 
@@ -67,12 +71,20 @@ class NameReader {
     const isLed = this.message.before(span, PLACE_LEAD, ARTICLE) !== undefined;
     if (tokens.every(({ word, number }) => isSmallTalk(word) || number)) return isLed && isProper;
     // "The View", "Waterfront" and "Golf Course" are criteria unless written as names.
-    const isCriterion = (this.message.at(FEATURES, span.to - tokens.length)?.to ?? 0) >= span.to || (tokens.length === 1 && TRADE_WORDS.has(tokens[0]?.word ?? ''));
+    const isCriterion =
+      (this.message.at(FEATURES, span.to - tokens.length)?.to ?? 0) >= span.to ||
+      (tokens.length === 1 && TRADE_WORDS.has(tokens[0]?.word ?? ''));
     if (isCriterion) return isLed && isProper;
-    if (this.message.before(span, INDEFINITE) && TRADE_WORDS.has(this.message.word(span.to - 1)) && !isProper) return false;
+    if (this.message.before(span, INDEFINITE) && TRADE_WORDS.has(this.message.word(span.to - 1)) && !isProper)
+      return false;
     if (tokens.length > 1 || !tokens.every(({ word }) => isEnglishWord(word))) return true;
     const isRare = !tokens.some(({ word }) => isEverydayWord(word));
-    return isLed || isProper || this.isAlone(span) || (isRare && this.message.before(span, INDEFINITE) === undefined);
+    return (
+      isLed ||
+      isProper ||
+      this.isAlone(span) ||
+      (isRare && this.message.before(span, INDEFINITE) === undefined)
+    );
   }
 
   private isMember(span: Span, kind: NameKind) {
@@ -86,8 +98,14 @@ class NameReader {
     if (tokens.length > 1) return true;
     const word = message.word(span.from);
     if (isEverydayWord(word)) return isProper && isCued;
-    const isListed = /^(and|or|add)$/.test(message.word(span.from - 1)) && !message.sameClause(span.from, span.to);
-    return isCued || isListed || this.isAlone(span) || (kind === 'office' && (isProper || !this.message.before(span, INDEFINITE)));
+    const isListed =
+      /^(and|or|add)$/.test(message.word(span.from - 1)) && !message.sameClause(span.from, span.to);
+    return (
+      isCued ||
+      isListed ||
+      this.isAlone(span) ||
+      (kind === 'office' && (isProper || !this.message.before(span, INDEFINITE)))
+    );
   }
 
   private mentionOf(span: Span, meanings: Meanings | undefined): NameMention | undefined {
@@ -95,13 +113,19 @@ class NameReader {
     const marker = this.message.after(span, KIND_AFTER) ?? this.message.before(span, KIND_BEFORE);
     const named = marker ? namesOfKind(meanings, marker.value) : [];
     if (marker && named.length > 0 && !SMALL_WORDS.has(this.keyOf(span))) {
-      return { from: Math.min(span.from, marker.from), to: Math.max(span.to, marker.to), kind: marker.value, names: named };
+      return {
+        from: Math.min(span.from, marker.from),
+        to: Math.max(span.to, marker.to),
+        kind: marker.value,
+        names: named,
+      };
     }
     const fits = (kind: NameKind) => {
       if (kind === 'zip') return this.message.tokens[span.from]?.number?.plain === true;
       return kind === 'agent' || kind === 'office' ? this.isMember(span, kind) : this.isPlace(span);
     };
-    const kindIn = (names: Name[]) => PREFERENCE.find((kind) => names.some((name) => name.kind === kind) && fits(kind));
+    const kindIn = (names: Name[]) =>
+      PREFERENCE.find((kind) => names.some((name) => name.kind === kind) && fits(kind));
     const kind = kindIn(meanings.full) ?? kindIn(meanings.short);
     return kind && { ...span, kind, names: namesOfKind(meanings, kind) };
   }
@@ -109,8 +133,13 @@ class NameReader {
   private exact(span: Span) {
     const key = this.keyOf(span);
     const { meanings } = this.vocabulary;
-    const isPossessive = key.endsWith('s') && (span.to - span.from > 1 || !isEnglishWord(key) || /['’]s$/.test(this.message.quote(span)));
-    return this.mentionOf(span, meanings.get(key)) ?? (isPossessive ? this.mentionOf(span, meanings.get(key.slice(0, -1))) : undefined);
+    const isPossessive =
+      key.endsWith('s') &&
+      (span.to - span.from > 1 || !isEnglishWord(key) || /['’]s$/.test(this.message.quote(span)));
+    return (
+      this.mentionOf(span, meanings.get(key)) ??
+      (isPossessive ? this.mentionOf(span, meanings.get(key.slice(0, -1))) : undefined)
+    );
   }
 
   private misspelled(span: Span) {
@@ -119,9 +148,14 @@ class NameReader {
     // Real words are taken for a slip only beside a word of some name: "cedar hallow", "pool landing".
     const isSuspect =
       tokens.some(({ word }) => isOdd(word)) ||
-      (tokens.length > 1 && tokens.some(({ word }) => !TRADE_WORDS.has(word) && this.vocabulary.words.has(word)));
+      (tokens.length > 1 &&
+        tokens.some(({ word }) => !TRADE_WORDS.has(word) && this.vocabulary.words.has(word)));
     const ends = [tokens[0], tokens.at(-1)];
-    if (!isSuspect || ends.some((token) => token?.number ?? (SMALL_WORDS.has(token?.word ?? '') && token?.word !== 'w'))) return undefined;
+    if (
+      !isSuspect ||
+      ends.some((token) => token?.number ?? (SMALL_WORDS.has(token?.word ?? '') && token?.word !== 'w'))
+    )
+      return undefined;
     if (this.guesses++ >= MOST_GUESSES) return undefined;
     return this.mentionOf(span, guessMeanings(this.vocabulary, this.keyOf(span)));
   }
@@ -129,7 +163,9 @@ class NameReader {
   /** A ZIP that the MLS lacks is still a criterion: it matches nothing. */
   private unknownZip(span: Span): NameMention | undefined {
     const value = this.message.word(span.from);
-    const isLed = this.message.before(span, KIND_BEFORE)?.value === 'zip' || (this.message.word(span.from - 1) === 'in' && !value.endsWith('00'));
+    const isLed =
+      this.message.before(span, KIND_BEFORE)?.value === 'zip' ||
+      (this.message.word(span.from - 1) === 'in' && !value.endsWith('00'));
     if (!isLed || !/^\d{5}$/.test(value) || !this.message.tokens[span.from]?.number?.plain) return undefined;
     return { ...span, kind: 'zip', names: [{ kind: 'zip', value, label: value }] };
   }
@@ -138,7 +174,8 @@ class NameReader {
     const longest = this.message.runFrom(from, (at) => at >= from + LONGEST_NAME).to;
     for (let to = longest; to > from; to--) {
       const span = { from, to };
-      const mention = this.exact(span) ?? (to - from <= LONGEST_MISSPELLED_NAME ? this.guess(span) : undefined);
+      const mention =
+        this.exact(span) ?? (to - from <= LONGEST_MISSPELLED_NAME ? this.guess(span) : undefined);
       if (mention) return mention;
     }
     return this.unknownZip({ from, to: from + 1 });
@@ -149,7 +186,10 @@ class NameReader {
     const mention = this.misspelled(span);
     if (!mention || span.to - span.from === 1) return mention;
     const parts = [this.exact({ ...span, to: span.to - 1 }), this.exact({ ...span, from: span.from + 1 })];
-    const isPadded = parts.some((part) => part && this.vocabulary.meanings.get(this.keyOf(part))?.full.includes(mention.names[0] as Name));
+    const isPadded = parts.some(
+      (part) =>
+        part && this.vocabulary.meanings.get(this.keyOf(part))?.full.includes(mention.names[0] as Name),
+    );
     return isPadded ? undefined : mention;
   }
 }
@@ -157,7 +197,8 @@ class NameReader {
 const INDEFINITE = phrases('a | an | no | with');
 
 /** The name that starts at a position, if one does. */
-export const nameAt = (message: Message, vocabulary: Vocabulary, at: number) => new NameReader(message, vocabulary).at(at);
+export const nameAt = (message: Message, vocabulary: Vocabulary, at: number) =>
+  new NameReader(message, vocabulary).at(at);
 
 export function readNames(message: Message, vocabulary: Vocabulary): NameMention[] {
   const reader = new NameReader(message, vocabulary);

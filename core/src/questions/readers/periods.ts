@@ -30,19 +30,25 @@ const VAGUE_COUNTS = table([
   [2, '{,a} couple {,of}'],
   [3, '{,a} few'],
 ]);
-const BACK_FROM_TODAY = phrases('{,within,over,in} {,the,this} {last,past,previous,prior,trailing} | {go,going,look,looking} back {,to} | back');
+const BACK_FROM_TODAY = phrases(
+  '{,within,over,in} {,the,this} {last,past,previous,prior,trailing} | {go,going,look,looking} back {,to} | back',
+);
 /** "Last month" is the calendar's; "the last month" and "past month" run up to today. */
-const ROLLING = phrases('{,within,over} {,the,this} past | {,within,over} the last | {in,within} last | trailing');
-const WHOLE_PHRASES = table([
-  [12, 'ttm | ltm | t12 | l12m'],
-]);
+const ROLLING = phrases(
+  '{,within,over} {,the,this} past | {,within,over} the last | {in,within} last | trailing',
+);
+const WHOLE_PHRASES = table([[12, 'ttm | ltm | t12 | l12m']]);
 const DAYS_AGO = table([
   [0, 'today{,s}'],
   [1, 'yesterday{,s} | overnight'],
 ]);
-const EVENT = phrases('listed | sold{,s} | closed | closings | sales | {hit,came on} {,the} {,market} | new {,listings} | expired{,s} | since | pending');
+const EVENT = phrases(
+  'listed | sold{,s} | closed | closings | sales | {hit,came on} {,the} {,market} | new {,listings} | expired{,s} | since | pending',
+);
 const EVENT_BRIDGE = wordSet('in within for the over');
-const NOT_A_PERIOD = phrases(`on {,the} {market,mkt} | old | ago | of {supply,inventory} | fixed | {rolling,moving} | average | dom`);
+const NOT_A_PERIOD = phrases(
+  `on {,the} {market,mkt} | old | ago | of {supply,inventory} | fixed | {rolling,moving} | average | dom`,
+);
 
 const OPENINGS = keyed({
   since: 'since | starting {,in,from} | going back to | back to',
@@ -53,7 +59,9 @@ const OPENINGS = keyed({
 const THROUGH = phrases('to | through | thru | until | till | -');
 const AND = phrases('and');
 const UNTIL_NOW = phrases('{to,through,thru,until} {now,today,date,present} | onward{,s} | so far | ytd');
-const YEAR_BRIDGE = wordSet('in after before since between from or and to the year is of no not than later earlier sometime around');
+const YEAR_BRIDGE = wordSet(
+  'in after before since between from or and to the year is of no not than later earlier sometime around',
+);
 
 class PeriodReader {
   private readonly calendar: CalendarReader;
@@ -88,14 +96,33 @@ class PeriodReader {
     if (!count) return undefined;
     const length = message.after(count, LENGTHS);
     // "Solds last 90" counts days.
-    if (!length) return lead && count.value % 30 === 0 && !message.after(count, UNITS) ? this.endingToday(cover(lead, count), count.value, { days: 1 }) : undefined;
+    if (!length)
+      return lead && count.value % 30 === 0 && !message.after(count, UNITS)
+        ? this.endingToday(cover(lead, count), count.value, { days: 1 })
+        : undefined;
     const span = cover(count, lead, length);
     if (lead) return this.endingToday(span, count.value, length.value);
     const bound = message.before(span, BOUND_BEFORE);
     const isWithin = bound && message.word(bound.from) === 'within';
-    const isBounded = (bound && !isWithin) || message.after(span, BOUND_AFTER) || message.after(span, NOT_A_PERIOD) || /^(rolling|moving)$/.test(message.word(at - 1));
-    const isDated = message.word(span.to) === 'back' || message.before(span, EVENT, EVENT_BRIDGE) || (this.expectsPeriod && figure);
-    return isDated && !isBounded && !(message.word(at - 1) === 'in' && length.value.days && !message.word(at - 2).endsWith('s') && this.expectsPeriod) ? this.endingToday(span, count.value, length.value) : undefined;
+    const isBounded =
+      (bound && !isWithin) ||
+      message.after(span, BOUND_AFTER) ||
+      message.after(span, NOT_A_PERIOD) ||
+      /^(rolling|moving)$/.test(message.word(at - 1));
+    const isDated =
+      message.word(span.to) === 'back' ||
+      message.before(span, EVENT, EVENT_BRIDGE) ||
+      (this.expectsPeriod && figure);
+    return isDated &&
+      !isBounded &&
+      !(
+        message.word(at - 1) === 'in' &&
+        length.value.days &&
+        !message.word(at - 2).endsWith('s') &&
+        this.expectsPeriod
+      )
+      ? this.endingToday(span, count.value, length.value)
+      : undefined;
   }
 
   private dayAt(at: number): Match<Period> | undefined {
@@ -110,10 +137,20 @@ class PeriodReader {
     const { message } = this;
     const label = message.before(year, LABELS, YEAR_BRIDGE);
     const bound = message.before(year, BOUND_BEFORE);
-    const next = message.word(year.to) === '-' || message.word(year.to) === 'to' || message.word(year.to) === 'and' ? spanAt(year.to + 1) : year;
+    const next =
+      message.word(year.to) === '-' || message.word(year.to) === 'to' || message.word(year.to) === 'and'
+        ? spanAt(year.to + 1)
+        : year;
     const unit = message.after(message.numberAt(next.from) ? next : year, UNITS);
-    const isBounded = (bound && !message.at(OPENINGS, bound.from)) || (message.after(year, BOUND_AFTER) && !message.after(year, UNTIL_NOW));
-    return Boolean((label && /yearBuilt|sqft/.test(label.value) && message.word(label.from) !== 'year') || (unit && message.word(unit.from) !== 'units') || isBounded || message.word(year.to) === 's');
+    const isBounded =
+      (bound && !message.at(OPENINGS, bound.from)) ||
+      (message.after(year, BOUND_AFTER) && !message.after(year, UNTIL_NOW));
+    return Boolean(
+      (label && /yearBuilt|sqft/.test(label.value) && message.word(label.from) !== 'year') ||
+      (unit && message.word(unit.from) !== 'units') ||
+      isBounded ||
+      message.word(year.to) === 's',
+    );
   }
 
   private namedAt(at: number): PeriodMention | undefined {
@@ -124,7 +161,8 @@ class PeriodReader {
     if (isYears && this.isQuantity(first)) return undefined;
 
     const opening = message.before(first, OPENINGS, ARTICLE);
-    const link = message.after(first, THROUGH) ?? (opening?.value === 'range' ? message.after(first, AND) : undefined);
+    const link =
+      message.after(first, THROUGH) ?? (opening?.value === 'range' ? message.after(first, AND) : undefined);
     const isComparison = /\bcompar/i.test(message.text) && opening?.value !== 'range';
     const last = link && !isComparison ? this.calendar.at(link.to) : undefined;
     const open = last ? undefined : message.after(first, UNTIL_NOW);
@@ -142,7 +180,9 @@ class PeriodReader {
 
   at(from: number): PeriodMention | undefined {
     const rolling = this.rollingAt(from);
-    return rolling ? { from: rolling.from, to: rolling.to, period: rolling.value, isYears: false } : this.namedAt(from);
+    return rolling
+      ? { from: rolling.from, to: rolling.to, period: rolling.value, isYears: false }
+      : this.namedAt(from);
   }
 }
 

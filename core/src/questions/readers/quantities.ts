@@ -20,16 +20,34 @@ interface Setting {
 }
 
 /** "3 beds" is a minimum and "500k" a budget. */
-const USUAL_BOUND: Partial<Record<RangeField, Bound>> = { price: 'lte', pricePerSqft: 'lte', hoaFee: 'lte', stories: 'eq', yearBuilt: 'eq' };
+const USUAL_BOUND: Partial<Record<RangeField, Bound>> = {
+  price: 'lte',
+  pricePerSqft: 'lte',
+  hoaFee: 'lte',
+  stories: 'eq',
+  yearBuilt: 'eq',
+};
 const ABOUT = 0.1;
 const ABOUT_YEARS = 5;
 /** A bare number changes an earlier criterion only if it is within this factor of it. */
 const MOST_CHANGE = 3;
 
-const AGE_AS_YEAR: Record<Bound, Bound> = { lt: 'gt', lte: 'gte', gt: 'lt', gte: 'lte', eq: 'eq', about: 'about', older: 'lt', newer: 'gt' };
+const AGE_AS_YEAR: Record<Bound, Bound> = {
+  lt: 'gt',
+  lte: 'gte',
+  gt: 'lt',
+  gte: 'lte',
+  eq: 'eq',
+  about: 'about',
+  older: 'lt',
+  newer: 'gt',
+};
 
 const WORDED = table<Pick<Quantity, 'field' | 'range'>>([
-  [{ field: 'stories', range: { eq: 1 } }, 'single {story,storey,level,floor,sty} | ranch{,es,er,ers} {,style} | rambler{,s} | no stairs | {cant,cannot} do stairs | without stairs'],
+  [
+    { field: 'stories', range: { eq: 1 } },
+    'single {story,storey,level,floor,sty} | ranch{,es,er,ers} {,style} | rambler{,s} | no stairs | {cant,cannot} do stairs | without stairs',
+  ],
   [{ field: 'stories', range: { gte: 2 } }, 'multi {story,level}'],
   [{ field: 'beds', range: { eq: 0 } }, 'studio{,s}'],
   [{ field: 'garage', range: { gte: 2 } }, 'double garage'],
@@ -43,7 +61,8 @@ function asPrice({ value, scale }: Figure) {
   return Math.round(value * (value < 20 ? 1e6 : 1e3));
 }
 
-const fits = (field: RangeField, value: number) => value >= PLAUSIBLE[field][0] && value <= PLAUSIBLE[field][1];
+const fits = (field: RangeField, value: number) =>
+  value >= PLAUSIBLE[field][0] && value <= PLAUSIBLE[field][1];
 
 function valueIn(field: RangeField, figure: Figure, { unit, high }: Amount) {
   if (field === 'price') return asPrice(figure);
@@ -58,7 +77,9 @@ function earlierField(amount: Amount, earlier: Criteria) {
       return { field, distance: fits(field, value) ? Math.max(value / bound, bound / value) : Infinity };
     }),
   );
-  return distances.filter(({ distance }) => distance <= MOST_CHANGE).sort((a, b) => a.distance - b.distance)[0]?.field;
+  return distances
+    .filter(({ distance }) => distance <= MOST_CHANGE)
+    .sort((a, b) => a.distance - b.distance)[0]?.field;
 }
 
 /** What a number with neither unit nor label measures, going by its size. */
@@ -67,8 +88,12 @@ function bareField(message: Message, amount: Amount, { thisYear, earlier }: Sett
   const { value, money, plain } = high ?? low;
   if (value >= 10_000) return money || bound || !plain || value % 100 === 0 ? 'price' : undefined;
   if (plain && value > 1800 && value <= thisYear + 2 && (bound ?? high) && !earlier.sqft) return 'yearBuilt';
-  const endsClause = !message.sameClause(amount.from, amount.to) || /^(then|instead|please|and|in|with|for|or|now)$/.test(message.word(amount.to));
-  const isChange = (endsClause && /^(it|to|try|about|say|do|that)$/.test(message.word(amount.from - 1))) || message.tokens.length <= 3;
+  const endsClause =
+    !message.sameClause(amount.from, amount.to) ||
+    /^(then|instead|please|and|in|with|for|or|now)$/.test(message.word(amount.to));
+  const isChange =
+    (endsClause && /^(it|to|try|about|say|do|that)$/.test(message.word(amount.from - 1))) ||
+    message.tokens.length <= 3;
   const isShortPrice = (value >= 100 && value < 1000) || (value < 10 && !Number.isInteger(value));
   const changed = isChange || (bound && !isShortPrice) ? earlierField(amount, earlier) : undefined;
   if (changed) return changed;
@@ -79,14 +104,34 @@ function bareField(message: Message, amount: Amount, { thisYear, earlier }: Sett
 function fieldOf(message: Message, amount: Amount, setting: Setting): RangeField | undefined {
   const { unit, label, low, high, bound, negation } = amount;
   if (unit?.field === 'other') return undefined;
-  if (unit?.field === 'age') return bound && (label?.value === 'yearBuilt' || /old|new/.test(message.quote(amount))) ? 'yearBuilt' : undefined;
-  if (unit?.field === 'sqft') return label?.value === 'lotSqft' ? 'lotSqft' : low.money && low.value < 2000 ? 'pricePerSqft' : 'sqft';
-  if (unit?.field === 'dom') return (bound ?? high ?? label?.value === 'dom') || /dom|market/i.test(message.quote(amount)) ? 'dom' : undefined;
-  if (unit?.needsLabel) return label?.value === 'hoaFee' || setting.earlier.hoaFee || /hoa|dues/i.test(message.text) ? 'hoaFee' : undefined;
+  if (unit?.field === 'age')
+    return bound && (label?.value === 'yearBuilt' || /old|new/.test(message.quote(amount)))
+      ? 'yearBuilt'
+      : undefined;
+  if (unit?.field === 'sqft')
+    return label?.value === 'lotSqft' ? 'lotSqft' : low.money && low.value < 2000 ? 'pricePerSqft' : 'sqft';
+  if (unit?.field === 'dom')
+    return (bound ?? high ?? label?.value === 'dom') || /dom|market/i.test(message.quote(amount))
+      ? 'dom'
+      : undefined;
+  if (unit?.needsLabel)
+    return label?.value === 'hoaFee' || setting.earlier.hoaFee || /hoa|dues/i.test(message.text)
+      ? 'hoaFee'
+      : undefined;
   if (unit) return unit.field;
   // "No HOA under 500" is two criteria.
-  const isSeparate = label && negation && negation.to <= label.from && label.value === 'hoaFee' && bound !== 'lte' && bound !== 'lt';
-  const isLabelled = label && !isSeparate && fits(label.value, valueIn(label.value, low, amount)) && !(low.value >= 50_000 && label.value !== 'price' && low.money);
+  const isSeparate =
+    label &&
+    negation &&
+    negation.to <= label.from &&
+    label.value === 'hoaFee' &&
+    bound !== 'lte' &&
+    bound !== 'lt';
+  const isLabelled =
+    label &&
+    !isSeparate &&
+    fits(label.value, valueIn(label.value, low, amount)) &&
+    !(low.value >= 50_000 && label.value !== 'price' && low.money);
   return isLabelled ? label.value : bareField(message, amount, setting);
 }
 
@@ -103,7 +148,9 @@ function quantityAt(message: Message, at: number, setting: Setting): Quantity | 
   const field = amount && fieldOf(message, amount, setting);
   if (!amount || !field) return undefined;
   const isAge = amount.unit?.field === 'age';
-  const values = [amount.low, amount.high ?? amount.low].map((figure) => (isAge ? setting.thisYear - figure.value : valueIn(field, figure, amount)));
+  const values = [amount.low, amount.high ?? amount.low].map((figure) =>
+    isAge ? setting.thisYear - figure.value : valueIn(field, figure, amount),
+  );
   if (!values.every((value) => fits(field, value))) return undefined;
 
   const label = amount.label?.value === field ? amount.label : undefined;
@@ -112,10 +159,28 @@ function quantityAt(message: Message, at: number, setting: Setting): Quantity | 
   if (isMisplaced) return withoutLabel(message, at, amount, setting);
   const span = cover(amount, label, amount.negation);
   const [least, most] = [Math.min(...values), Math.max(...values)];
-  if (amount.high) return { ...span, field, range: amount.bound === 'gte' && !/start/.test(message.quote(amount)) ? { gte: least } : { gte: least, lte: most } };
+  if (amount.high)
+    return {
+      ...span,
+      field,
+      range:
+        amount.bound === 'gte' && !/start/.test(message.quote(amount))
+          ? { gte: least }
+          : { gte: least, lte: most },
+    };
   const isYearWord = /older|newer/.test(message.quote(amount));
-  const bound = isAge && amount.bound && !(isYearWord && (amount.negation ?? /or (old|new)er/.test(message.quote(amount)))) ? AGE_AS_YEAR[amount.bound] : amount.bound;
-  return { ...span, field, range: rangeOf(field, least, bound ?? USUAL_BOUND[field] ?? 'gte'), isAssumed: !bound };
+  const bound =
+    isAge &&
+    amount.bound &&
+    !(isYearWord && (amount.negation ?? /or (old|new)er/.test(message.quote(amount))))
+      ? AGE_AS_YEAR[amount.bound]
+      : amount.bound;
+  return {
+    ...span,
+    field,
+    range: rangeOf(field, least, bound ?? USUAL_BOUND[field] ?? 'gte'),
+    isAssumed: !bound,
+  };
 }
 
 function withoutLabel(message: Message, at: number, amount: Amount, setting: Setting) {
@@ -131,21 +196,35 @@ const EXACTLY = phrases('exactly');
 function roomsAt(message: Message, from: number): (Span & { quantities: Quantity[] }) | undefined {
   const counts: number[] = [];
   let to = from;
-  for (let at = from; counts.length < ROOM_FIELDS.length; ) {
+  for (let at = from; counts.length < ROOM_FIELDS.length;) {
     const figure = message.numberAt(at);
-    if (!figure || figure.money || figure.value > 9 || (counts.length > 0 && message.at(UNITS, at + 1)?.value.field === 'stories')) break;
+    if (
+      !figure ||
+      figure.money ||
+      figure.value > 9 ||
+      (counts.length > 0 && message.at(UNITS, at + 1)?.value.field === 'stories')
+    )
+      break;
     counts.push(figure.value);
     to = message.after(spanAt(at), PLUS)?.to ?? at + 1;
-    const isDictated = counts.length === 1 && /^[a-z]/i.test(message.tokens[to]?.raw ?? '') && message.numberAt(to) && !message.at(UNITS, to + 1);
+    const isDictated =
+      counts.length === 1 &&
+      /^[a-z]/i.test(message.tokens[to]?.raw ?? '') &&
+      message.numberAt(to) &&
+      !message.at(UNITS, to + 1);
     if (!isDictated && !/^(\/|x|by|slash)$/.test(message.word(to))) break;
     at = isDictated ? to : to + 1;
   }
   if (counts.length < 2) return undefined;
   const rooms = { from, to };
   const exactly = message.before(rooms, EXACTLY);
-  const floor = message.before(rooms, AT_LEAST) ?? (message.numberAt(to + 1) ? undefined : message.after(rooms, AT_LEAST));
+  const floor =
+    message.before(rooms, AT_LEAST) ??
+    (message.numberAt(to + 1) ? undefined : message.after(rooms, AT_LEAST));
   const span = cover(rooms, exactly, floor);
-  const quantities = ROOM_FIELDS.flatMap((field, at) => (counts[at] === undefined ? [] : [{ ...span, field, range: { [exactly ? 'eq' : 'gte']: counts[at] } }]));
+  const quantities = ROOM_FIELDS.flatMap((field, at) =>
+    counts[at] === undefined ? [] : [{ ...span, field, range: { [exactly ? 'eq' : 'gte']: counts[at] } }],
+  );
   return { ...span, quantities };
 }
 
@@ -157,8 +236,12 @@ const PART_OF_BAND = table([
   [[0.3, 1], 'mid to {high,upper,late}'],
 ]);
 const SPOKEN_BANDS = table([
-  ...['twenties', 'thirties', 'forties', 'fifties', 'sixties', 'seventies', 'eighties', 'nineties'].map((word, at) => [20 + 10 * at, word] as const),
-  ...['twos', 'threes', 'fours', 'fives', 'sixes', 'sevens', 'eights', 'nines'].map((word, at) => [200 + 100 * at, `${word} | ${at + 2} hundreds`] as const),
+  ...['twenties', 'thirties', 'forties', 'fifties', 'sixties', 'seventies', 'eighties', 'nineties'].map(
+    (word, at) => [20 + 10 * at, word] as const,
+  ),
+  ...['twos', 'threes', 'fours', 'fives', 'sixes', 'sevens', 'eights', 'nines'].map(
+    (word, at) => [200 + 100 * at, `${word} | ${at + 2} hundreds`] as const,
+  ),
 ]);
 
 function bandStartAt(message: Message, at: number) {
@@ -171,22 +254,37 @@ function bandStartAt(message: Message, at: number) {
 function bandAt(message: Message, at: number): Quantity | undefined {
   const first = bandStartAt(message, at);
   if (!first) return undefined;
-  const last = /^(or|to|and|-|\/)$/.test(message.word(first.to)) ? bandStartAt(message, first.to + 1) : undefined;
+  const last = /^(or|to|and|-|\/)$/.test(message.word(first.to))
+    ? bandStartAt(message, first.to + 1)
+    : undefined;
   const part = message.before(first, PART_OF_BAND);
   const span = cover(first, last, part);
   const [start, end] = part?.value ?? [0, 1];
   const lastValue = (last ?? first).value;
   if (first.value >= 100 && (first.value < 1000 || first.value >= 1e5)) {
     const thousands = (value: number) => (value < 1000 ? value * 1000 : value);
-    return { ...span, field: 'price', range: { gte: thousands(first.value) + start * 1e5, lt: thousands(lastValue) + end * 1e5 } };
+    return {
+      ...span,
+      field: 'price',
+      range: { gte: thousands(first.value) + start * 1e5, lt: thousands(lastValue) + end * 1e5 },
+    };
   }
   // "A couple in their 60s" is no decade of building.
   if (/^(their|his|her)$/.test(message.word(span.from - 1))) return undefined;
   const year = (value: number) => (value < 100 ? 1900 + value : value);
   const range = { gte: year(first.value) + start * 10, lte: year(lastValue) + end * 10 - 1 };
-  const isOpen = /^(or|and)$/.test(message.word(span.to)) && /^(newer|later|up)$/.test(message.word(span.to + 1));
+  const isOpen =
+    /^(or|and)$/.test(message.word(span.to)) && /^(newer|later|up)$/.test(message.word(span.to + 1));
   const label = message.before(span, LABELS, IN_THE);
-  return { ...cover(span, label?.value === 'yearBuilt' ? label : undefined, isOpen ? spanAt(span.to + 1) : undefined), field: 'yearBuilt', range: isOpen ? { gte: range.gte } : range };
+  return {
+    ...cover(
+      span,
+      label?.value === 'yearBuilt' ? label : undefined,
+      isOpen ? spanAt(span.to + 1) : undefined,
+    ),
+    field: 'yearBuilt',
+    range: isOpen ? { gte: range.gte } : range,
+  };
 }
 const IN_THE = new Set(['in', 'the']);
 

@@ -15,7 +15,9 @@ export function readRadius(message: Message) {
   const [radius] = message.scan((at) => {
     const miles = message.numberAt(at)?.value;
     const unit = miles && miles <= FARTHEST_MILES ? message.after(spanAt(at), MILES) : undefined;
-    return unit && miles ? { ...cover(spanAt(at), unit, message.before(spanAt(at), WITHIN, ARTICLE)), miles } : undefined;
+    return unit && miles
+      ? { ...cover(spanAt(at), unit, message.before(spanAt(at), WITHIN, ARTICLE)), miles }
+      : undefined;
   });
   message.claim(radius);
   return radius;

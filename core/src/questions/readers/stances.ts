@@ -29,7 +29,9 @@ const AFTER = keyed<Stance>({
   add: 'too | as well | also',
 });
 /** After "no", these make it a waiver: "no pool needed". */
-const LENIENT = phrases('needed | required | necessary | requirement | filter | limit | cap | restriction | preference | {is,are} {fine,ok,okay}');
+const LENIENT = phrases(
+  'needed | required | necessary | requirement | filter | limit | cap | restriction | preference | {is,are} {fine,ok,okay}',
+);
 
 const LEAD_IN = wordSet(`
   a an the any some that those these it them anything something ones one homes home houses listings properties places stuff
@@ -37,7 +39,9 @@ const LEAD_IN = wordSet(`
   show me see include consider touch take pay paying deal dealing maintain live look at really even at all more longer is are located
   near big fan fans buy go mention mentions part
 `);
-const LEAD_OUT = wordSet('is are would be a an the really thing part now actually requirement homes total though fine ok okay good works work');
+const LEAD_OUT = wordSet(
+  'is are would be a an the really thing part now actually requirement homes total though fine ok okay good works work',
+);
 const LINKS = /^(or|nor|and|\/|the|a|an|in|any)$/;
 
 interface Subject extends Span {
@@ -50,7 +54,10 @@ function ownStance(message: Message, span: Span): Stance | undefined {
   const after = message.after(span, AFTER, LEAD_OUT);
   const isNegative = before !== undefined && before.value !== 'add';
   const outer = isNegative ? message.before(before, BEFORE, LEAD_IN) : undefined;
-  const isDoubled = outer?.value === 'reject' && /^(without|forget|skip|drop|outside)$/.test(message.word(before?.from ?? -1)) && message.word(outer.from) !== 'no';
+  const isDoubled =
+    outer?.value === 'reject' &&
+    /^(without|forget|skip|drop|outside)$/.test(message.word(before?.from ?? -1)) &&
+    message.word(outer.from) !== 'no';
   const lenient = before?.value === 'reject' ? message.after(span, LENIENT) : undefined;
   message.claim(before, after, lenient, isDoubled ? outer : undefined);
   // "Won't look without a pool" and "no pool is a dealbreaker" both ask for one.
@@ -68,7 +75,8 @@ function outerNegates(message: Message, span: Span) {
 
 function linkBetween(message: Message, left: Span, right: Span) {
   const words = message.tokens.slice(left.to, right.from).map(({ word }) => word);
-  if (!message.sameSentence(left.from, right.from) || !words.every((word) => LINKS.test(word))) return undefined;
+  if (!message.sameSentence(left.from, right.from) || !words.every((word) => LINKS.test(word)))
+    return undefined;
   if (words.some((word) => /^(or|nor|\/)$/.test(word))) return 'or';
   return words.includes('and') ? 'and' : words.length === 0 ? 'comma' : undefined;
 }
@@ -82,16 +90,22 @@ export function readStances<Mention extends Subject>(message: Message, mentions:
     return link === 'or' || mention.family === next?.family ? link : undefined;
   });
   // "Not Lakemont, Cedar Hollow" is a correction, unless the list goes on.
-  const isListed = (at: number): boolean => links[at] === 'or' || links[at] === 'and' || (links[at] === 'comma' && isListed(at + 1));
+  const isListed = (at: number): boolean =>
+    links[at] === 'or' || links[at] === 'and' || (links[at] === 'comma' && isListed(at + 1));
   const stances: Stance[] = [];
   for (const [at, stance] of own.entries()) {
     const inherited = isListed(at - 1) ? stances[at - 1] : undefined;
-    const isSeparate = inherited === 'reject' && links[at - 1] === 'and' && mentions[at]?.family === 'feature';
+    const isSeparate =
+      inherited === 'reject' && links[at - 1] === 'and' && mentions[at]?.family === 'feature';
     stances.push(stance ?? (isSeparate ? undefined : inherited) ?? 'want');
   }
   for (let at = stances.length - 2; at >= 0; at--) {
     const following = stances[at + 1];
     if (!own[at] && isListed(at) && following === 'add' && stances[at] === 'want') stances[at] = following;
   }
-  return mentions.map((mention, at) => ({ ...mention, stance: stances[at] ?? 'want', isAlternative: isListed(at - 1) }));
+  return mentions.map((mention, at) => ({
+    ...mention,
+    stance: stances[at] ?? 'want',
+    isAlternative: isListed(at - 1),
+  }));
 }

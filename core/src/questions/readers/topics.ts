@@ -4,14 +4,19 @@ import { keyed } from '../text/phrases';
 /** What agents ask about that the MLS does not record, by how the reply names it. */
 const TOPICS = keyed({
   'mortgage rates or financing': `{mortgage,interest,fixed,fha,va,jumbo,arm,loan} rate{,s} | {30,15} {yr,year} {,fixed,mortgage,loan} | the fed | rates | mortgage{,s} | refinanc{e,ing} | {monthly,down,mortgage} payment{,s} | loan limit{,s} | pmi | credit score`,
-  'commutes or traffic': 'commute{,s} | drive time | rush hour | how far | {long,far} is the drive | public transit | walk score',
+  'commutes or traffic':
+    'commute{,s} | drive time | rush hour | how far | {long,far} is the drive | public transit | walk score',
   'insurance or flood risk': 'insurance | flood {zone,zones,plain,risk,map} | floodplain | fema | wildfire',
   taxes: 'tax | taxes | millage | capital gains | 1031 | homestead',
   'rents or leases': 'rent | rents | rental{,s} | for lease | leases | airbnb{,s} | cap rate{,s}',
-  'the future': 'forecast{,s} | predict{,ion,ions} | next {year,spring,summer} | crash | will {prices,the market,values,home prices}',
-  'legal, zoning or contract questions': 'zoning | permit{,s} | legal{,ly} | attorney | lawyer | earnest money | disclosure{,s} | easement{,s} | lien{,s} | commission{,s} | setback{,s} | addendum',
-  'costs of ownership or repairs': 'closing cost{,s} | utilit{y,ies} | {electric,water} bill{,s} | cost of living | cost to {replace,build,remodel,add,install,fix} | contractor{,s} | inspector{,s} | plumber | stager',
-  'local life': 'weather | restaurant{,s} | population | things to do | nightlife | unemployment | {household,median} income | internet provider{,s}',
+  'the future':
+    'forecast{,s} | predict{,ion,ions} | next {year,spring,summer} | crash | will {prices,the market,values,home prices}',
+  'legal, zoning or contract questions':
+    'zoning | permit{,s} | legal{,ly} | attorney | lawyer | earnest money | disclosure{,s} | easement{,s} | lien{,s} | commission{,s} | setback{,s} | addendum',
+  'costs of ownership or repairs':
+    'closing cost{,s} | utilit{y,ies} | {electric,water} bill{,s} | cost of living | cost to {replace,build,remodel,add,install,fix} | contractor{,s} | inspector{,s} | plumber | stager',
+  'local life':
+    'weather | restaurant{,s} | population | things to do | nightlife | unemployment | {household,median} income | internet provider{,s}',
 });
 
 export const readTopics = (message: Message) => message.take(TOPICS);

@@ -15,7 +15,8 @@ export interface Unit {
 export const SQFT = '{sf,sqft,sq ft,sq feet,sq foot,sqf,square feet,square foot,square ft,square footage}';
 export const PER_SQFT = `{per,a,/} {${SQFT},foot,ft} | psf | ppsf | ppsqft`;
 export const PRICE_PER_SQFT = `{price,prices,cost,$,dollars,dollar,priced} {per,a,/} {${SQFT},foot,ft} | ${PER_SQFT.replace('{per,a,/}', 'per')}`;
-export const DOM = '{dom,cdom,adom,days on market,days on the market,days on mkt,time on market,time on the market,market time}';
+export const DOM =
+  '{dom,cdom,adom,days on market,days on the market,days on mkt,time on market,time on the market,market time}';
 export const HOA = '{hoa,hoas,association,homeowners association,condo association}';
 export const HOA_FEE = `{${HOA},condo,maintenance} {fee,fees,dues} | dues | fees`;
 const BEDS = '{bed,beds,bedroom,bedrooms,bed room,bed rooms,br,brs,bd,bds,bdr,bdrm,bdrms,bedrm}';
@@ -30,7 +31,10 @@ export const UNITS = table<Unit>([
   [{ field: 'sqft' }, `${SQFT} {,of living,of living space,of living area,living}| feet | ft | squares`],
   [{ field: 'lotSqft' }, `${SQFT} {lot,lots,yard,of land,of lot}`],
   [{ field: 'lotSqft', factor: SQFT_PER_ACRE }, '{acre,acres,ac} {,lot,lots,of land}'],
-  [{ field: 'garage' }, '{car,cars,stall,bay} {,attached,detached} {garage,garages,gar} | car | cg | {garage,gar}{, space, spaces, spots, bays, stalls}'],
+  [
+    { field: 'garage' },
+    '{car,cars,stall,bay} {,attached,detached} {garage,garages,gar} | car | cg | {garage,gar}{, space, spaces, spots, bays, stalls}',
+  ],
   [{ field: 'stories' }, 'story | stories | storey{,s} | sty | level{,s} | floor{,s}'],
   [{ field: 'pricePerSqft' }, PER_SQFT],
   [{ field: 'hoaFee' }, `{,${MONTHLY}} {,in,for,on} {${HOA},dues} {,fee,fees,dues}`],
@@ -41,12 +45,16 @@ export const UNITS = table<Unit>([
   [{ field: 'dom', factor: 30 }, `{month,months} {,ago,${ON_MARKET}}`],
   [{ field: 'age' }, '{year,years,yr,yrs} {,old}'],
   [{ field: 'yearBuilt' }, 'build{,s} | built | construction | vintage'],
-  [{ field: 'other' }, '% | percent | down | minute{,s} | mins | hour{,s} | mile{,s} | mi | block{,s} | units | doors | kids | dogs | am | pm | oclock | half bath{,s}'],
+  [
+    { field: 'other' },
+    '% | percent | down | minute{,s} | mins | hour{,s} | mile{,s} | mi | block{,s} | units | doors | kids | dogs | am | pm | oclock | half bath{,s}',
+  ],
 ]);
 
 /** What names a field before its number. */
 export const LABELS = keyed<RangeField>({
-  price: '{,list,sale,sold,asking} {price,prices} | priced | price {range,point} | budget | asking | spend | afford',
+  price:
+    '{,list,sale,sold,asking} {price,prices} | priced | price {range,point} | budget | asking | spend | afford',
   pricePerSqft: PRICE_PER_SQFT,
   beds: BEDS,
   baths: BATHS,

@@ -17,24 +17,57 @@ export interface Wish extends Span {
 }
 
 const ANY = phrases('any | all | whatever | every');
-const CORRECTION = /\b(no,? wait|wait,? no|i meant?|scratch that|make that|or rather|actually|sorry)\W+(make (it|that) |in |an? )?$/i;
+const CORRECTION =
+  /\b(no,? wait|wait,? no|i meant?|scratch that|make that|or rather|actually|sorry)\W+(make (it|that) |in |an? )?$/i;
 const ARTICLE = wordSet('the');
 
 const familyOf = ({ field }: Feature) =>
-  PLACE_FIELDS.some((place) => place === field) ? 'place' : field === 'type' || field === 'status' ? field : 'feature';
+  PLACE_FIELDS.some((place) => place === field)
+    ? 'place'
+    : field === 'type' || field === 'status'
+      ? field
+      : 'feature';
 
 /** Settles what is wanted, unwanted or no longer of interest. */
-export function readWishes(message: Message, names: NameMention[], features: FeatureMention[], quantities: Quantity[]) {
-  const named = names.map(({ kind, names: found, ...span }): FeatureMention => ({ ...span, feature: { field: kind, values: found.map(({ value }) => value) } }));
+export function readWishes(
+  message: Message,
+  names: NameMention[],
+  features: FeatureMention[],
+  quantities: Quantity[],
+) {
+  const named = names.map(({ kind, names: found, ...span }): FeatureMention => ({
+    ...span,
+    feature: { field: kind, values: found.map(({ value }) => value) },
+  }));
   // Only "drop the 3 bed" and "no two story" take a stance on a number: "drop it to 400" sets one.
-  const counted = quantities.filter(({ from, field }) => ARTICLE.has(message.word(from - 1)) || field === 'stories');
+  const counted = quantities.filter(
+    ({ from, field }) => ARTICLE.has(message.word(from - 1)) || field === 'stories',
+  );
   const fields = message.find(FIELD_NAMES);
   const mentions = readStances(
     message,
     [
-      ...[...named, ...features].map((mention) => ({ ...mention, family: familyOf(mention.feature), quantity: undefined, fields: undefined })),
-      ...counted.map((quantity) => ({ from: quantity.from, to: quantity.to, family: 'field', quantity, feature: undefined, fields: [quantity.field] })),
-      ...fields.map(({ value, ...span }) => ({ ...span, family: 'field', fields: value, feature: undefined, quantity: undefined })),
+      ...[...named, ...features].map((mention) => ({
+        ...mention,
+        family: familyOf(mention.feature),
+        quantity: undefined,
+        fields: undefined,
+      })),
+      ...counted.map((quantity) => ({
+        from: quantity.from,
+        to: quantity.to,
+        family: 'field',
+        quantity,
+        feature: undefined,
+        fields: [quantity.field],
+      })),
+      ...fields.map(({ value, ...span }) => ({
+        ...span,
+        family: 'field',
+        fields: value,
+        feature: undefined,
+        quantity: undefined,
+      })),
     ].sort((a, b) => a.from - b.from),
   );
 
@@ -45,7 +78,14 @@ export function readWishes(message: Message, names: NameMention[], features: Fea
     const isUnwanted = stance !== 'want' && stance !== 'add';
     if (feature) {
       const start = message.tokens[from]?.start ?? 0;
-      wishes.push({ from, to, feature, stance, isAlternative, isCorrection: CORRECTION.test(message.text.slice(Math.max(0, start - 30), start)) });
+      wishes.push({
+        from,
+        to,
+        feature,
+        stance,
+        isAlternative,
+        isCorrection: CORRECTION.test(message.text.slice(Math.max(0, start - 30), start)),
+      });
     } else if (quantity?.field === 'stories' && stance === 'reject') {
       const { eq = 2 } = quantity.range;
       changed.set(quantity, [{ ...quantity, range: eq === 1 ? { gt: 1 } : { lt: eq }, isAssumed: false }]);
@@ -55,5 +95,9 @@ export function readWishes(message: Message, names: NameMention[], features: Fea
       if (quantity) changed.set(quantity, []);
     }
   }
-  return { wishes, waived, quantities: quantities.flatMap((quantity) => changed.get(quantity) ?? [quantity]) };
+  return {
+    wishes,
+    waived,
+    quantities: quantities.flatMap((quantity) => changed.get(quantity) ?? [quantity]),
+  };
 }

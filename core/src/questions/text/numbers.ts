@@ -81,13 +81,17 @@ class NumberReader {
   private hundreds(count: Part): Part {
     if (this.word(count.to) !== 'hundred') return count;
     const at = this.skip(count.to + 1, 'and');
-    const rest = COUNTED.test(this.word(at + 1)) ? undefined : this.belowHundred(at);
+    const next = COUNTED.test(this.word(at + 1)) ? undefined : this.belowHundred(at);
+    const rest = next && this.word(next.to) !== 'hundred' ? next : undefined;
     return { value: 100 * count.value + (rest?.value ?? 0), to: rest?.to ?? count.to + 1 };
   }
 
   private decimals(whole: Part): Part {
     const half = this.skip(whole.to, 'and', 'a');
-    if (this.word(half) === '½' || (half > whole.to && this.word(half) === 'half' && this.word(half + 1) !== 'acre')) {
+    if (
+      this.word(half) === '½' ||
+      (half > whole.to && this.word(half) === 'half' && this.word(half + 1) !== 'acre')
+    ) {
       return { value: whole.value + 0.5, to: half + 1 };
     }
     const first = this.word(whole.to) === 'point' ? this.belowHundred(whole.to + 1) : undefined;
@@ -102,7 +106,9 @@ class NumberReader {
     const count = this.tokens[at]?.number?.value ?? CARDINALS.get(this.word(at));
     const named = FRACTIONS.get(this.word(count === undefined ? at : at + 1));
     const below = this.word(at + 1) === '/' ? this.tokens[at + 2]?.number?.value : undefined;
-    const part = below ? { value: 1 / below, to: at + 3 } : named && { value: named, to: at + 1 + Number(count !== undefined) };
+    const part = below
+      ? { value: 1 / below, to: at + 3 }
+      : named && { value: named, to: at + 1 + Number(count !== undefined) };
     if (!part || (count ?? 1) * part.value >= 1) return undefined;
     const to = this.skip(part.to, 'of', 'a', 'an');
     return DIVISIBLE.test(this.word(to)) ? { value: (count ?? 1) * part.value, to } : undefined;
@@ -110,7 +116,8 @@ class NumberReader {
 
   private unscaled(at: number): Part | undefined {
     const written = this.word(at) === '' ? undefined : this.tokens[at]?.number;
-    const isArticle = /^an?$/.test(this.word(at)) && /^(hundred|thousand|mil|million|acre|mile)$/.test(this.word(at + 1));
+    const isArticle =
+      /^an?$/.test(this.word(at)) && /^(hundred|thousand|mil|million|acre|mile)$/.test(this.word(at + 1));
     const count = (written ?? isArticle) ? { value: written?.value ?? 1, to: at + 1 } : this.groups(at);
     return this.fraction(at) ?? (count && this.decimals(this.hundreds(count)));
   }
@@ -120,7 +127,8 @@ class NumberReader {
     const next = this.skip(at, 'and', 'a');
     if (scale === 1e6 && next > at && this.word(next) === 'half') return { value: scale / 2, to: next + 1 };
     const rest = CARDINALS.has(this.word(next)) ? this.unscaled(next) : undefined;
-    if (!rest || COUNTED.test(this.word(rest.to)) || !/^(thousand|million|mil)$/.test(this.word(at - 1))) return undefined;
+    if (!rest || COUNTED.test(this.word(rest.to)) || !/^(thousand|million|mil)$/.test(this.word(at - 1)))
+      return undefined;
     if (scale === 1e3) return this.word(rest.to) === 'thousand' ? undefined : rest;
     return { value: rest.value * (rest.value < 10 ? 1e5 : 1e3), to: this.skip(rest.to, 'thousand') };
   }
@@ -144,18 +152,33 @@ class NumberReader {
     if (!count) return undefined;
     const scale = SCALES.get(this.word(count.to)) ?? 1;
     // "1507 Mill Rd" is no sum of money.
-    if (scale === 1 || (scale === 1e6 && count.value >= 100) || /^(rd|road|st|street|ave|avenue|creek)$/.test(this.word(count.to + 1)) && count.value % 5 !== 0) {
+    if (
+      scale === 1 ||
+      (scale === 1e6 && count.value >= 100) ||
+      (/^(rd|road|st|street|ave|avenue|creek)$/.test(this.word(count.to + 1)) && count.value % 5 !== 0)
+    ) {
       const plain = (written?.plain ?? true) && Number.isInteger(count.value);
       return { ...count, money: written?.money ?? false, scale: 1, plain, ordinal: false };
     }
     const rest = written ? undefined : this.remainder(count.to + 1, scale);
     const value = Math.round(count.value * scale) + (rest?.value ?? 0);
-    return { value, to: rest?.to ?? count.to + 1, money: written?.money === true || value >= 1e4, scale, plain: value < 1e4 && !written, ordinal: false };
+    return {
+      value,
+      to: rest?.to ?? count.to + 1,
+      money: written?.money === true || value >= 1e4,
+      scale,
+      plain: value < 1e4 && !written,
+      ordinal: false,
+    };
   }
 }
 
 const startsNumber = ({ word, number }: Token) =>
-  number !== undefined || CARDINALS.has(word) || ORDINALS.has(word) || FRACTIONS.has(word) || /^an?$/.test(word);
+  number !== undefined ||
+  CARDINALS.has(word) ||
+  ORDINALS.has(word) ||
+  FRACTIONS.has(word) ||
+  /^an?$/.test(word);
 
 /** Makes one token of each number: "1.2M", "six hundred thousand", "half a mil", "5th". */
 export function foldNumbers(tokens: Token[], text: string): Token[] {

@@ -31,7 +31,10 @@ export class NearMisses {
   /** The closest strings within `slips` keystrokes. Swapping two letters is one. */
   closestTo(typed: string, slips: number) {
     if (typed.length > LONGEST_WORD) return [];
-    const near = [...this.index.search(typed)].map((text) => ({ text, steps: editDistance(typed, text).steps }));
+    const near = [...this.index.search(typed)].map((text) => ({
+      text,
+      steps: editDistance(typed, text).steps,
+    }));
     const least = Math.min(slips, ...near.map(({ steps }) => steps));
     return near.filter(({ steps }) => steps === least).map(({ text }) => text);
   }
@@ -78,7 +81,9 @@ const sortLetters = (word: string) => word.split('').sort().join('');
 
 /** Of equally close words, a swap or a dropped letter is likelier than a wrong key. */
 const likelihood = (typed: string, word: string) =>
-  4 * Number(sortLetters(typed) === sortLetters(word)) + 2 * Number(word.length > typed.length) + Number(word[0] === typed[0]);
+  4 * Number(sortLetters(typed) === sortLetters(word)) +
+  2 * Number(word.length > typed.length) +
+  Number(word[0] === typed[0]);
 
 function correct(typed: string) {
   if (typed.length < SHORTEST_CORRECTED || ENGLISH.has(typed) || TRADE_WORDS.has(typed)) return undefined;

@@ -27,7 +27,7 @@ export interface Figure {
 
 const NUMBER = String.raw`\$?(?:\d{1,3}(?:,\d{3})+(?!\d)|\d+|(?<![\p{L}\d.])(?=\.\d))(?:\.\d+)?`;
 const WORD = String.raw`\p{L}[\p{L}\p{M}]*(?:['’]\p{L}+)*`;
-const RANGE_DASH = String.raw`(?<=[\dkKmM] ?)[-–](?= ?\$?\d)`;
+const RANGE_DASH = String.raw`(?<=[\dkKmM] ?)[-–](?= ?\$?\d)|^-$`;
 const TOKEN = new RegExp(`${NUMBER}|${WORD}|${RANGE_DASH}|[<>]=?|[$+#&%/~@≤≥½]`, 'gu');
 
 /** A full stop after one of these does not end the sentence. */
@@ -37,7 +37,13 @@ const ABBREVIATION =
 const SYMBOLS: Record<string, string> = { '&': 'and', '@': 'at', '–': '-', '≤': '<=', '≥': '>=' };
 
 const normalize = (raw: string) =>
-  SYMBOLS[raw] ?? (/^[a-z]+$/.test(raw) ? raw : raw.normalize('NFD').toLowerCase().replaceAll(/[\p{M}'’]/gu, ''));
+  SYMBOLS[raw] ??
+  (/^[a-z]+$/.test(raw)
+    ? raw
+    : raw
+        .normalize('NFD')
+        .toLowerCase()
+        .replaceAll(/[\p{M}'’]/gu, ''));
 
 function figureOf(raw: string): Figure | undefined {
   if (!/\d/.test(raw)) return undefined;
