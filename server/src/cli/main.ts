@@ -3,6 +3,7 @@ import { Command } from 'commander';
 import { addUserCommands } from '../accounts/commands';
 import { addBackupCommands } from '../backups/commands';
 import { addDemoCommand } from '../demo/commands';
+import { addMlsCommands } from '../feeds/commands';
 import { AppError, withoutParameters } from '../platform/errors';
 import { addServeCommand } from './serve';
 
@@ -13,6 +14,7 @@ const program = new Command('mls-assistant')
 addServeCommand(program);
 addDemoCommand(program);
 addUserCommands(program);
+addMlsCommands(program);
 addBackupCommands(program);
 
 // A reader such as `head` may close the pipe early.

@@ -1,0 +1,51 @@
+import type { Say } from '../notes';
+import { headerMatcher } from '../records/header-names';
+import { MEDIA_HEADERS, MEMBER_HEADERS, OFFICE_HEADERS } from '../records/headers';
+import { type MediaCells, photosAmong } from '../records/media';
+import { readMember, readOffice } from '../records/roster';
+import { Columns } from './columns';
+import { openTable, unreadable } from './table';
+
+/** Reads a whole file of members, offices or media. `read` gives nothing for a row that lacks what `needs` names. */
+async function readAll<Field extends string, Item>(
+  file: string,
+  headers: Record<Field, string>,
+  { needs, read }: { needs: string; read: (cells: Partial<Record<Field, string>>) => Item | undefined },
+  say: Say,
+) {
+  const match = headerMatcher(headers);
+  const table = await openTable(file, match);
+  const columns = new Columns(table, match);
+  const items: Item[] = [];
+  say(columns.describe());
+  for await (const rows of table.rows()) {
+    for (const { number, cells } of rows) {
+      const item = read(columns.pick(cells));
+      if (item) items.push(item);
+      else say(`Skipped row ${number} of ${table.name}: it lacks ${needs}.`);
+    }
+  }
+  if (items.length === 0) throw unreadable(table.name, `no row has ${needs}`);
+  return items;
+}
+
+export const readMembers = (file: string, say: Say) =>
+  readAll(file, MEMBER_HEADERS, { needs: 'a MemberMlsId', read: readMember }, say);
+
+export const readOffices = (file: string, say: Say) =>
+  readAll(file, OFFICE_HEADERS, { needs: 'an OfficeMlsId and an OfficeName', read: readOffice }, say);
+
+/** Each listing's photo addresses, by its key. */
+export async function readPhotos(file: string, say: Say) {
+  const read = (cells: MediaCells) => (cells.ResourceRecordKey && cells.MediaURL ? cells : undefined);
+  const media = await readAll(
+    file,
+    MEDIA_HEADERS,
+    { needs: 'a ResourceRecordKey and a MediaURL', read },
+    say,
+  );
+  const photos = new Map<string | undefined, string[]>(media.map((item) => [item.ResourceRecordKey, []]));
+  for (const { ResourceRecordKey, MediaURL } of photosAmong(media))
+    photos.get(ResourceRecordKey)?.push(MediaURL);
+  return photos;
+}

@@ -1,0 +1,206 @@
+import { median } from 'simple-statistics';
+import { quoted } from '../notes';
+import { squash } from '../records/header-names';
+import type { ListingField } from '../records/headers';
+import type { Dialect } from '../records/record';
+import {
+  cleanCell,
+  NUMERIC_DATE,
+  parseDayFirst,
+  parseMeasure,
+  parseMonthFirst,
+  parseNumber,
+} from '../records/values';
+import type { Column, Columns } from './columns';
+import type { Mapping } from './mapping';
+import { type Table, unreadable } from './table';
+
+const DATES: ListingField[] = [
+  'ListingContractDate',
+  'OnMarketDate',
+  'PurchaseContractDate',
+  'OffMarketDate',
+  'CloseDate',
+  'ContractStatusChangeDate',
+  'ModificationTimestamp',
+];
+const PRICES: ListingField[] = ['ListPrice', 'OriginalListPrice', 'ClosePrice', 'CurrentPrice'];
+const WHOLE_FIGURES: ListingField[] = [
+  ...PRICES,
+  'LivingArea',
+  'AboveGradeFinishedArea',
+  'TotalSqft',
+  'LotSizeSquareFeet',
+];
+const BATH_TOTALS: ListingField[] = ['Baths', 'BathroomsTotalDecimal'];
+const FIGURES: ListingField[] = [
+  ...WHOLE_FIGURES,
+  ...BATH_TOTALS,
+  'Latitude',
+  'Longitude',
+  'LotSizeAcres',
+  'LotSizeArea',
+  'Stories',
+  'GarageSpaces',
+  'AssociationFee',
+  'AssociationFee2',
+  'MonthlyAssociationFee',
+  'ConcessionsAmount',
+  'BelowGradeFinishedArea',
+];
+
+const MOST_VALUES_KEPT = 2000;
+/** The typical lot is under this many acres, and over this many square feet. Between the two, the unit is unknown. */
+const TYPICAL_LOT = { mostAcres: 50, leastSqft: 500 };
+/** `2,5`, `0,200` or `1.250.000`: no figure with a decimal point looks like these. */
+const DECIMAL_COMMA = /^[-$ ]*(0,\d+|[\d. ]+,(\d\d?|\d{4,})|\d{1,3}(\.\d{3}){2,})[ $]*$/;
+const DOTTED_THOUSANDS = /^[$ ]*[1-9]\d{0,2}\.(?!000)\d{3}[ $]*$/;
+
+export const withDecimalPoint = (text: string) =>
+  text.includes('/') ? text : text.replaceAll('.', '').replace(',', '.');
+
+export interface Survey {
+  rowCount: number;
+  dialect: Dialect;
+  decimalCommas: ListingField[];
+  /** Whether rows keep their empty last cells, so that a short row has lost some. */
+  isPadded: boolean;
+}
+
+/** Reads a whole file before any of it is stored: to know that it can be read, and to learn its conventions. */
+export async function surveyTable(
+  table: Table,
+  columns: Columns<ListingField>,
+  mapping: Mapping,
+): Promise<Survey> {
+  const watched = columns.used
+    .filter(({ field }) => DATES.includes(field) || FIGURES.includes(field))
+    .map((column) => ({ ...column, values: new Set<string>() }));
+  const [price, closePrice] = [columns.of('CurrentPrice'), columns.of('ClosePrice')];
+  const shape = new RowShapes(table.header.length);
+  let priceIsAsking = false;
+
+  for await (const rows of table.rows()) {
+    for (const { number, cells } of rows) {
+      const cell = ({ index }: Column<ListingField>) => cleanCell(cells[index] ?? '');
+      if (!shape.note(cells)) continue;
+      for (const column of watched)
+        if (column.values.size < MOST_VALUES_KEPT) column.values.add(cell(column));
+      for (const [one, other] of columns.rivals) {
+        if (cell(other) && cell(one) !== cell(other))
+          throw unreadable(table.name, describeRivals(one, other, number));
+      }
+      if (price && closePrice) {
+        const [asked, paid] = [parseMeasure(cell(price)), parseMeasure(cell(closePrice))];
+        priceIsAsking ||= Boolean(asked && paid && asked !== paid);
+      }
+    }
+  }
+  if (shape.isCutOff) throw unreadable(table.name, 'its last row is cut off');
+
+  const seen = watched.map((column) => ({ ...column, values: [...column.values].filter(Boolean) }));
+  const valuesOf = (...fields: ListingField[]) =>
+    seen.filter(({ field }) => fields.includes(field)).flatMap(({ values }) => values);
+  const decimalCommas = seen.filter(usesDecimalComma).map(({ field }) => field);
+  const figuresOf = (field: ListingField) =>
+    valuesOf(field).map((text) => (decimalCommas.includes(field) ? withDecimalPoint(text) : text));
+  const dayFirst = isDayFirst(table, valuesOf(...DATES));
+  for (const { field, header, values } of seen) {
+    if (PRICES.includes(field)) requireReadable(table, header, figuresOf(field), parseNumber, 'a price');
+    if (DATES.includes(field))
+      requireReadable(
+        table,
+        header,
+        values.filter((text) => /[2-7]/.test(text)),
+        dayFirst ? parseDayFirst : parseMonthFirst,
+        'a date',
+      );
+  }
+  const bySpelling = <Meaning>(told: Record<string, Meaning>) =>
+    new Map(Object.entries(told).map(([text, meaning]) => [squash(text), meaning]));
+  const dialect = {
+    dayFirst,
+    priceIsAsking,
+    fractionalBaths: BATH_TOTALS.flatMap(figuresOf).some(
+      (text) => /\d/.test(text) && !Number.isInteger(Number(text)),
+    ),
+    lotUnit: lotUnitOf(figuresOf('LotSizeArea')),
+    statuses: bySpelling(mapping.statuses),
+    types: bySpelling(mapping.types),
+  };
+  return { rowCount: shape.count, dialect, decimalCommas, isPadded: shape.isPadded };
+}
+
+/** Tells a file that leaves off empty last cells from one that has lost cells. */
+class RowShapes {
+  count = 0;
+  isPadded = false;
+  private endsShort = false;
+  private shortRows = 0;
+
+  constructor(private readonly width: number) {}
+
+  /** Returns whether the row is more than a notice. */
+  note(cells: string[]) {
+    this.count++;
+    const isNotice = cells.length <= 2 && cells.length < this.width;
+    this.endsShort =
+      !isNotice && cells.length < this.width && !/total|count|average|summary|^$/i.test(cells[0] ?? '');
+    if (this.endsShort) this.shortRows++;
+    this.isPadded ||= cells.length >= this.width && cells.at(-1) === '';
+    return !isNotice;
+  }
+
+  get isCutOff() {
+    return this.endsShort && this.shortRows === 1 && this.count > 1;
+  }
+}
+
+const describeRivals = (one: Column<string>, other: Column<string>, row: number) =>
+  `the columns ${quoted(one.header)} and ${quoted(other.header)} could each be ${one.field}, and they differ in row ${row} ` +
+  (one.header === other.header
+    ? '(rename or remove one)'
+    : `(choose with --column ${quoted(`${one.header}=${one.field}`)})`);
+
+const usesDecimalComma = ({ field, values }: { field: ListingField; values: string[] }) =>
+  values.some(
+    (text) =>
+      DECIMAL_COMMA.test(text) ||
+      (WHOLE_FIGURES.includes(field) && field !== 'LotSizeSquareFeet' && DOTTED_THOUSANDS.test(text)),
+  );
+
+function isDayFirst(table: Table, dates: string[]) {
+  const numeric = dates.filter((text) => NUMERIC_DATE.test(text));
+  const dayFirst = numeric.find((text) => parseDayFirst(text) && !parseMonthFirst(text));
+  const monthFirst = numeric.find((text) => parseMonthFirst(text) && !parseDayFirst(text));
+  if (dayFirst && monthFirst)
+    throw unreadable(
+      table.name,
+      `it has dates with the day first (${quoted(dayFirst)}) and with the month first (${quoted(monthFirst)})`,
+    );
+  return dayFirst !== undefined;
+}
+
+/** A stray bad cell is a warning. A column of them is in a notation that is not understood. */
+function requireReadable(
+  table: Table,
+  header: string,
+  values: string[],
+  parse: (text: string) => unknown,
+  what: string,
+) {
+  const figures = values.filter((text) => /\d/.test(text));
+  const bad = figures.filter((text) => parse(text) === undefined);
+  if (bad[0] && bad.length > figures.length / 2)
+    throw unreadable(
+      table.name,
+      `${quoted(bad[0])} in the column ${quoted(header)} cannot be read as ${what}`,
+    );
+}
+
+function lotUnitOf(values: string[]): Dialect['lotUnit'] {
+  const sizes = values.flatMap((text) => parseMeasure(text) ?? []);
+  if (sizes.length === 0) return null;
+  const typical = median(sizes);
+  return typical <= TYPICAL_LOT.mostAcres ? 'acres' : typical >= TYPICAL_LOT.leastSqft ? 'sqft' : null;
+}

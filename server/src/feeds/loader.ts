@@ -1,0 +1,97 @@
+import { eq, isNotNull, ne, sql } from 'drizzle-orm';
+import type { Condition, Mls } from '../listings/mls';
+import { listings } from '../listings/schema';
+import { type ListingUpdate, storeListings } from '../listings/store';
+import { Directory } from './directory';
+import type { ReadListing } from './records/listing';
+import { isAmong } from './roster';
+
+const PLACES = ['city', 'subdivision', 'county'] as const;
+
+const placeKey = (place: string, name: string) => `${place} ${name.toLowerCase().replaceAll(/[.'’]/g, '')}`;
+
+/** Fits listings from a file or a feed to what an MLS already has, and stores them. */
+export class Loader {
+  /** How many listings were added, altered or removed. */
+  changed = 0;
+
+  private constructor(
+    private readonly mls: Mls,
+    private readonly directory: Directory,
+    private readonly spellings: Map<string, string>,
+    /** Whether any stored listing is keyed by a feed's key, or by its MLS number for want of one. */
+    private readonly keyedBy: { feed: boolean; number: boolean },
+  ) {}
+
+  static async open(mls: Mls) {
+    const spellings = new Map<string, string>();
+    for (const place of PLACES) {
+      const names = await mls
+        .select({ name: listings[place] }, isNotNull(listings[place]))
+        .groupBy(listings[place]);
+      for (const { name } of names) if (name) spellings.set(placeKey(place, name), name);
+    }
+    const any = async (compare: typeof eq) =>
+      (
+        await mls
+          .select({ key: listings.listingKey }, compare(listings.listingKey, listings.mlsNumber))
+          .limit(1)
+      ).length > 0;
+    return new Loader(mls, await Directory.open(mls), spellings, {
+      feed: await any(ne),
+      number: await any(eq),
+    });
+  }
+
+  /** Returns the keys under which they are stored. */
+  async store(batch: ReadListing[]) {
+    const rows = batch.map((each) => this.fit(each));
+    if (this.keyedBy.feed) await this.adoptFeedKeys(rows);
+    await this.directory.save();
+    this.changed += await storeListings(this.mls.db, this.mls.id, rows);
+    if (this.keyedBy.number) await this.dropNumberedCopies(rows);
+    return rows.map(({ listingKey }) => listingKey);
+  }
+
+  async remove(keys: string[]) {
+    if (keys.length > 0) await this.delete(isAmong(listings.listingKey, keys));
+  }
+
+  /** Searches match place names exactly, so the first spelling of each is kept. */
+  private fit({ listing, parties }: ReadListing) {
+    for (const party of parties) listing[party.column] = this.directory.idOf(party);
+    for (const place of PLACES) {
+      const name = listing[place];
+      if (!name) continue;
+      const key = placeKey(place, name);
+      if (!this.spellings.has(key)) this.spellings.set(key, name);
+      listing[place] = this.spellings.get(key);
+    }
+    return listing;
+  }
+
+  /** An export has only MLS numbers, and must update the feed's copy of a listing, not add a second. */
+  private async adoptFeedKeys(rows: ListingUpdate[]) {
+    const numbered = rows.filter((row) => row.listingKey === row.mlsNumber);
+    if (numbered.length === 0) return;
+    const numbers = numbered.map((row) => row.mlsNumber.toUpperCase());
+    const stored = await this.mls.select(
+      { number: listings.mlsNumber, key: listings.listingKey },
+      isAmong(sql`upper(${listings.mlsNumber})`, numbers),
+    );
+    const keys = new Map(stored.map(({ number, key }) => [number, key]));
+    for (const row of numbered) row.listingKey = keys.get(row.mlsNumber) ?? row.listingKey;
+  }
+
+  /** And the other way around: the feed's copy replaces the one from an earlier export. */
+  private async dropNumberedCopies(rows: ListingUpdate[]) {
+    const numbers = rows.filter((row) => row.listingKey !== row.mlsNumber).map((row) => row.mlsNumber);
+    if (numbers.length > 0)
+      await this.delete(isAmong(listings.listingKey, numbers), eq(listings.listingKey, listings.mlsNumber));
+  }
+
+  private async delete(...conditions: Condition[]) {
+    const { rowCount } = await this.mls.db.delete(listings).where(this.mls.owns(listings, ...conditions));
+    this.changed += rowCount ?? 0;
+  }
+}

@@ -1,0 +1,64 @@
+import type { ListingStatus } from '@mls/core/contracts';
+import { firstKnown, type ListingRecord, whenKnown } from './record';
+import { SALE_CONDITIONS } from './spellings';
+import { parseAmount, parseCount, parseMeasure, parseMoment, parsePair } from './values';
+
+/** One price never stands in for the other: that would make every sale look like it went at asking. */
+export function readPrices(record: ListingRecord, status: ListingStatus) {
+  const current = record.read('CurrentPrice', parseMeasure);
+  const isClosed = status === 'closed';
+  const isAsking = !isClosed || record.dialect.priceIsAsking;
+  const conditions = record.cells.SpecialListingConditions;
+  return {
+    listPrice: firstKnown(record.read('ListPrice', parseMeasure), isAsking ? current : undefined),
+    originalListPrice: record.read('OriginalListPrice', parseMeasure),
+    closePrice: isClosed
+      ? firstKnown(record.read('ClosePrice', parseMeasure), isAsking ? undefined : current)
+      : null,
+    concessions: record.glean('ConcessionsAmount', parseAmount),
+    saleConditions:
+      conditions === undefined
+        ? undefined
+        : SALE_CONDITIONS.filter(([, pattern]) => pattern.test(conditions)).map(([condition]) => condition),
+  };
+}
+
+export function readDates(record: ListingRecord, status: ListingStatus) {
+  // A pending listing's close date is only a plan.
+  const closeDate =
+    status === 'closed' ? firstKnown(record.day('CloseDate'), record.day('ContractStatusChangeDate')) : null;
+  const listDate = firstKnown(record.day('ListingContractDate'), record.day('OnMarketDate'));
+  const isListedLate = listDate && closeDate && listDate > closeDate;
+  if (isListedLate) record.warnings.push('it was listed after it closed, so its list date is left unknown');
+  return {
+    listDate: isListedLate ? null : listDate,
+    contractDate: record.day('PurchaseContractDate'),
+    offMarketDate: record.day('OffMarketDate'),
+    closeDate,
+    modifiedAt: record.read('ModificationTimestamp', (text) => parseMoment(text, record.parseDay)),
+  };
+}
+
+/** `41/88` holds both counts; the listing's own is never the larger. */
+function parseDays(text: string) {
+  const own = parseCount(text);
+  if (own !== undefined) return { own, cumulative: undefined };
+  const pair = parsePair(text);
+  return pair?.every(Number.isInteger)
+    ? { own: Math.min(...pair), cumulative: Math.max(...pair) }
+    : undefined;
+}
+
+/** connectMLS's Market Time runs across relistings where the listing's own time is given beside it. */
+export function readDays(record: ListingRecord) {
+  const days = record.read('DaysOnMarket', parseDays);
+  const marketTime = record.read('MarketTime', parseCount);
+  return {
+    daysOnMarket: days === undefined ? marketTime : whenKnown(days, ({ own }) => own),
+    cumulativeDaysOnMarket: firstKnown(
+      record.read('CumulativeDaysOnMarket', parseCount),
+      days?.cumulative,
+      days === undefined ? undefined : marketTime,
+    ),
+  };
+}

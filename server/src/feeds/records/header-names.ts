@@ -1,0 +1,95 @@
+/** Each word that headers abbreviate or vary, with its other forms. */
+const SYNONYMS = {
+  number: 'no num nbr',
+  mls: 'ml',
+  list: 'listing listed lst',
+  close: 'closed closing sold sale sales selling sell settled settlement clsd',
+  price: 'pr prc',
+  date: 'dt',
+  original: 'orig org',
+  property: 'prop',
+  type: 'typ',
+  street: 'st str',
+  direction: 'dir directional',
+  suffix: 'sfx suf',
+  address: 'addr',
+  subdivision: 'subdiv subd',
+  beds: 'bed bedroom bedrooms br brs bd bds bdrm bdrms bedrms',
+  baths: 'bath bathroom bathrooms ba bas bth bths bathrms',
+  total: 'tot ttl totl',
+  living: 'liv lvg',
+  heated: 'htd',
+  finished: 'fin',
+  above: 'abv',
+  below: 'blw',
+  grade: 'grd',
+  building: 'bldg',
+  estimated: 'est',
+  acres: 'acre acreage ac',
+  size: 'sz',
+  year: 'yr',
+  built: 'blt',
+  garage: 'gar',
+  spaces: 'spcs space',
+  market: 'mkt',
+  cumulative: 'cum',
+  agent: 'agt',
+  office: 'ofc',
+  buyer: 'buyers buying',
+  association: 'assoc assn',
+  fee: 'fees',
+  frequency: 'freq',
+};
+
+const STANDARD_WORDS = new Map(
+  Object.entries(SYNONYMS).flatMap(([word, forms]) => forms.split(' ').map((form) => [form, word] as const)),
+);
+const FILLER = new Set(['of', 'or', 'the', 'yn', 'approx', 'approximate', 'apx', 'appx', 'aprx', 'apprx']);
+const COUNTED = new Set(['beds', 'baths', 'stories', 'spaces', 'stalls', 'fireplaces']);
+
+/** Text without its case, spaces and punctuation: `Active Under Contract` is `ActiveUnderContract`. */
+export const squash = (text: string) => text.toLowerCase().replaceAll(/[^\p{L}\p{N}]/gu, '');
+
+/** The words of a header in a standard form and order: `NO_FULL_BATHS` is `Bathrooms Full`. */
+function standardWords(header: string) {
+  const words = header
+    .replaceAll(/([a-z])([A-Z])/g, '$1 $2')
+    .toLowerCase()
+    .replaceAll(/['’]s/g, '')
+    .replaceAll(/[^a-z\d#$%]+/g, ' ')
+    .replaceAll(/[#$%]/g, (sign) => ` ${sign === '#' ? 'number' : sign} `)
+    .replaceAll(/\b(sq(uare)? ?(ft|feet|foot|footage)|sf)\b/g, 'sqft')
+    .replaceAll(/\by n\b/g, '')
+    .split(' ')
+    .filter((word) => word && !FILLER.has(word))
+    .map((word) => STANDARD_WORDS.get(word) ?? word);
+  const isCount = words.some((word) => COUNTED.has(word));
+  return words.filter((word) => !(isCount && word === 'number')).sort();
+}
+
+/** Both ways in which a header can match. `$/SqFt` and `Unit #` keep their signs, which change the meaning. */
+const keysOf = (header: string) => [
+  squash(header.replaceAll('#', 'number').replaceAll('$', 'dollars').replaceAll('%', 'percent')),
+  standardWords(header).join(' '),
+];
+
+export interface HeaderMatch<Field> {
+  field: Field;
+  /** The lower, the surer. */
+  rank: number;
+}
+
+/** Finds the field that a column's header names in one of the tables of headers. */
+export function headerMatcher<Field extends string>(table: Record<Field, string>) {
+  const matches = new Map<string, HeaderMatch<Field>>();
+  for (const field of Object.keys(table) as Field[]) {
+    for (const [rank, name] of [field, ...table[field].split(',')].entries()) {
+      for (const key of keysOf(name)) if (key && !matches.has(key)) matches.set(key, { field, rank });
+    }
+  }
+  return (header: string) =>
+    [header, header.replace(/\s*\(\$\)$/, '')]
+      .flatMap(keysOf)
+      .map((key) => matches.get(key))
+      .find(Boolean);
+}

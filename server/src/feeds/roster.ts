@@ -1,0 +1,90 @@
+import { eq, type SQL, sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { chunk } from 'es-toolkit';
+import type { Mls } from '../listings/mls';
+import { members, mlses, offices } from '../listings/schema';
+import { NOW } from '../platform/database/columns';
+import type { RosterMember, RosterOffice } from './records/roster';
+
+const BATCH = 1000;
+
+export const isAmong = (column: PgColumn | SQL, values: Iterable<string>) =>
+  sql`${column} in (select unnest(${sql.param([...values])}::text[]))`;
+
+const lastOfEach = <Row>(rows: Row[], idOf: (row: Row) => string) => [
+  ...new Map(rows.map((row) => [idOf(row), row])).values(),
+];
+
+/** Each of these returns how many rows it changed. A column that the source lacks keeps its values. */
+export async function storeMembers(mls: Mls, rows: RosterMember[]) {
+  const arriving = {
+    fullName: sql`excluded.full_name`,
+    active: sql`excluded.active`,
+    email: sql`excluded.email`,
+    licenseNumber: sql`excluded.license_number`,
+    officeId: sql`excluded.office_id`,
+  };
+  const fields = (Object.keys(arriving) as (keyof typeof arriving)[]).filter((field) =>
+    rows.some((row) => row[field] !== undefined),
+  );
+  let changed = 0;
+  for (const batch of chunk(
+    lastOfEach(rows, (row) => row.memberId),
+    BATCH,
+  )) {
+    const { rowCount } = await mls.db
+      .insert(members)
+      .values(batch.map((row) => ({ ...row, mlsId: mls.id })))
+      .onConflictDoUpdate({
+        target: [members.mlsId, members.memberId],
+        set: Object.fromEntries(fields.map((field) => [field, arriving[field]])),
+        setWhere: sql.join(
+          fields.map((field) => sql`${members[field]} is distinct from ${arriving[field]}`),
+          sql` or `,
+        ),
+      });
+    changed += rowCount ?? 0;
+  }
+  return changed;
+}
+
+export async function storeOffices(mls: Mls, rows: RosterOffice[]) {
+  let changed = 0;
+  for (const batch of chunk(
+    lastOfEach(rows, (row) => row.officeId),
+    BATCH,
+  )) {
+    const { rowCount } = await mls.db
+      .insert(offices)
+      .values(batch.map((row) => ({ ...row, mlsId: mls.id })))
+      .onConflictDoUpdate({
+        target: [offices.mlsId, offices.officeId],
+        set: { name: sql`excluded.name` },
+        setWhere: sql`${offices.name} <> excluded.name`,
+      });
+    changed += rowCount ?? 0;
+  }
+  return changed;
+}
+
+/** Members who have left keep their rows, since their sales still carry their names. */
+export async function markAsLeft(mls: Mls, memberIds: string[]) {
+  const { rowCount } = await mls.db
+    .update(members)
+    .set({ active: false })
+    .where(mls.owns(members, eq(members.active, true), isAmong(members.memberId, memberIds)));
+  return rowCount ?? 0;
+}
+
+export async function activeMemberIds(mls: Mls) {
+  const rows = await mls.db
+    .select({ id: members.memberId })
+    .from(members)
+    .where(mls.owns(members, eq(members.active, true)));
+  return rows.map(({ id }) => id);
+}
+
+/** From now the roster can vouch for members for another 30 days. */
+export async function confirmRoster(mls: Mls) {
+  await mls.db.update(mlses).set({ rosterLoadedAt: NOW }).where(eq(mlses.id, mls.id));
+}
