@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import type { Listing } from '@mls/core/contracts';
 import type { Command } from 'commander';
 import { gt } from 'drizzle-orm';
 import { withServices } from '../cli/support';
@@ -11,7 +12,7 @@ const PAGE = 1000;
 
 async function printListings(mls: Mls) {
   for (let after: string | undefined = ''; after !== undefined;) {
-    const page = await mls
+    const page: Listing[] = await mls
       .select(STORED_LISTING, gt(listings.listingKey, after))
       .orderBy(listings.listingKey)
       .limit(PAGE);

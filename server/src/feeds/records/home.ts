@@ -24,7 +24,7 @@ function parseYear(text: string) {
 export function readSize(record: ListingRecord) {
   const unit = record.read('LivingAreaUnits', parseUnit) ?? 1;
   const area = (field: ListingField, parse = parseMeasure) =>
-    whenKnown(record.read(field, parse), (size) => parseCount((size * unit).toFixed()) ?? null);
+    record.read(field, (text) => whenKnown(parse(text), (size) => parseCount((size * unit).toFixed())));
   return {
     livingSqft: firstKnown(area('LivingArea'), area('AboveGradeFinishedArea'), area('TotalSqft')),
     belowGradeSqft: area('BelowGradeFinishedArea', parseAmount),
