@@ -82,6 +82,11 @@ CREATE TABLE "price_models" (
 	CONSTRAINT "price_models_mls_id_pk" PRIMARY KEY("mls_id")
 );
 --> statement-breakpoint
+CREATE TABLE "import_mappings" (
+	"mls_id" text PRIMARY KEY NOT NULL,
+	"mapping" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "listings" (
 	"mls_id" text NOT NULL,
 	"listing_key" text NOT NULL,
@@ -208,6 +213,7 @@ ALTER TABLE "conversations" ADD CONSTRAINT "conversations_folder_id_folders_id_f
 ALTER TABLE "folders" ADD CONSTRAINT "folders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "price_models" ADD CONSTRAINT "price_models_mls_id_mlses_id_fk" FOREIGN KEY ("mls_id") REFERENCES "public"."mlses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_mappings" ADD CONSTRAINT "import_mappings_mls_id_mlses_id_fk" FOREIGN KEY ("mls_id") REFERENCES "public"."mlses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_mls_id_mlses_id_fk" FOREIGN KEY ("mls_id") REFERENCES "public"."mlses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offices" ADD CONSTRAINT "offices_mls_id_mlses_id_fk" FOREIGN KEY ("mls_id") REFERENCES "public"."mlses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
