@@ -17,6 +17,9 @@ export type Routes = {
   Home: undefined;
   Chat: { conversationId?: string; folderId?: string; quickAction?: string } | undefined;
   Matches: CardAddress;
+  Market: CardAddress;
+  /** `evidence` is an Evidence, as JSON. */
+  MarketListings: { evidence: string; caption: string };
   PdfPreview: CardAddress;
   ReportOptions: CardAddress;
   Listing: { listingKey: string };

@@ -4,6 +4,8 @@ import { ChatScreen } from '@/screens/ChatScreen';
 import { FoldersScreen } from '@/screens/FoldersScreen';
 import { HomeScreen } from '@/screens/HomeScreen';
 import { ListingScreen } from '@/screens/ListingScreen';
+import { MarketListingsScreen } from '@/screens/MarketListingsScreen';
+import { MarketScreen } from '@/screens/MarketScreen';
 import { MatchesScreen } from '@/screens/MatchesScreen';
 import { MyListingsScreen } from '@/screens/MyListingsScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
@@ -21,6 +23,8 @@ export const SCREENS: { [Name in RouteName]: { path: string; component: Componen
     Home: { path: 'home', component: HomeScreen },
     Chat: { path: 'chat', component: ChatScreen },
     Matches: { path: 'matches', component: MatchesScreen },
+    Market: { path: 'market', component: MarketScreen },
+    MarketListings: { path: 'market-listings', component: MarketListingsScreen },
     Listing: { path: 'listing', component: ListingScreen },
     MyListings: { path: 'my-listings', component: MyListingsScreen },
     Folders: { path: 'folders', component: FoldersScreen },

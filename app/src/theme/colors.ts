@@ -26,6 +26,8 @@ export const lightColors = {
   error: '#E07042',
   errorText: '#B23F12',
   errorSoft: '#FBECE5',
+  /** A chart's lines after the first, which is the accent. */
+  series: ['#3B76A6', '#66794C', '#9A5B8F', INK],
   scrim: 'rgba(0, 0, 0, 0.55)',
   onScrim: '#FFFFFF',
   transparent: 'transparent',
@@ -52,4 +54,5 @@ export const darkColors: Colors = {
   goodSoft: '#31352C',
   errorText: '#F08A5D',
   errorSoft: '#3C2C25',
+  series: ['#7DB3DE', '#A9B597', '#D19BC7', '#E5E5E5'],
 };

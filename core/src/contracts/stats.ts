@@ -29,6 +29,7 @@ export const TrendMonth = Slice.extend({
   partial: z.boolean(),
   /** The lead figure on the same dates a year before. */
   yearAgo: z.number().nullable(),
+  change: Change.nullable(),
 });
 export type TrendMonth = z.infer<typeof TrendMonth>;
 
@@ -38,7 +39,7 @@ export const StatsGroup = Slice.extend({
   /** The lead figure against a year before. */
   change: Change.nullable(),
   /** The lead figure in each month of the card's trend, where the groups are few enough to draw together. */
-  line: z.array(z.number().nullable()).optional(),
+  line: z.array(z.object({ value: z.number().nullable(), count: z.int() })).optional(),
 });
 export type StatsGroup = z.infer<typeof StatsGroup>;
 

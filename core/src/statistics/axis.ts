@@ -4,7 +4,7 @@ const WANTED_STEPS = 3;
 /** An axis spans at least this share of its values, so that a trifle never looks like a cliff. */
 const LEAST_SPAN = 0.04;
 
-interface AxisOptions {
+export interface AxisOptions {
   fromZero?: boolean;
   /** The finest step that the labels can show: 1 for counts. */
   leastStep?: number;

@@ -1,6 +1,7 @@
 import type { Change, Metric } from '../contracts';
 import { capitalize, countOf, formatMoney, formatNumber, formatPercent, formatShortMoney } from '../format';
 import { METRIC_LABELS } from '../wording';
+import type { AxisOptions } from './axis';
 import { SMALL_SAMPLE } from './measures';
 
 const tenths = (value: number) => Number(value.toFixed(1));
@@ -13,18 +14,30 @@ interface Unit {
   accumulates?: true;
   /** Whether change is told in percentage points. */
   isFraction?: true;
+  axis: AxisOptions;
+  /** The value that bars grow from, where that is not zero. */
+  par?: number;
 }
 
 const shortPercent = (fraction: number) => formatPercent(fraction);
 
+const COUNT = { format: formatNumber, short: formatNumber, axis: { fromZero: true, leastStep: 1 } };
+const FRACTION = { format: shortPercent, short: shortPercent, isFraction: true } as const;
+
 const UNITS = {
-  price: { format: formatMoney, short: formatShortMoney },
-  volume: { format: formatShortMoney, short: formatShortMoney, accumulates: true },
-  events: { format: formatNumber, short: formatNumber, accumulates: true },
-  listings: { format: formatNumber, short: formatNumber },
-  months: { format: (value) => `${value.toFixed(1)} months`, short: (value) => value.toFixed(1) },
-  days: { format: (value) => countOf(tenths(value), 'day'), short: (value) => formatNumber(tenths(value)) },
-  fraction: { format: shortPercent, short: shortPercent, isFraction: true },
+  price: { format: formatMoney, short: formatShortMoney, axis: { leastStep: 1000 } },
+  perSqft: { format: formatMoney, short: formatMoney, axis: { leastStep: 1 } },
+  volume: { ...COUNT, format: formatShortMoney, short: formatShortMoney, accumulates: true },
+  events: { ...COUNT, accumulates: true },
+  listings: COUNT,
+  months: {
+    format: (value) => `${value.toFixed(1)} months`,
+    short: (value) => value.toFixed(1),
+    axis: { fromZero: true, leastStep: 0.1 },
+  },
+  days: { ...COUNT, format: (value) => countOf(value, 'day') },
+  ratio: { ...FRACTION, axis: { leastStep: 0.001 }, par: 1 },
+  share: { ...FRACTION, axis: { fromZero: true, leastStep: 0.01 } },
 } satisfies Record<string, Unit>;
 
 interface Figure {
@@ -53,7 +66,7 @@ const DEFINITIONS: Record<Metric, Omit<Figure, 'label'>> = {
   },
   medianPricePerSqft: {
     shortLabel: 'Price per sq ft',
-    unit: UNITS.price,
+    unit: UNITS.perSqft,
     basis: 'sale',
     definition: 'Each sale’s close price divided by its living area; then the median of those.',
   },
@@ -100,26 +113,26 @@ const DEFINITIONS: Record<Metric, Omit<Figure, 'label'>> = {
   },
   saleToList: {
     shortLabel: 'Sale to list',
-    unit: UNITS.fraction,
+    unit: UNITS.ratio,
     basis: 'sale',
     definition:
       'Each close price divided by the last list price; then the median. Ratios outside 50% to 150% are left out.',
   },
   saleToOriginalList: {
     shortLabel: 'Sale to original',
-    unit: UNITS.fraction,
+    unit: UNITS.ratio,
     basis: 'sale',
     definition: 'The same as sale to list, but against the first list price, so that price cuts count.',
   },
   soldOverAskingShare: {
     shortLabel: 'Sold over asking',
-    unit: UNITS.fraction,
+    unit: UNITS.share,
     basis: 'sale',
     definition: 'Of the sales behind sale to list, the share that closed above the last list price.',
   },
   priceCutShare: {
     shortLabel: 'Price cuts',
-    unit: UNITS.fraction,
+    unit: UNITS.share,
     basis: 'active listing',
     definition:
       'The share of today’s active listings that ask less than their first list price. It has no history.',

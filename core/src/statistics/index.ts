@@ -6,5 +6,5 @@ export { median, SMALL_SAMPLE } from './measures';
 export { coverageNote, sentences } from './notes';
 export { happenedIn, type MarketRecord, RECORD_FIELDS, type RecordSource, toRecord } from './records';
 export { clientSummary, statsHeadline, statsReply } from './reply';
-export { isSalesMetric, isSnapshot } from './rules';
+export { isAboutSales, isSnapshot } from './rules';
 export { buildStats, listingsBehind, periodAsked } from './stats';

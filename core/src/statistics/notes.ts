@@ -4,7 +4,7 @@ import { countOf, formatPeriod } from '../format';
 import { GROUP_LABELS, METRIC_LABELS } from '../wording';
 import { type Coverage, coveredPart, covers } from './coverage';
 import { formatBasis, isSmallSample } from './figures';
-import { COUNT_RULES, isCountMetric, isSalesMetric, isSnapshot, SUPPLY_MONTHS } from './rules';
+import { COUNT_RULES, isAboutSales, isCountMetric, isSalesMetric, isSnapshot, SUPPLY_MONTHS } from './rules';
 import { MOST_TREND_MONTHS } from './trend';
 
 export type Note = string | false | null | undefined;
@@ -18,7 +18,7 @@ export function coverageNote(coverage: Coverage, periods: Period[]): Note {
 }
 
 function missingDataNote(coverage: Coverage, metric: Metric): Note {
-  if (!coverage.hasActives && !isSalesMetric(metric) && metric !== 'closedCount')
+  if (!coverage.hasActives && !isAboutSales(metric))
     return 'This MLS’s data has no active listings, so inventory, supply and new listings are unknown.';
   if (isCountMetric(metric) && coverage.sales && !COUNT_RULES[metric].isKnown(coverage))
     return `This MLS’s data lacks the dates that ${METRIC_LABELS[metric]} are counted by.`;

@@ -61,6 +61,8 @@ export type CountMetric = keyof typeof COUNT_RULES;
 export const isSalesMetric = (metric: Metric): metric is SalesMetric => metric in SALES_RULES;
 export const isCountMetric = (metric: Metric): metric is CountMetric => metric in COUNT_RULES;
 
+export const isAboutSales = (metric: Metric) => isSalesMetric(metric) || metric === 'closedCount';
+
 /** Inventory, supply and price cuts describe one day, not a period. */
 export const isSnapshot = (metric: Metric) => !isSalesMetric(metric) && !isCountMetric(metric);
 

@@ -1,4 +1,5 @@
 import { descending, sort } from 'd3-array';
+import { pick } from 'es-toolkit';
 import { lastMonths } from '../calendar';
 import {
   type Day,
@@ -60,7 +61,7 @@ function buildGroups(market: Market, groupBy: GroupBy, asked: Asked) {
   const groups = kept.map(({ group, part }) => ({
     ...measureGroup(group, part, asked),
     ...(kept.length <= MOST_LINES && {
-      line: months.map(({ period }) => part.measure(metric, atEndOf(period)).value),
+      line: months.map(({ period }) => pick(part.measure(metric, atEndOf(period)), ['value', 'count'])),
     }),
   }));
   const value = (group: StatsGroup) => group.figures[metric] ?? -1;

@@ -1,6 +1,6 @@
 import { addDays, addMonths, endOfMonth } from '../calendar';
 import type { Day, Metric, Period, StatsQuery, TrendMonth } from '../contracts';
-import { measureYearBefore } from './change';
+import { changeBetween, measureYearBefore } from './change';
 import { type Coverage, coveredPart, covers } from './coverage';
 import { atEndOf, figuresOf, type Market } from './market';
 
@@ -39,6 +39,12 @@ export const buildTrend = (market: Market, metric: Metric, months: Month[]): Tre
   months.map((month) => {
     const when = atEndOf(month.period);
     const measures = market.measures(when);
-    const yearAgo = measureYearBefore(market, metric, when).value;
-    return { ...month, figures: figuresOf(measures), count: measures[metric].count, yearAgo };
+    const before = measureYearBefore(market, metric, when);
+    return {
+      ...month,
+      figures: figuresOf(measures),
+      count: measures[metric].count,
+      yearAgo: before.value,
+      change: changeBetween(metric, measures[metric], before),
+    };
   });

@@ -2,6 +2,8 @@ import type { Card } from '@mls/core/contracts';
 import type { ComponentType } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { CompsCardView } from '@/components/comps/CompsCardView';
+import { ProductionCardView } from '@/components/market/ProductionCardView';
+import { StatsCardView } from '@/components/market/StatsCardView';
 import { Notice } from '@/components/ui';
 import { reportCrash } from '@/services/crashReports';
 import { ListingsCardView } from './ListingsCardView';
@@ -10,6 +12,9 @@ import type { CardProps } from './types';
 const VIEWS: { [Type in Card['type']]: ComponentType<CardProps<Card & { type: Type }>> } = {
   listings: ListingsCardView,
   comps: CompsCardView,
+  stats: StatsCardView,
+  agents: ProductionCardView,
+  offices: ProductionCardView,
 };
 
 /** One card that cannot be drawn must not blank its thread. */

@@ -1,0 +1,48 @@
+import type { StatsCard, StatsGroup, StatsPeriod } from '@mls/core/contracts';
+import { formatDay, formatPeriod } from '@mls/core/format';
+import {
+  FIGURES,
+  formatBasis,
+  formatChange,
+  formatFigure,
+  isSmallSample,
+  isSnapshot,
+} from '@mls/core/statistics';
+import { type Bar, BarList } from '@/components/charts/BarList';
+import { useOpenEvidence } from './useOpenEvidence';
+
+function barOf({ data: { metric } }: StatsCard, { figures, count }: StatsGroup | StatsPeriod) {
+  const value = figures[metric];
+  return { value, text: formatFigure(metric, value), muted: isSmallSample(metric, count) };
+}
+
+/** A bar for each area, type, price range or bedroom count. Each opens its listings. */
+export function GroupBars({ card, limit }: { card: StatsCard; limit?: number }) {
+  const open = useOpenEvidence(card);
+  const { metric, groups = [] } = card.data;
+  const bars = groups.slice(0, limit).map((group): Bar => {
+    const { key, label, count, change } = group;
+    const isClear = change?.verdict === 'up' || change?.verdict === 'down';
+    const detail = [formatBasis(metric, count), isClear && `${formatChange(metric, change)} in a year`];
+    const onPress = count > 0 ? () => open({ groupKey: key }) : undefined;
+    return { ...barOf(card, group), key, label, detail: detail.filter(Boolean).join(' · '), onPress };
+  });
+  return <BarList bars={bars} par={FIGURES[metric].unit.par} />;
+}
+
+/** A bar for each period that was compared. */
+export function PeriodBars({ card }: { card: StatsCard }) {
+  const open = useOpenEvidence(card);
+  const { metric, periods } = card.data;
+  const bars = periods.map((each, index): Bar => {
+    const { period, count } = each;
+    return {
+      ...barOf(card, each),
+      key: String(index),
+      label: isSnapshot(metric) ? formatDay(period.to) : formatPeriod(period),
+      detail: formatBasis(metric, count),
+      onPress: count > 0 ? () => open({ period }) : undefined,
+    };
+  });
+  return <BarList bars={bars} par={FIGURES[metric].unit.par} />;
+}

@@ -1,0 +1,45 @@
+import type { Metric, StatsData } from '@mls/core/contracts';
+import { FIGURES, formatBasis, formatShortFigure, isSmallSample } from '@mls/core/statistics';
+import { StyleSheet, View } from 'react-native';
+import { Inline, Text, Touchable } from '@/components/ui';
+import { space } from '@/theme';
+import { ChangeText } from './ChangeText';
+
+interface Props {
+  data: StatsData;
+  metrics: Metric[];
+  onChoose?: (metric: Metric) => void;
+}
+
+/** Figures three to a row, each with its change from a year before. */
+export function FigureGrid({ data: { figures, counts, changes }, metrics, onChoose }: Props) {
+  const Tile = onChoose ? Touchable : View;
+  return (
+    <Inline wrap align="flex-start" style={styles.grid}>
+      {metrics.map((metric) => (
+        <Tile
+          key={metric}
+          accessible
+          style={styles.tile}
+          {...(onChoose && { onPress: () => onChoose(metric) })}
+        >
+          <Text variant="axis" tone="secondary">
+            {FIGURES[metric].shortLabel}
+          </Text>
+          <Text variant="strong">{formatShortFigure(metric, figures[metric])}</Text>
+          <ChangeText metric={metric} change={changes[metric]} />
+          {isSmallSample(metric, counts[metric]) && (
+            <Text variant="axis" tone="error">
+              only {formatBasis(metric, counts[metric])}
+            </Text>
+          )}
+        </Tile>
+      ))}
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { rowGap: space.md },
+  tile: { width: '33.3%', paddingRight: space.xs },
+});

@@ -1,0 +1,114 @@
+import { Metric, type StatsCard, type StatsQuery } from '@mls/core/contracts';
+import { capitalize, formatDay, formatPeriod } from '@mls/core/format';
+import { FIGURES, isAboutSales, isSnapshot, SMALL_SAMPLE } from '@mls/core/statistics';
+import { GROUP_LABELS } from '@mls/core/wording';
+import { Button, Inline, Section, Stack, Tabs, Text } from '@/components/ui';
+import { size } from '@/theme';
+import { GroupBars, PeriodBars } from './Breakdown';
+import { CopySummaryButton } from './CopySummaryButton';
+import { FigureGrid } from './FigureGrid';
+import { Headline } from './Headline';
+import { MonthTable } from './MonthTable';
+import { Notes } from './Notes';
+import { Trend } from './Trend';
+import { hasGroupLines, hasTrend } from './trendSeries';
+import { useOpenEvidence } from './useOpenEvidence';
+
+const WINDOWS = [
+  { value: undefined, label: 'Monthly' },
+  { value: 3, label: '3-month' },
+  { value: 12, label: '12-month' },
+] as const;
+
+const ABOUT_CHANGES = `Changes are against the same dates a year before. “Steady” means within what chance alone would give; none is claimed on fewer than ${SMALL_SAMPLE} listings.`;
+
+interface Props {
+  card: StatsCard;
+  /** Absent while nothing can be switched. */
+  onChange?: (change: Partial<StatsQuery>) => void;
+}
+
+/** Everything on a stats card, with room to read it. */
+export function FullView({ card, onChange }: Props) {
+  const open = useOpenEvidence(card);
+  const { data, queryParams: query } = card;
+  const { metric, groupBy, groups = [] } = data;
+  const canRoll = onChange && (query.rollingMonths ?? (hasTrend(card) && !isSnapshot(metric)));
+  return (
+    <>
+      <Stack gap="md">
+        <Stack>
+          <Text role="heading" variant="strong">
+            {capitalize(data.scope)}
+          </Text>
+          <Text variant="caption" tone="secondary">
+            {formatPeriod(data.period)}
+          </Text>
+        </Stack>
+        <Headline data={data} />
+        <Notes notes={[FIGURES[metric].definition, ...data.notes]} />
+      </Stack>
+      {data.periods.length > 1 && <PeriodBars card={card} />}
+      {groupBy && (
+        <Section title={`By ${GROUP_LABELS[groupBy]}`}>
+          {groups.length > 0 ? (
+            <GroupBars card={card} />
+          ) : (
+            <Notes notes={['Nothing to break down here. Try another breakdown.']} />
+          )}
+        </Section>
+      )}
+      <Stack gap="md">
+        {hasTrend(card) && <Trend card={card} height={size.tallChart} />}
+        {canRoll && (
+          <Tabs
+            label="Rolling window"
+            options={WINDOWS}
+            value={query.rollingMonths}
+            onChange={(rollingMonths) => onChange({ rollingMonths })}
+          />
+        )}
+        <Inline gap="sm" wrap>
+          {data.counts[metric] > 0 && (
+            <Button
+              kind="secondary"
+              compact
+              icon="list-outline"
+              label={isAboutSales(metric) ? 'See all sales' : 'See all listings'}
+              onPress={() => open()}
+            />
+          )}
+          <CopySummaryButton card={card} />
+        </Inline>
+      </Stack>
+      <Section title="All figures">
+        <Stack gap="md">
+          <FigureGrid
+            data={data}
+            metrics={Metric.options}
+            onChoose={onChange && ((chosen) => onChange({ metric: chosen }))}
+          />
+          <Notes notes={[ABOUT_CHANGES]} />
+        </Stack>
+      </Section>
+      {hasTrend(card) && (
+        <Section title={hasGroupLines(card) ? 'By month, all together' : 'By month'}>
+          <MonthTable card={card} />
+        </Section>
+      )}
+      <Section title="Definitions">
+        <Stack gap="sm">
+          {Metric.options.map((each) => (
+            <Text key={each} variant="caption" tone="secondary">
+              <Text variant="caption">{FIGURES[each].shortLabel}. </Text>
+              {FIGURES[each].definition}
+            </Text>
+          ))}
+        </Stack>
+      </Section>
+      <Text variant="tag" tone="faint">
+        {data.invented ? 'Invented demo data' : 'MLS data'} as of {formatDay(card.dataDate)}
+      </Text>
+    </>
+  );
+}

@@ -1,0 +1,85 @@
+import type { ProductionCard, ProductionRow } from '@mls/core/contracts';
+import {
+  capitalize,
+  countOf,
+  formatNumber,
+  formatPercent,
+  formatPeriod,
+  formatShortMoney,
+} from '@mls/core/format';
+import { View } from 'react-native';
+import { CardFrame } from '@/components/cards/CardFrame';
+import type { CardProps } from '@/components/cards/types';
+import { Inline, Stack, Text } from '@/components/ui';
+import { size, space, themedStyles } from '@/theme';
+import { Notes } from './Notes';
+
+const detailOf = (row: ProductionRow) =>
+  [
+    row.sides > 0 && `${formatNumber(row.listingSides)} listing, ${formatNumber(row.buyingSides)} buying`,
+    row.medianPrice !== null && `median ${formatShortMoney(row.medianPrice)}`,
+    row.medianDom !== null && countOf(row.medianDom, 'day'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+/** Agents or offices, with their sides, volume and share of the market. */
+export function ProductionCardView({ card }: CardProps<ProductionCard>) {
+  const styles = useStyles();
+  const { type, queryParams: query, data } = card;
+  const role = type === 'agents' ? 'Agent' : 'Office';
+  const title = query.ids ? `${role} production` : `Top ${type} by ${query.rankBy ?? 'volume'}`;
+  const subtitle = [capitalize(data.scope), query.side && `${query.side} side`, formatPeriod(data.period)];
+  return (
+    <CardFrame card={card} title={title} subtitle={subtitle.filter(Boolean).join(' · ')}>
+      <View role="table" aria-label={title}>
+        <Inline role="row" gap="xs" style={styles.head}>
+          {[role, 'Sides', 'Volume', 'Share'].map((heading, index) => (
+            <Text
+              key={heading}
+              role="columnheader"
+              variant="axis"
+              tone="secondary"
+              style={[styles.name, styles.narrow, styles.wide, styles.narrow][index]}
+            >
+              {heading}
+            </Text>
+          ))}
+        </Inline>
+        {data.rows.map((row) => (
+          <Stack key={row.id} role="row" testID="producer" style={styles.row}>
+            <Inline gap="xs" align="flex-start">
+              <Text role="cell" variant="label" style={styles.name}>
+                {row.rank !== null && (
+                  <Text variant="label" tone="accent">{`${formatNumber(row.rank)}  `}</Text>
+                )}
+                {row.name}
+              </Text>
+              <Text role="cell" variant="small" style={styles.narrow}>
+                {formatNumber(row.sides)}
+              </Text>
+              <Text role="cell" variant="small" style={styles.wide}>
+                {formatShortMoney(row.volume)}
+              </Text>
+              <Text role="cell" variant="small" style={styles.narrow}>
+                {formatPercent(row.marketShare ?? 0)}
+              </Text>
+            </Inline>
+            <Text role="cell" variant="axis" tone="secondary">
+              {[row.officeName, detailOf(row)].filter(Boolean).join('\n')}
+            </Text>
+          </Stack>
+        ))}
+      </View>
+      <Notes notes={data.notes} />
+    </CardFrame>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  head: { paddingBottom: space.xs },
+  row: { gap: space.xxs, paddingVertical: space.sm, borderTopWidth: size.line, borderColor: colors.border },
+  name: { flex: 5.5 },
+  narrow: { flex: 2, textAlign: 'right' },
+  wide: { flex: 3, textAlign: 'right' },
+}));

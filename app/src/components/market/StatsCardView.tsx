@@ -1,0 +1,77 @@
+import type { Metric, StatsCard } from '@mls/core/contracts';
+import { capitalize, formatPeriod } from '@mls/core/format';
+import { useNavigation } from '@react-navigation/native';
+import { CardFrame } from '@/components/cards/CardFrame';
+import type { CardProps } from '@/components/cards/types';
+import { ExportPdfButton } from '@/components/reports';
+import { Button, Divider, Touchable } from '@/components/ui';
+import { cardAddress } from '@/navigation/routes';
+import { GroupBars, PeriodBars } from './Breakdown';
+import { CopySummaryButton } from './CopySummaryButton';
+import { FigureGrid } from './FigureGrid';
+import { Headline } from './Headline';
+import { Notes } from './Notes';
+import { Trend } from './Trend';
+import { hasGroupLines, hasTrend } from './trendSeries';
+
+const MOST_BARS = 9;
+const MOST_TILES = 6;
+
+/** In order of interest. The lead figure and unknown ones give way to the next. */
+const TILES: Metric[] = [
+  'medianPrice',
+  'closedCount',
+  'medianPricePerSqft',
+  'medianDom',
+  'inventory',
+  'monthsOfSupply',
+  'saleToList',
+  'averagePrice',
+  'closedVolume',
+];
+
+/** The chart that fits the question: a line for a trend, bars for a breakdown, both for named areas. */
+function showsTrend(card: StatsCard) {
+  const { queryParams: query, data } = card;
+  if (!hasTrend(card)) return false;
+  if (query.trend) return true;
+  if (!data.groupBy) return data.periods.length === 1;
+  return hasGroupLines(card) && data.groupBy !== 'beds' && data.groupBy in query.criteria;
+}
+
+export function StatsCardView({ card, message }: CardProps<StatsCard>) {
+  const navigation = useNavigation();
+  const openFullView = () => navigation.navigate('Market', cardAddress(message, card));
+  const { data } = card;
+  const groupCount = data.groups?.length ?? 0;
+  const tiles = TILES.filter((metric) => metric !== data.metric && data.figures[metric] !== null);
+  return (
+    <CardFrame
+      card={card}
+      title={capitalize(data.scope)}
+      subtitle={formatPeriod(data.period)}
+      actions={
+        <>
+          <CopySummaryButton card={card} />
+          <ExportPdfButton message={message} card={card} compact />
+        </>
+      }
+    >
+      <Touchable onPress={openFullView}>
+        <Headline data={data} />
+      </Touchable>
+      {data.periods.length > 1 && <PeriodBars card={card} />}
+      {groupCount > 0 && <GroupBars card={card} limit={MOST_BARS} />}
+      {showsTrend(card) && <Trend card={card} />}
+      <Divider />
+      <FigureGrid data={data} metrics={tiles.slice(0, MOST_TILES)} />
+      <Notes notes={data.notes} />
+      <Button
+        compact
+        icon="stats-chart-outline"
+        label={groupCount > MOST_BARS ? `Explore all ${groupCount}` : 'Explore'}
+        onPress={openFullView}
+      />
+    </CardFrame>
+  );
+}
