@@ -11,6 +11,7 @@ import { messageRoutes } from './conversations/message-routes';
 import type { Responder } from './conversations/responder';
 import { listingRoutes } from './listings/routes';
 import { marketRoutes } from './market';
+import { photoFileRoutes, photoRoutes } from './photos/routes';
 import type { Http, Routes } from './platform/http/routes';
 import { createHttp } from './platform/http/server';
 import type { Services } from './platform/services';
@@ -45,6 +46,7 @@ export async function buildApp(services: Services, extras: Extras = {}): Promise
         { schema: { summary: 'What the sign-in screen shows', response: { 200: About } } },
         () => about,
       ),
+    photoFileRoutes,
     ...openRoutes,
   ]);
   await group(anyone, [signInRoutes]);
@@ -56,6 +58,7 @@ export async function buildApp(services: Services, extras: Extras = {}): Promise
     messageRoutes(respond),
     listingRoutes,
     marketRoutes,
+    photoRoutes,
   ]);
   return http;
 }

@@ -1,6 +1,7 @@
 import { buildApp, type Extras } from './app';
 import { refitJob, requestRefit } from './estimates';
 import { housekeepingJob, vacuumJob } from './housekeeping';
+import { queuePhotosJob, scorePhotosJob } from './photos/jobs';
 import { AppError, codeOf } from './platform/errors';
 import type { Job } from './platform/jobs';
 import type { Services } from './platform/services';
@@ -10,6 +11,8 @@ const JOBS: Job[] = [
   housekeepingJob,
   vacuumJob,
   refitJob,
+  queuePhotosJob,
+  scorePhotosJob,
 ];
 
 /** Listens and works the job queue. `stop` lets requests and replies under way finish. */

@@ -70,5 +70,7 @@ export type SubjectPhoto = z.infer<typeof SubjectPhoto>;
 export const SubjectPhotos = z.object({
   condition: HomeCondition.nullable(),
   photos: z.array(SubjectPhoto),
+  /** False while the server has no photo model. */
+  canGrade: z.boolean(),
 });
 export type SubjectPhotos = z.infer<typeof SubjectPhotos>;

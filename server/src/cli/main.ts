@@ -4,6 +4,7 @@ import { addUserCommands } from '../accounts/commands';
 import { addBackupCommands } from '../backups/commands';
 import { addDemoCommand } from '../demo/commands';
 import { addMlsCommands } from '../feeds/commands';
+import { addPhotoCommands } from '../photos/commands';
 import { AppError, withoutParameters } from '../platform/errors';
 import { addServeCommand } from './serve';
 
@@ -16,6 +17,7 @@ addDemoCommand(program);
 addUserCommands(program);
 addMlsCommands(program);
 addBackupCommands(program);
+addPhotoCommands(program);
 
 // A reader such as `head` may close the pipe early.
 process.stdout.on('error', () => process.exit());

@@ -13,4 +13,5 @@ export async function afterDataLoad(services: Services, mlsId: string) {
   await expireDepartedMembers(db, mlsId);
   await db.update(mlses).set({ dataVersion: randomUUID() }).where(eq(mlses.id, mlsId));
   await requestRefit(services, mlsId);
+  await services.photos.requestScoring(mlsId);
 }

@@ -1,3 +1,4 @@
+import { Photos } from '../photos/service';
 import { type Database, openDatabase } from './database';
 import { Jobs } from './jobs';
 import { Links } from './links';
@@ -12,6 +13,7 @@ export interface Services {
   db: Database;
   jobs: Jobs;
   links: Links;
+  photos: Photos;
   sendMail: SendMail;
   close: () => Promise<void>;
 }
@@ -20,15 +22,14 @@ export async function openServices(settings: Settings, role: 'server' | 'command
   const log = createLog(settings);
   const { db, pool, close } = await openDatabase(settings, role, log);
   const jobs = new Jobs(pool, role, log);
+  const platform = { settings, log, db, jobs, links: await Links.open(db) };
+  const photos = new Photos(platform);
   return {
-    settings,
-    log,
-    db,
-    jobs,
-    links: await Links.open(db),
+    ...platform,
+    photos,
     sendMail: createMailer(settings, log),
     async close() {
-      await jobs.stop();
+      await Promise.all([jobs.stop(), photos.close()]);
       await close();
     },
   };

@@ -38,6 +38,14 @@ const Settings = z
     MODEL_NAME: z.string().optional(),
     MODEL_API_KEY: z.string().optional(),
     MODEL_TIMEOUT_SECONDS: wholeNumber(1, 600).default(20),
+    PHOTO_SCORING: z.enum(['on', 'off']).default('on'),
+    PHOTO_MODEL_DIR: z.string().optional(),
+    PHOTO_THREADS: wholeNumber(1, 64).optional(),
+    PHOTO_HOSTS: z
+      .string()
+      .transform((hosts) => hosts.toLowerCase().split(/\s*,\s*/))
+      .default([]),
+    HF_ENDPOINT: urlOf('http', 'https').default('https://huggingface.co'),
   })
   .refine(({ MODEL_BASE_URL, MODEL_NAME }) => !MODEL_BASE_URL || MODEL_NAME, {
     path: ['MODEL_NAME'],

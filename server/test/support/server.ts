@@ -16,7 +16,12 @@ import { freshStorage } from './storage';
 
 type Environment = Record<string, string>;
 
-export const TEST_SETTINGS = { PORT: '0', AS_OF_DATE: TODAY, RATE_LIMIT_PER_MINUTE: '1000000' };
+export const TEST_SETTINGS = {
+  PORT: '0',
+  AS_OF_DATE: TODAY,
+  RATE_LIMIT_PER_MINUTE: '1000000',
+  PHOTO_SCORING: 'off',
+};
 
 interface MlsData {
   listings?: IncomingListing[];

@@ -2,7 +2,7 @@ import { formatCondition, gradeOf } from '@mls/core/condition';
 import type { HomeCondition, SubjectPhoto } from '@mls/core/contracts';
 import { useState } from 'react';
 import type { SubjectAddress } from '@/api/photos';
-import { Button, Dialog, ErrorNotice, Stack, Text } from '@/components/ui';
+import { Button, Dialog, ErrorNotice, Notice, Stack, Text } from '@/components/ui';
 import { AddPhotos } from './AddPhotos';
 import { ConditionEvidence, describeBasis } from './ConditionEvidence';
 import { GradePicker } from './GradePicker';
@@ -47,7 +47,7 @@ export function SubjectCondition({
   const { query, removal, ...uploads } = useSubjectPhotos({ conversationId, subjectKey }, onPhotosChange);
   const [grading, setGrading] = useState(false);
   const [removing, setRemoving] = useState<SubjectPhoto | null>(null);
-  const { condition = null, photos = [] } = query.data ?? {};
+  const { condition = null, photos = [], canGrade = true } = query.data ?? {};
   const ownGrade = source === 'agent' && score !== null ? gradeOf(score) : null;
   const stopRemoving = () => {
     setRemoving(null);
@@ -67,6 +67,12 @@ export function SubjectCondition({
       {condition && <ConditionEvidence condition={condition} />}
       {photos.length > 0 && (
         <PhotoGrid photos={photos} condition={condition} onRemove={disabled ? undefined : setRemoving} />
+      )}
+      {!canGrade && (
+        <Notice
+          tone="accent"
+          text="The server can’t grade photos just now. You can still set the grade yourself."
+        />
       )}
       {!disabled && <ErrorNotice error={query.error} onRetry={query.refetch} />}
       <Stack gap="xs">

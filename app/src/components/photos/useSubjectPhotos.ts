@@ -39,7 +39,8 @@ export function useSubjectPhotos(subject: SubjectAddress, onChange: () => void) 
       if (wasWaiting && !awaitsGrade(photos)) onChange();
       return photos;
     },
-    refetchInterval: ({ state }) => progress === null && awaitsGrade(state.data) && POLL_MS,
+    refetchInterval: ({ state }) =>
+      progress === null && state.data?.canGrade === true && awaitsGrade(state.data) && POLL_MS,
   });
 
   async function upload(assets: ImagePickerAsset[]) {

@@ -1,7 +1,7 @@
 import { Graph } from './graph';
+import { INPUT_SIDE } from './pixels';
 import { embedding, layerNorm, reshape, transformer } from './transformer';
 
-export const INPUT_SIDE = 224;
 const PATCH_SIDE = 32;
 const TOWER = { name: 'visual.transformer', width: 768 };
 /** The red, green and blue of CLIP's training images, on a scale of 0 to 1. */

@@ -1,5 +1,6 @@
 import { renderPhoto } from '../images';
-import { INPUT_SIDE } from './image-encoder';
+
+export const INPUT_SIDE = 224;
 
 const LEVELS = 256;
 /** Exposure is raised until this share of values lies below white… */

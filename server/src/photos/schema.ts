@@ -1,0 +1,73 @@
+import { sql } from 'drizzle-orm';
+import {
+  doublePrecision,
+  foreignKey,
+  index,
+  integer,
+  json,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+} from 'drizzle-orm/pg-core';
+import { conversationId } from '../conversations/schema';
+import { listings } from '../listings/schema';
+import { bytes, createdAt, instant, randomId } from '../platform/database/columns';
+import type { Reading } from './model/reading';
+
+/** Each distinct image of a listing goes through each version of the model once. */
+export const imageReadings = pgTable(
+  'image_readings',
+  { digest: text().notNull(), model: text().notNull(), reading: json().$type<Reading>().notNull() },
+  (table) => [primaryKey({ columns: [table.digest, table.model] })],
+);
+
+/** A listing's place in the scoring queue, and then the evidence for its score. */
+export const listingPhotos = pgTable(
+  'listing_photos',
+  {
+    mlsId: text().notNull(),
+    listingKey: text().notNull(),
+    /** When it may next be scored. Null once it is done. */
+    dueAt: instant(),
+    /** The queue is worked from the highest. */
+    priority: doublePrecision().notNull(),
+    failedAttempts: integer().notNull().default(0),
+    /** Why a photo could not be fetched at the last attempt. */
+    failure: text(),
+
+    model: text(),
+    score: doublePrecision(),
+    /** The URLs that were scored, and a reading of each: null where the photo could not be fetched. */
+    urls: text().array().notNull().default([]),
+    readings: json().$type<(Reading | null)[]>().notNull().default([]),
+  },
+  (table) => [
+    primaryKey({ columns: [table.mlsId, table.listingKey] }),
+    foreignKey({
+      name: 'listing_photos_listing',
+      columns: [table.mlsId, table.listingKey],
+      foreignColumns: [listings.mlsId, listings.listingKey],
+    }).onDelete('cascade'),
+    index('listing_photos_queue')
+      .on(table.priority)
+      .where(sql`${table.dueAt} is not null`),
+  ],
+);
+
+export const subjectPhotos = pgTable(
+  'subject_photos',
+  {
+    id: randomId(),
+    conversationId: conversationId(),
+    subjectKey: text().notNull(),
+    digest: text().notNull(),
+    /** Null until the model has seen it. */
+    reading: json().$type<Reading>(),
+    createdAt: createdAt(),
+    jpeg: bytes().notNull(),
+  },
+  (table) => [
+    uniqueIndex('subject_photos_by_subject').on(table.conversationId, table.subjectKey, table.digest),
+  ],
+);

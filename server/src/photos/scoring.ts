@@ -1,0 +1,126 @@
+import { homeCondition } from '@mls/core/condition';
+import { and, eq } from 'drizzle-orm';
+import pLimit from 'p-limit';
+import { requestRefit } from '../estimates';
+import { Mls } from '../listings/mls';
+import { listings } from '../listings/schema';
+import { NOW, secondsFromNow } from '../platform/database/columns';
+import { AppError } from '../platform/errors';
+import type { Services } from '../platform/services';
+import { gradedPhotos } from './evidence';
+import { digestOf } from './images';
+import { modelVersion } from './model/head';
+import type { Reading } from './model/reading';
+import { isAnyDue, isEntry, type QueueEntry, release, takeNext } from './queue';
+import { imageReadings, listingPhotos } from './schema';
+
+/** Two, so that one listing's downloads overlap another's time in the model. */
+const LISTINGS_AT_ONCE = 2;
+const DOWNLOADS_PER_LISTING = 3;
+const MOST_PHOTOS_PER_LISTING = 100;
+/** The waits before a photo that could not be fetched is tried again. */
+const RETRY_SECONDS = [600, 3600, 86_400];
+
+/** The readings under way, so that an image on two listings at once still goes through the model once. */
+type UnderWay = Map<string, Promise<Reading>>;
+
+async function readImage({ db, photos }: Services, digest: string, bytes: Buffer) {
+  const model = modelVersion();
+  const [known] = await db
+    .select()
+    .from(imageReadings)
+    .where(and(eq(imageReadings.digest, digest), eq(imageReadings.model, model)));
+  if (known) return known.reading;
+  const reading = await photos.grader.read(bytes);
+  await db.insert(imageReadings).values({ digest, model, reading }).onConflictDoNothing();
+  return reading;
+}
+
+async function readUrl(services: Services, url: string, underWay: UnderWay) {
+  const bytes = await services.photos.original(url);
+  const digest = digestOf(bytes);
+  const reading =
+    underWay.get(digest) ?? readImage(services, digest, bytes).finally(() => underWay.delete(digest));
+  underWay.set(digest, reading);
+  return reading;
+}
+
+/** A photo that fails gives null and spoils no other. */
+async function readAll(services: Services, entry: QueueEntry, urls: string[], underWay: UnderWay) {
+  const earlier = entry.model === modelVersion() ? entry.readings : [];
+  const inTurn = pLimit(DOWNLOADS_PER_LISTING);
+  const failures: string[] = [];
+  const read = async (url: string) => {
+    try {
+      return earlier[entry.urls.indexOf(url)] ?? (await readUrl(services, url, underWay));
+    } catch (error) {
+      if (!(error instanceof AppError)) throw error;
+      failures.push(error.message);
+      return null;
+    }
+  };
+  const readings = await Promise.all(urls.slice(0, MOST_PHOTOS_PER_LISTING).map((url) => inTurn(read, url)));
+  return { readings, failure: failures[0] ?? null };
+}
+
+/** Returns whether a sale's score changed. */
+async function scoreListing(services: Services, entry: QueueEntry, underWay: UnderWay) {
+  const mls = await Mls.open(services.db, entry.mlsId);
+  const isListing = eq(listings.listingKey, entry.listingKey);
+  const [listing] = await mls.select(
+    { urls: listings.photoUrls, status: listings.status, score: listings.conditionScore },
+    isListing,
+  );
+  if (!listing) return false;
+
+  const { urls } = listing;
+  const { readings, failure } = await readAll(services, entry, urls, underWay);
+  // A stopping server cuts downloads short, which is no fault of the photos.
+  if (services.photos.closed) {
+    await release(mls.db, entry);
+    return false;
+  }
+  const score = homeCondition(gradedPhotos({ urls, readings }))?.score ?? null;
+  const wait = failure === null ? undefined : RETRY_SECONDS[entry.failedAttempts];
+  const failedAttempts = failure === null ? 0 : entry.failedAttempts + 1;
+
+  await mls.db.transaction(async (tx) => {
+    // An import may have replaced the photos meanwhile; then the listing goes around again.
+    const { rowCount } = await tx
+      .update(listings)
+      .set({ conditionScore: score })
+      .where(mls.owns(listings, isListing, eq(listings.photoUrls, urls)));
+    const next = wait === undefined ? null : secondsFromNow(wait);
+    await tx
+      .update(listingPhotos)
+      .set({
+        urls,
+        readings,
+        score,
+        failure,
+        failedAttempts,
+        model: modelVersion(),
+        dueAt: rowCount ? next : NOW,
+      })
+      .where(isEntry(entry));
+  });
+  return listing.status === 'closed' && listing.score !== score;
+}
+
+/** Works the queue until it is empty or `signal` aborts. Prices are refitted once it is empty. */
+export async function scoreQueued(services: Services, signal: AbortSignal) {
+  const changed = new Set<string>();
+  if (!(await isAnyDue(services.db))) return;
+  await services.photos.grader.start();
+
+  const underWay: UnderWay = new Map();
+  async function work() {
+    while (!signal.aborted) {
+      const entry = await takeNext(services.db);
+      if (!entry) return;
+      if (await scoreListing(services, entry, underWay)) changed.add(entry.mlsId);
+    }
+  }
+  await Promise.all(Array.from({ length: LISTINGS_AT_ONCE }, work));
+  if (!signal.aborted) for (const mlsId of changed) await requestRefit(services, mlsId);
+}

@@ -1,0 +1,82 @@
+import { join } from 'node:path';
+import { drawPicture } from '../demo/pictures';
+import type { Services } from '../platform/services';
+import { Copies, isCopy, readPhotoFile } from './copies';
+import { Downloader, type DownloadOptions } from './download';
+import type { PhotoFacts } from './evidence';
+import { toStoredJpeg } from './images';
+import { queuePhotosJob } from './jobs';
+import { Grader } from './model/grader';
+import { listingCondition, scoreFirst } from './on-demand';
+import { Uploads, UPLOADS_PATH } from './uploads';
+
+export type Platform = Pick<Services, 'settings' | 'log' | 'db' | 'jobs' | 'links'>;
+
+/** A report goes without a photo rather than wait long for it. */
+const READ_TIMEOUT_MS = 5000;
+
+/** Everything that the rest of the server asks of photos. */
+export class Photos {
+  readonly grader: Grader;
+  readonly copies: Copies;
+  readonly uploads: Uploads;
+  closed = false;
+  private readonly downloader: Downloader;
+
+  constructor(readonly platform: Platform) {
+    const { settings } = platform;
+    this.grader = new Grader(settings);
+    this.copies = new Copies(join(settings.DATA_DIR, 'photos'));
+    this.uploads = new Uploads(platform, this.grader);
+    this.downloader = new Downloader(settings.PHOTO_HOSTS);
+  }
+
+  /** The bytes behind an entry of `photoUrls`. */
+  original(url: string, options?: DownloadOptions) {
+    return isCopy(url) ? this.copies.read(url) : this.downloader.fetch(url, options);
+  }
+
+  /** A listing's photo or an upload as an upright JPEG, or null if it cannot be had. */
+  async read(url: string): Promise<Buffer | null> {
+    try {
+      if (url.startsWith(UPLOADS_PATH)) return await this.uploads.read(url);
+      const drawing = await drawPicture(url);
+      if (drawing) return drawing;
+      const bytes = await this.original(url, { timeoutMs: READ_TIMEOUT_MS });
+      return isCopy(url) ? bytes : await toStoredJpeg(bytes);
+    } catch (error) {
+      this.platform.log.info({ err: error }, 'could not read a photo');
+      return null;
+    }
+  }
+
+  /** Keeps a copy of a photo that may not be linked to, and returns its URL for `photoUrls`. */
+  async storeCopy(source: ({ url: string } & DownloadOptions) | { file: string }) {
+    return this.copies.store(
+      await ('file' in source ? readPhotoFile(source.file) : this.downloader.fetch(source.url, source)),
+    );
+  }
+
+  /** Has new and changed photos scored in the background. */
+  requestScoring(mlsId: string) {
+    return this.platform.jobs.send(queuePhotosJob, { mlsId });
+  }
+
+  scoreFirst(mlsId: string, candidates: PhotoFacts[]) {
+    return scoreFirst(this, mlsId, candidates);
+  }
+
+  listing(listing: PhotoFacts & { mlsId: string }) {
+    return listingCondition(this, listing);
+  }
+
+  subject(conversationId: string, subjectKey: string) {
+    return this.uploads.list({ conversationId, subjectKey });
+  }
+
+  async close() {
+    this.closed = true;
+    this.grader.close();
+    await this.downloader.close();
+  }
+}
