@@ -188,6 +188,37 @@ CREATE TABLE "offices" (
 	CONSTRAINT "offices_mls_id_office_id_pk" PRIMARY KEY("mls_id","office_id")
 );
 --> statement-breakpoint
+CREATE TABLE "image_readings" (
+	"digest" text NOT NULL,
+	"model" text NOT NULL,
+	"reading" json NOT NULL,
+	CONSTRAINT "image_readings_digest_model_pk" PRIMARY KEY("digest","model")
+);
+--> statement-breakpoint
+CREATE TABLE "listing_photos" (
+	"mls_id" text NOT NULL,
+	"listing_key" text NOT NULL,
+	"due_at" timestamp (3) with time zone,
+	"priority" double precision NOT NULL,
+	"failed_attempts" integer DEFAULT 0 NOT NULL,
+	"failure" text,
+	"model" text,
+	"score" double precision,
+	"urls" text[] DEFAULT '{}' NOT NULL,
+	"readings" json DEFAULT '[]'::json NOT NULL,
+	CONSTRAINT "listing_photos_mls_id_listing_key_pk" PRIMARY KEY("mls_id","listing_key")
+);
+--> statement-breakpoint
+CREATE TABLE "subject_photos" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"subject_key" text NOT NULL,
+	"digest" text NOT NULL,
+	"reading" json,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"jpeg" "bytea" NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rate_counters" (
 	"key" text PRIMARY KEY NOT NULL,
 	"count" integer NOT NULL,
@@ -216,6 +247,8 @@ ALTER TABLE "price_models" ADD CONSTRAINT "price_models_mls_id_mlses_id_fk" FORE
 ALTER TABLE "import_mappings" ADD CONSTRAINT "import_mappings_mls_id_mlses_id_fk" FOREIGN KEY ("mls_id") REFERENCES "public"."mlses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_mls_id_mlses_id_fk" FOREIGN KEY ("mls_id") REFERENCES "public"."mlses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offices" ADD CONSTRAINT "offices_mls_id_mlses_id_fk" FOREIGN KEY ("mls_id") REFERENCES "public"."mlses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listing_photos" ADD CONSTRAINT "listing_photos_listing" FOREIGN KEY ("mls_id","listing_key") REFERENCES "public"."listings"("mls_id","listing_key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subject_photos" ADD CONSTRAINT "subject_photos_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "verifications_by_user" ON "verifications" USING btree ("user_id","position");--> statement-breakpoint
 CREATE INDEX "conversations_by_activity" ON "conversations" USING btree ("user_id","last_message_at","id");--> statement-breakpoint
@@ -225,4 +258,6 @@ CREATE INDEX "listings_by_status" ON "listings" USING btree ("mls_id","status","
 CREATE INDEX "listings_by_address" ON "listings" USING btree ("mls_id","street_key","house_number");--> statement-breakpoint
 CREATE INDEX "listings_by_parcel" ON "listings" USING btree ("mls_id","parcel_number") WHERE "listings"."parcel_number" is not null;--> statement-breakpoint
 CREATE INDEX "listings_by_cell" ON "listings" USING btree ("mls_id","status",((floor("lat" * 50) * 20000 + floor("lng" * 50))::integer),"property_type","close_date","lat","lng");--> statement-breakpoint
-CREATE INDEX "listings_by_number" ON "listings" USING btree ("mls_id",upper("mls_number"));
+CREATE INDEX "listings_by_number" ON "listings" USING btree ("mls_id",upper("mls_number"));--> statement-breakpoint
+CREATE INDEX "listing_photos_queue" ON "listing_photos" USING btree ("priority") WHERE "listing_photos"."due_at" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "subject_photos_by_subject" ON "subject_photos" USING btree ("conversation_id","subject_key","digest");
