@@ -59,6 +59,7 @@ const withBody =
 /** Each call resolves to the reply's body, or rejects with an ApiError. */
 export const api = {
   get: <Reply>(url: string, params?: object) => call<Reply>({ url, params }),
+  blob: (url: string) => call<Blob>({ url, responseType: 'blob' }),
   post: withBody('post'),
   put: withBody('put'),
   patch: withBody('patch'),

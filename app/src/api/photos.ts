@@ -4,7 +4,7 @@ import { api } from './client';
 import { photoPart } from './photoPart';
 
 /** A large photo on a weak signal takes much longer than other calls. */
-const UPLOAD_TIMEOUT_MS = 120_000;
+export const UPLOAD_TIMEOUT_MS = 120_000;
 
 export interface SubjectAddress {
   conversationId: string;

@@ -5,6 +5,6 @@ export { inOrderOfClosing, Market } from './market';
 export { median, SMALL_SAMPLE } from './measures';
 export { coverageNote, sentences } from './notes';
 export { happenedIn, type MarketRecord, RECORD_FIELDS, type RecordSource, toRecord } from './records';
-export { clientSummary, statsHeadline, statsReply } from './reply';
+export { clientMarketSentence, clientStory, clientSummary, statsHeadline, statsReply } from './reply';
 export { isAboutSales, isSnapshot } from './rules';
 export { buildStats, listingsBehind, periodAsked } from './stats';

@@ -65,6 +65,11 @@ export function statsReply(card: StatsCard) {
 export const statsHeadline = (data: StatsCard['data']) =>
   leadSentence(data, { ...TO_CLIENT, figure: formatFigure });
 
+/** The reply's words for a client's PDF, which sets the figures apart. */
+export const clientStory = (card: StatsCard) => paragraphs(story(card, TO_CLIENT));
+
+export const clientMarketSentence = (data: StatsCard['data']) => marketSentence(data, TO_CLIENT);
+
 /** Plain text that can be sent to a client as it is. */
 export function clientSummary(card: StatsCard) {
   const { metric, figures, counts, notes, invented } = card.data;

@@ -15,12 +15,24 @@ interface Props {
   trailing?: ReactNode;
   /** Given where the row is one of a set of choices. */
   selected?: boolean;
+  /** Whether several of those choices can be selected. */
+  multiple?: boolean;
   disabled?: boolean;
   onPress?: () => void;
 }
 
 /** A hairline row with a label and a description. */
-export function Row({ label, description, icon, tone, trailing, selected, disabled, onPress }: Props) {
+export function Row({
+  label,
+  description,
+  icon,
+  tone,
+  trailing,
+  selected,
+  multiple,
+  disabled,
+  onPress,
+}: Props) {
   const styles = useStyles();
   const isChoice = selected !== undefined;
   const mark = isChoice ? (
@@ -45,7 +57,7 @@ export function Row({ label, description, icon, tone, trailing, selected, disabl
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
     <Touchable
-      role={isChoice ? 'radio' : 'button'}
+      role={multiple ? 'checkbox' : isChoice ? 'radio' : 'button'}
       aria-checked={selected}
       disabled={disabled}
       onPress={() => onPress()}

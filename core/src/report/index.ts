@@ -1,0 +1,2 @@
+export * from './net-sheet';
+export * from './recommendation';
