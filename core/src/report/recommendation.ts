@@ -1,13 +1,13 @@
 import { median } from 'simple-statistics';
+import { ENOUGH_COMPS } from '../comps';
 import type { Comp, CompSet } from '../contracts';
 import { roundToThousand } from '../format';
 
 const STRONG = { sales: 5, similarity: 70, scatter: 0.07 };
-const FEWEST_SALES = 3;
 
 export type EvidenceStrength = 'strong' | 'moderate' | 'thin';
 
-export const EVIDENCE_RULE = `Evidence is strong with at least ${STRONG.sales} sales that typically score ${STRONG.similarity} or more and lie within ${Math.round(100 * STRONG.scatter)}% of their median, thin with fewer than ${FEWEST_SALES} sales, and otherwise moderate.`;
+export const EVIDENCE_RULE = `Evidence is strong with at least ${STRONG.sales} sales that typically score ${STRONG.similarity} or more and lie within ${Math.round(100 * STRONG.scatter)}% of their median, thin with fewer than ${ENOUGH_COMPS} sales, and otherwise moderate.`;
 
 /** The advice as a client reads it. The range is rounded to $1,000; the agent's own price never is. */
 export interface Recommendation {
@@ -20,7 +20,7 @@ export interface Recommendation {
 }
 
 function strengthOf(comps: Comp[], middle: number): EvidenceStrength {
-  if (comps.length < FEWEST_SALES) return 'thin';
+  if (comps.length < ENOUGH_COMPS) return 'thin';
   const isStrong =
     comps.length >= STRONG.sales &&
     median(comps.map(({ similarity }) => similarity)) >= STRONG.similarity &&
