@@ -2,12 +2,13 @@ import type { Query } from '@mls/core/contracts';
 import type { Turn } from '../conversations/responder';
 import { answerProduction, answerStats } from '../market';
 import type { Answer } from './answer';
+import { answerSearch } from './answers/search';
 
 /** The one way from a Query to its answer, however the question was read. */
 export function runQuery(query: Query, turn: Turn): Promise<Answer> {
   switch (query.kind) {
     case 'search':
-      return pending(turn);
+      return answerSearch(query, turn);
 
     case 'stats':
       return answerStats(query, turn);

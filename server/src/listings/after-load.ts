@@ -4,6 +4,8 @@ import { expireDepartedMembers } from '../accounts/membership';
 import { requestRefit } from '../estimates';
 import { vacuum } from '../platform/database';
 import type { Services } from '../platform/services';
+import { rebuildDirectory } from './directory';
+import { Mls } from './mls';
 import { listings, mlses } from './schema';
 
 /** Everything that follows an import or a sync that changed an MLS's data. */
@@ -11,6 +13,7 @@ export async function afterDataLoad(services: Services, mlsId: string) {
   const { db } = services;
   await vacuum(db, listings);
   await expireDepartedMembers(db, mlsId);
+  await rebuildDirectory(await Mls.open(db, mlsId));
   await db.update(mlses).set({ dataVersion: randomUUID() }).where(eq(mlses.id, mlsId));
   await requestRefit(services, mlsId);
   await services.photos.requestScoring(mlsId);

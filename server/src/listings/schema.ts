@@ -1,4 +1,5 @@
-import { ListingStatus, ListingType, type SaleCondition } from '@mls/core/contracts';
+import { type Criteria, ListingStatus, ListingType, type SaleCondition } from '@mls/core/contracts';
+import type { MlsNames } from '@mls/core/questions';
 import { type SQL, sql } from 'drizzle-orm';
 import {
   boolean,
@@ -6,6 +7,7 @@ import {
   doublePrecision,
   index,
   integer,
+  json,
   pgTable,
   primaryKey,
   text,
@@ -160,3 +162,11 @@ export const offices = pgTable(
   { mlsId: mlsId(), officeId: text().notNull(), name: text().notNull() },
   (table) => [primaryKey({ columns: [table.mlsId, table.officeId] })],
 );
+
+/** What is drawn from all of an MLS's listings after each load, so that no question has to read them all. */
+export const directories = pgTable('directories', {
+  mlsId: mlsId().primaryKey(),
+  names: json().$type<MlsNames>().notNull(),
+  /** The searchable fields that no listing fills. */
+  lacking: json().$type<(keyof Criteria)[]>().notNull(),
+});

@@ -1,5 +1,5 @@
-import type { ListingSummary, Page, Sort } from '@mls/core/contracts';
-import { count, eq, sql } from 'drizzle-orm';
+import type { Criteria, ListingSummary, Page, Sort } from '@mls/core/contracts';
+import { count, eq, max, min, or, sql } from 'drizzle-orm';
 import { onlyRow } from '../platform/database';
 import { listingColumns, summaryColumns } from './columns';
 import { fieldSql, matching, type PlacedCriteria } from './criteria-sql';
@@ -12,17 +12,29 @@ export async function findListing(mls: Mls, listingKey: string) {
 }
 
 /** A search means active listings unless it says otherwise. */
-const searchCondition = (mls: Mls, criteria: PlacedCriteria) =>
-  matching(
-    { ...criteria, status: criteria.status ?? (criteria.not?.status ? undefined : ['active']) },
-    mls.today,
-  );
+export const withDefaultStatus = <Asked extends Pick<Criteria, 'status' | 'not'>>(criteria: Asked): Asked =>
+  criteria.status || criteria.not?.status ? criteria : { ...criteria, status: ['active'] };
 
-export async function countMatches(mls: Mls, criteria: PlacedCriteria) {
-  return onlyRow(await mls.select({ total: count() }, searchCondition(mls, criteria))).total;
+const searchCondition = (mls: Mls, criteria: PlacedCriteria) =>
+  matching(withDefaultStatus(criteria), mls.today);
+
+export async function summarizeMatches(mls: Mls, criteria: PlacedCriteria) {
+  const figures = { total: count(), lowest: min(listings.price), highest: max(listings.price) };
+  return onlyRow(await mls.select(figures, searchCondition(mls, criteria)));
 }
 
-const newestFirst = ({ status }: PlacedCriteria): Sort => ({
+/** How many listings each of several searches would find, in one pass. */
+export async function countEach(mls: Mls, searches: PlacedCriteria[]) {
+  const conditions = searches.map((criteria) => searchCondition(mls, criteria));
+  const counts = sql.join(
+    conditions.map((condition) => sql`count(*) filter (where ${condition})`),
+    sql`, `,
+  );
+  return onlyRow(await mls.select({ counts: sql<number[]>`json_build_array(${counts})` }, or(...conditions)))
+    .counts;
+}
+
+export const newestFirst = ({ status }: PlacedCriteria): Sort => ({
   field: status?.length === 1 && status[0] === 'closed' ? 'closeDate' : 'listDate',
   descending: true,
 });

@@ -1,0 +1,63 @@
+import type { Criteria, SearchQuery, Sort } from '@mls/core/contracts';
+import { capitalize, countOf, escapeMarkdown, formatMoney } from '@mls/core/format';
+import { describeScope } from '@mls/core/wording';
+import { placeCriteria } from '../../listings/place-criteria';
+import { listMatches, newestFirst, summarizeMatches, withDefaultStatus } from '../../listings/search';
+import type { Answerer } from '../answer';
+import { lexiconOf } from '../lexicon';
+import { listingsCard } from './listings-card';
+import { adviseLoosening } from './loosening';
+
+const SHOWN = 10;
+
+/** Each order in words: ascending, then descending. */
+const ORDERS: Record<Sort['field'], [string, string]> = {
+  price: ['lowest price', 'highest price'],
+  pricePerSqft: ['lowest price per sq ft', 'highest price per sq ft'],
+  beds: ['fewest beds', 'most beds'],
+  baths: ['fewest baths', 'most baths'],
+  sqft: ['smallest', 'largest'],
+  lotSqft: ['smallest lot', 'largest lot'],
+  yearBuilt: ['oldest', 'most recently built'],
+  dom: ['fewest days on market', 'most days on market'],
+  garage: ['smallest garage', 'largest garage'],
+  stories: ['fewest stories', 'most stories'],
+  hoaFee: ['lowest HOA fee', 'highest HOA fee'],
+  closeDate: ['earliest sale', 'latest sale'],
+  listDate: ['oldest listing', 'newest listing'],
+};
+
+function describePrices(lowest: number | null, highest: number | null) {
+  if (lowest === null || highest === null) return '';
+  return lowest === highest
+    ? `, at ${formatMoney(lowest)}`
+    : `, from ${formatMoney(lowest)} to ${formatMoney(highest)}`;
+}
+
+export const answerSearch: Answerer<SearchQuery> = async (query, { agent: { mls } }) => {
+  const { nameOf } = await lexiconOf(mls);
+  const asked: Criteria = withDefaultStatus(query.criteria);
+  const criteria = await placeCriteria(mls, asked);
+  const scope = describeScope(asked, nameOf);
+
+  const { total, lowest, highest } = await summarizeMatches(mls, criteria);
+  if (total === 0) {
+    const advice = await adviseLoosening(mls, asked, criteria, nameOf);
+    return { outcome: 'noResults', text: `No results: I found no ${escapeMarkdown(scope)}. ${advice}` };
+  }
+
+  const sort = query.sort ?? newestFirst(criteria);
+  const { items } = await listMatches(mls, criteria, { sort, offset: 0, limit: query.limit ?? SHOWN });
+  const order = `${ORDERS[sort.field][sort.descending ? 1 : 0]} first`;
+  const shown =
+    total > items.length
+      ? ` Here ${items.length === 1 ? 'is' : 'are'} ${items.length}, ${order}.`
+      : total > 1
+        ? ` ${capitalize(order)}.`
+        : '';
+  return {
+    outcome: 'answered',
+    text: `I found **${countOf(total, 'match', 'matches')}** for ${escapeMarkdown(scope)}${describePrices(lowest, highest)}.${shown}`,
+    cards: [listingsCard(mls, query, { listings: items, total, summary: capitalize(scope) })],
+  };
+};

@@ -1,0 +1,30 @@
+import type { Previous, ReadingContext } from '@mls/core/questions';
+import { findMember } from '../accounts/roster';
+import type { History } from '../conversations/messages';
+import type { Turn } from '../conversations/responder';
+import type { Lexicon } from './lexicon';
+
+function previousIn(history: History): Previous | undefined {
+  const replies = history.filter(({ role, status }) => role === 'assistant' && status === 'done');
+  const latest = replies.at(-1);
+  if (!latest) return undefined;
+  const asked = replies.findLast(({ query }) => query);
+  return {
+    query: asked?.query ?? null,
+    outcome: latest.outcome,
+    resultIds: asked?.digests[0]?.resultIds ?? [],
+    candidates: latest.candidates,
+  };
+}
+
+/** What a question may lean on without saying it: the day, the asker and the conversation so far. */
+export async function contextOf({ agent, history }: Turn, { vocabulary }: Lexicon): Promise<ReadingContext> {
+  const member = await findMember(agent.mls, agent.memberId);
+  return {
+    today: agent.mls.today,
+    vocabulary,
+    asker: { memberId: agent.memberId, officeId: member?.officeId ?? null },
+    previous: previousIn(history),
+    hasCompSet: history.some(({ digests }) => digests.some(({ type }) => type === 'comps')),
+  };
+}

@@ -1,0 +1,87 @@
+import { type Criteria, fieldsOfKind } from '@mls/core/contracts';
+import type { MlsNames } from '@mls/core/questions';
+import { and, eq, isNotNull, type SQL, sql } from 'drizzle-orm';
+import { fieldSql } from './criteria-sql';
+import type { Mls } from './mls';
+import { directories, listings, members, offices } from './schema';
+
+export interface Directory {
+  names: MlsNames;
+  lacking: (keyof Criteria)[];
+}
+
+const NO_NAMES: MlsNames = { cities: [], zips: [], subdivisions: [], counties: [], agents: [], offices: [] };
+
+export async function readDirectory(mls: Mls): Promise<Directory> {
+  const [directory] = await mls.db.select().from(directories).where(mls.owns(directories));
+  return directory ?? { names: NO_NAMES, lacking: [] };
+}
+
+export async function rebuildDirectory(mls: Mls) {
+  const directory = {
+    names: { ...(await placesIn(mls)), ...(await peopleIn(mls)) },
+    lacking: await fieldsLackingIn(mls),
+  };
+  await mls.db
+    .insert(directories)
+    .values({ mlsId: mls.id, ...directory })
+    .onConflictDoUpdate({ target: directories.mlsId, set: directory });
+}
+
+async function placesIn(mls: Mls) {
+  const { city, zip, subdivision, county } = listings;
+  const rows = await mls.select({ city, zip, subdivision, county }).groupBy(city, zip, subdivision, county);
+  const all = (field: keyof (typeof rows)[number]) => [...new Set(rows.flatMap((row) => row[field] ?? []))];
+  return { cities: all('city'), zips: all('zip'), subdivisions: all('subdivision'), counties: all('county') };
+}
+
+/** Everyone named on a listing or in the roster. Where the two differ, the roster is right. */
+async function peopleIn(mls: Mls) {
+  const { listAgentId, listAgentName, listOfficeId, listOfficeName } = listings;
+  const listed = await mls
+    .select({ id: listAgentId, name: listAgentName, officeId: listOfficeId, officeName: listOfficeName })
+    .groupBy(listAgentId, listAgentName, listOfficeId, listOfficeName);
+  const roster = await mls.db
+    .select({
+      id: members.memberId,
+      name: members.fullName,
+      officeId: members.officeId,
+      officeName: offices.name,
+    })
+    .from(members)
+    .leftJoin(offices, and(eq(offices.mlsId, members.mlsId), eq(offices.officeId, members.officeId)))
+    .where(mls.owns(members));
+  const rosterOffices = await mls.db
+    .select({ id: offices.officeId, name: offices.name })
+    .from(offices)
+    .where(mls.owns(offices));
+
+  const named = (rows: { id: string | null; name: string | null; detail?: string | null }[]) => {
+    const usable = rows.flatMap(({ id, name, detail }) =>
+      id && name && !mls.row.placeholderIds.includes(id) ? [{ id, name, detail }] : [],
+    );
+    return [...new Map(usable.map((row) => [row.id, row])).values()];
+  };
+  return {
+    agents: named([...listed, ...roster].map((row) => ({ ...row, detail: row.officeName }))),
+    offices: named([...listed.map((row) => ({ id: row.officeId, name: row.officeName })), ...rosterOffices]),
+  };
+}
+
+async function fieldsLackingIn(mls: Mls) {
+  const fields = fieldSql(mls.today);
+  const tests: [keyof Criteria, SQL][] = [
+    ...fieldsOfKind('range').map((name): [keyof Criteria, SQL] => [name, sql`${fields[name]} > 0`]),
+    ...[...fieldsOfKind('days'), ...fieldsOfKind('flag')].map((name): [keyof Criteria, SQL] => [
+      name,
+      isNotNull(fields[name]),
+    ]),
+    ['remarks', isNotNull(listings.remarks)],
+  ];
+  const isFilled = Object.fromEntries(
+    tests.map(([name, test]) => [name, sql<boolean | null>`bool_or(${test})`]),
+  );
+  const [filled] = await mls.select(isFilled);
+  // A close date is left out of this: with no sales, a search for them finds none, which is the truth.
+  return tests.map(([name]) => name).filter((name) => name !== 'closeDate' && !filled?.[name]);
+}
