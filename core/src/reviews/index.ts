@@ -1,0 +1,3 @@
+export { writeMarketing } from './marketing';
+export { writeReview } from './review';
+export type { Evidence, Rivals } from './types';

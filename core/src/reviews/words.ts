@@ -1,0 +1,111 @@
+import type { FieldName, Listing } from '../contracts';
+import { FIELDS } from '../contracts';
+import { escapeMarkdown, formatNumber, joinWords } from '../format';
+import { screenCopy } from '../questions';
+import type { Action, Evidence } from './types';
+
+const SHORT_REMARKS = 150;
+
+const SEARCHED_FIELDS = {
+  beds: 'beds',
+  baths: 'bathsTotal',
+  sqft: 'livingSqft',
+  yearBuilt: 'yearBuilt',
+  garage: 'garageSpaces',
+} as const satisfies Partial<Record<FieldName, keyof Listing>>;
+
+const STRENGTHS = [
+  { field: 'waterfront', name: 'waterfront', words: /\b(water|lake|river|ocean|bay|canal|beach)/i },
+  { field: 'pool', name: 'pool', words: /\bpool\b/i },
+  { field: 'view', name: 'view', words: /\b(views?|vistas?|overlook\w*)\b/i },
+  { field: 'fireplace', name: 'fireplace', words: /\b(fireplaces?|hearth)\b/i },
+] as const;
+
+const NOT_FOR_PUBLIC = {
+  'a phone number': /\(?\b\d{3}\)?[ .-]?\d{3}[ .-]\d{4}\b/,
+  'an email or web address': /\w@\w|\bwww\.|https?:/i,
+  'an access code': /\b(lock ?box|(gate|door|alarm|access) code)\b/i,
+  commission: /\b(commission|compensation)\b/i,
+};
+
+const quoted = (phrases: string[]) => joinWords(phrases.map((phrase) => `“${escapeMarkdown(phrase)}”`));
+
+function ruleActions(remarks: string): Action[] {
+  const steering = screenCopy(remarks);
+  const barred = Object.entries(NOT_FOR_PUBLIC).flatMap(([name, pattern]) =>
+    pattern.test(remarks) ? [name] : [],
+  );
+  return [
+    ...(steering.length > 0
+      ? [
+          {
+            effect: 99,
+            text: `**Take ${quoted(steering)} out of the remarks.** Fair housing rules let copy describe the home, never the buyer or the neighbors.`,
+          },
+        ]
+      : []),
+    ...(barred.length > 0
+      ? [
+          {
+            effect: 80,
+            text: `**Take ${joinWords(barred)} out of the public remarks.** MLS rules generally bar it there.`,
+          },
+        ]
+      : []),
+  ];
+}
+
+function contradictionActions({ beds, bathsTotal }: Listing, remarks: string): Action[] {
+  const claims = [
+    { noun: 'bedrooms', stated: beds, said: /\b(\d)[ -]?(?:bed(?:room)?s?|br|bd)\b/i.exec(remarks)?.[1] },
+    {
+      noun: 'baths',
+      stated: bathsTotal,
+      said: /(?<![\d./])(\d(?:\.\d+)?)[ -]?(?:bath(?:room)?s?|ba)\b/i.exec(remarks)?.[1],
+    },
+  ];
+  // Many count a half bath as a whole room.
+  return claims.flatMap(({ noun, stated, said }) =>
+    stated !== null && said && Math.abs(Number(said) - stated) >= 1
+      ? [
+          {
+            effect: 58,
+            text: `**Check the ${noun}.** The remarks say ${said}, and the listing's field says ${formatNumber(stated)}.`,
+          },
+        ]
+      : [],
+  );
+}
+
+export function wordActions({ listing, lacking }: Evidence): Action[] {
+  const remarks = listing.remarks ?? '';
+  const actions = [...ruleActions(remarks), ...contradictionActions(listing, remarks)];
+
+  const fields =
+    listing.propertyType === 'land' ? [] : (Object.keys(SEARCHED_FIELDS) as (keyof typeof SEARCHED_FIELDS)[]);
+  const empty = fields.filter((name) => listing[SEARCHED_FIELDS[name]] === null && !lacking.includes(name));
+  if (empty.length > 0) {
+    const labels = empty.map((name) => (name === 'yearBuilt' ? 'year built' : FIELDS[name].label));
+    actions.push({
+      effect: 70,
+      text: `**Fill in ${joinWords(labels)}.** An empty field hides the listing from every search that uses it.`,
+    });
+  }
+  if (lacking.includes('remarks')) return actions;
+
+  const unsaid = STRENGTHS.filter(({ field, words }) => listing[field] && !words.test(remarks)).map(
+    ({ name }) => name,
+  );
+  if (unsaid.length > 0)
+    actions.push({
+      effect: 40,
+      text: `**Mention the ${joinWords(unsaid)}.** The remarks leave ${unsaid.length > 1 ? 'them' : 'it'} out.`,
+    });
+  if (remarks.length < SHORT_REMARKS) {
+    actions.push({
+      effect: 35,
+      text: `**Write fuller remarks.** They run ${remarks.length} characters. Start from the draft description.`,
+    });
+  }
+  return actions;
+}
