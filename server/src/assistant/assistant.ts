@@ -20,7 +20,7 @@ export const assistant: Responder = async (turn, write) => {
   const model = LanguageModel.configuredFor(turn);
   const mayAskModel =
     model &&
-    screenQuestion(turn.text).verdict === 'pass' &&
+    screenQuestion(turn.text, lexicon.vocabulary).verdict === 'pass' &&
     !(builtIn.kind === 'reply' && builtIn.outcome === 'refused');
   const modelReading = mayAskModel ? await model.read(context, builtIn) : undefined;
   const reading = modelReading ?? builtIn;
