@@ -87,6 +87,12 @@ CREATE TABLE "import_mappings" (
 	"mapping" jsonb NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "directories" (
+	"mls_id" text PRIMARY KEY NOT NULL,
+	"names" json NOT NULL,
+	"lacking" json NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "listings" (
 	"mls_id" text NOT NULL,
 	"listing_key" text NOT NULL,
@@ -245,6 +251,7 @@ ALTER TABLE "folders" ADD CONSTRAINT "folders_user_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "price_models" ADD CONSTRAINT "price_models_mls_id_mlses_id_fk" FOREIGN KEY ("mls_id") REFERENCES "public"."mlses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "import_mappings" ADD CONSTRAINT "import_mappings_mls_id_mlses_id_fk" FOREIGN KEY ("mls_id") REFERENCES "public"."mlses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "directories" ADD CONSTRAINT "directories_mls_id_mlses_id_fk" FOREIGN KEY ("mls_id") REFERENCES "public"."mlses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_mls_id_mlses_id_fk" FOREIGN KEY ("mls_id") REFERENCES "public"."mlses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offices" ADD CONSTRAINT "offices_mls_id_mlses_id_fk" FOREIGN KEY ("mls_id") REFERENCES "public"."mlses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listing_photos" ADD CONSTRAINT "listing_photos_listing" FOREIGN KEY ("mls_id","listing_key") REFERENCES "public"."listings"("mls_id","listing_key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
