@@ -11,4 +11,8 @@ const project = (platform) => ({
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED})`, '/node_modules/@react-native/babel-preset/'],
 });
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };
+module.exports = {
+  globalSetup: '<rootDir>/test/support/globalSetup.js',
+  projects: [project('ios'), project('android')],
+  testTimeout: 60_000,
+};

@@ -7,27 +7,24 @@ import { fileURLToPath } from 'node:url';
 
 const fromRoot = (path: string) => fileURLToPath(new URL(`../../${path}`, import.meta.url));
 
-/** Builds the product and serves its demo, with the scripted replies, from an empty folder on a free port. */
-export async function startDemo() {
-  for (const script of ['scripts/build-server.js', 'scripts/build-web.js']) {
-    execFileSync(process.execPath, [fromRoot(script)], { stdio: 'inherit' });
-  }
+const run = (script: string) => execFileSync(process.execPath, [fromRoot(script)], { stdio: 'inherit' });
+
+/** Builds the product and serves its demo, with scripted replies, from an empty folder on a free port. */
+export async function startDemo({ web = true, script = fromRoot('e2e/fixtures/replies.json') } = {}) {
+  run('scripts/build-server.js');
+  if (web) run('scripts/build-web.js');
   const folder = mkdtempSync(join(tmpdir(), 'mls-e2e-'));
-  const server = spawn(
-    process.execPath,
-    [fromRoot('server/dist/cli.js'), 'demo', '--script', fromRoot('e2e/fixtures/replies.json')],
-    {
-      env: {
-        ...process.env,
-        PORT: '0',
-        DATA_DIR: folder,
-        AS_OF_DATE: '2026-12-15',
-        RATE_LIMIT_PER_MINUTE: '1000000',
-        MODEL_BASE_URL: '',
-      },
-      stdio: ['ignore', 'pipe', 'pipe'],
+  const server = spawn(process.execPath, [fromRoot('server/dist/cli.js'), 'demo', '--script', script], {
+    env: {
+      ...process.env,
+      PORT: '0',
+      DATA_DIR: folder,
+      AS_OF_DATE: '2026-12-15',
+      RATE_LIMIT_PER_MINUTE: '1000000',
+      MODEL_BASE_URL: '',
     },
-  );
+    stdio: ['ignore', 'pipe', 'pipe'],
+  });
   const exited = once(server, 'exit');
 
   let printed = '';

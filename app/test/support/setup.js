@@ -1,4 +1,16 @@
 /* global jest, afterEach, beforeEach */
+require('./server');
+
+jest.mock('react-native-sse', () => require('./server').EventSource);
+jest.mock('expo-crypto', () => require('node:crypto'));
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map();
+  return {
+    getItemAsync: async (key) => keychain.get(key) ?? null,
+    setItemAsync: async (key, value) => void keychain.set(key, value),
+    deleteItemAsync: async (key) => void keychain.delete(key),
+  };
+});
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

@@ -1,12 +1,10 @@
-import Markdown, { MarkdownIt } from '@ronradtke/react-native-markdown-display';
+import Markdown from '@ronradtke/react-native-markdown-display';
 import { radius, size, space, themedStyles, typography } from '@/theme';
-
-// A reply may quote a listing's remarks, which must not load a picture or link anywhere.
-const parser = new MarkdownIt().disable(['image', 'link', 'autolink', 'reference', 'fence', 'code']);
+import { markdown } from '@/utils/markdown';
 
 export function ReplyText({ text }: { text: string }) {
   return (
-    <Markdown markdownit={parser} style={useStyles()}>
+    <Markdown markdownit={markdown} style={useStyles()}>
       {text}
     </Markdown>
   );
