@@ -8,9 +8,9 @@ const PREFIX = 'cache:';
 export const CACHED_USER_KEY = `${PREFIX}user`;
 
 /** The server has the originals, so a full or failing disk costs only offline reading. */
-async function withKey<Result>(name: string, use: (key: string) => Promise<Result>) {
+async function withKey<Result>(name: string, access: (key: string) => Promise<Result>) {
   const { user } = useSessionStore.getState();
-  return user && use(`${PREFIX}${user.id}:${name}`).catch(() => null);
+  return user && access(`${PREFIX}${user.id}:${name}`).catch(() => null);
 }
 
 /** Storage under the signed-in agent's id. With nobody signed in, it holds and takes nothing. */

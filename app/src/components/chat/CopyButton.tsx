@@ -1,6 +1,7 @@
 import { IconButton } from '@/components/ui';
 import { useCopy } from '@/hooks/useCopy';
 import { size } from '@/theme';
+import { plainText } from '@/utils/markdown';
 
 export function CopyButton({ text }: { text: string }) {
   const { copied, copy } = useCopy();
@@ -10,7 +11,7 @@ export function CopyButton({ text }: { text: string }) {
       label={copied ? 'Copied' : 'Copy reply'}
       tone={copied ? 'good' : 'faint'}
       size={size.iconSmall}
-      onPress={() => copy(text)}
+      onPress={() => copy(plainText(text))}
     />
   );
 }
