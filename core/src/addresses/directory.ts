@@ -13,19 +13,19 @@ export interface KnownStreet extends Locality {
  * Best first. `shortened` leaves out a direction or suffix. `different` contradicts the known street
  * or its town, so it can be offered but never settled on.
  */
-export const FITS = ['exact', 'shortened', 'misspelled', 'different'] as const;
+const FITS = ['exact', 'shortened', 'misspelled', 'different'] as const;
 export type Fit = (typeof FITS)[number];
 
-export interface StreetMatch {
-  known: KnownStreet;
+export interface StreetMatch<Known> {
+  known: Known;
   fit: Fit;
   unit: string | null;
-  /** Whether a town or ZIP was typed. */
-  isLocated: boolean;
 }
 
-interface Entry {
-  known: KnownStreet;
+export const byFit = (a: { fit: Fit }, b: { fit: Fit }) => FITS.indexOf(a.fit) - FITS.indexOf(b.fit);
+
+interface Entry<Known> {
+  known: Known;
   street: Street;
 }
 
@@ -53,10 +53,10 @@ function fitOf(typed: Street, known: Street): Fit {
 }
 
 /** The streets of one market, for finding those that a typed address may mean. */
-export class StreetDirectory {
-  private readonly byName = new Map<string, Entry[]>();
+export class StreetDirectory<Known extends KnownStreet> {
+  private readonly byName = new Map<string, Entry<Known>[]>();
 
-  constructor(readonly streets: KnownStreet[]) {
+  constructor(readonly streets: Known[]) {
     for (const known of streets) {
       const street = readStreet(known.streetKey.split(' '));
       for (const name of new Set([street.name, `${street.before} ${street.name}`].map(squeeze))) {
@@ -68,7 +68,7 @@ export class StreetDirectory {
   }
 
   /** Best fit first. Spelling is doubted only when no street fits as typed. */
-  match(address: TypedAddress): StreetMatch[] {
+  match(address: TypedAddress): StreetMatch<Known>[] {
     const asTyped = this.matchBy(address, (name) => [name]);
     if (asTyped.some(({ fit }) => fit !== 'different')) return asTyped;
     const names = [...this.byName.keys()];
@@ -76,11 +76,10 @@ export class StreetDirectory {
   }
 
   private matchBy({ divisions, zip }: TypedAddress, knownNames: (typed: string) => string[]) {
-    const matchOf = ({ street, unit, locality }: Division, entry: Entry): StreetMatch => ({
+    const matchOf = ({ street, unit, locality }: Division, entry: Entry<Known>): StreetMatch<Known> => ({
       known: entry.known,
       fit: isAt(entry.known, locality, zip) ? fitOf(street, entry.street) : 'different',
       unit,
-      isLocated: zip !== null || locality.length > 0,
     });
     const matches = divisions.flatMap((division) =>
       [...namesOf(division.street)]
@@ -88,9 +87,9 @@ export class StreetDirectory {
         .flatMap((name) => this.byName.get(name) ?? [])
         .map((entry) => matchOf(division, entry)),
     );
-    matches.sort((a, b) => FITS.indexOf(a.fit) - FITS.indexOf(b.fit));
+    matches.sort(byFit);
 
-    const best = new Map<KnownStreet, StreetMatch>();
+    const best = new Map<Known, StreetMatch<Known>>();
     for (const match of matches) if (!best.has(match.known)) best.set(match.known, match);
     return [...best.values()];
   }

@@ -1,8 +1,11 @@
+import { isSameTown } from './placing';
 import type { AddressKeys } from './street-line';
 
 export interface HomeIdentity extends AddressKeys {
   parcelNumber: string | null;
   zip: string | null;
+  /** Tells towns apart where there are no ZIPs. */
+  city?: string | null;
 }
 
 /** Null for what stands in for a parcel number that is not known yet: TBD, 000000, 999999. */
@@ -19,8 +22,8 @@ export function isSameHome(a: HomeIdentity, b: HomeIdentity) {
   if (a.unit !== b.unit) return false;
   const [parcel, otherParcel] = [parcelKeyOf(a.parcelNumber), parcelKeyOf(b.parcelNumber)];
   if (parcel && otherParcel) return parcel === otherParcel;
-  const isSameZip = a.zip === null || b.zip === null || a.zip === b.zip;
-  return a.houseNumber === b.houseNumber && a.streetKey === b.streetKey && isSameZip && !!addressKeyOf(a);
+  if (a.houseNumber !== b.houseNumber || a.streetKey !== b.streetKey || !addressKeyOf(a)) return false;
+  return a.zip && b.zip ? a.zip === b.zip : isSameTown(a, b) !== false;
 }
 
 /** The first record of each home, in the order given. */

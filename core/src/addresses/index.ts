@@ -1,8 +1,8 @@
-export { type Fit, type KnownStreet, StreetDirectory, type StreetMatch } from './directory';
+export { byFit, type KnownStreet, StreetDirectory, type StreetMatch } from './directory';
 export { addressKeyOf, type HomeIdentity, isSameHome, onePerHome, parcelKeyOf } from './identity';
 export { type Anchor, isSameTown, numberOf, placeOnStreet } from './placing';
 export { type AddressKeys, addressKeys } from './street-line';
 export { streetKeyOf, wordsOf } from './streets';
-export { readAddress, type TypedAddress } from './typed-address';
+export { likelyDivision, readAddress, type TypedAddress } from './typed-address';
 export { DIRECTIONS, stateCode, STREET_SUFFIXES, UNIT_WORDS } from './vocabulary';
 export { writeStreetLine } from './writing';

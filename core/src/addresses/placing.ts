@@ -8,11 +8,12 @@ const FARTHEST_NUMBERS = 1000;
 const FARTHEST_NEIGHBORS_MILES = 2;
 const SAME_BUILDING_MILES = 0.25;
 
-interface OnStreet {
-  houseNumber: string | null;
-  city: string | null;
+interface Town {
+  city?: string | null;
   zip: string | null;
 }
+
+type OnStreet = Town & { houseNumber: string | null };
 
 /** A house whose point is known. */
 export type Anchor = OnStreet & Point;
@@ -22,7 +23,7 @@ export const numberOf = (houseNumber: string | null) =>
   Number.parseInt(houseNumber?.replace('-', '') ?? '', 10);
 
 /** True or false where the two can be compared by ZIP or city, else null. */
-export function isSameTown(a: Omit<OnStreet, 'houseNumber'>, b: Omit<OnStreet, 'houseNumber'>) {
+export function isSameTown(a: Town, b: Town) {
   if (a.zip && a.zip === b.zip) return true;
   if (a.city && b.city) return a.city === b.city || placeKey(a.city) === placeKey(b.city);
   return a.zip && b.zip ? false : null;

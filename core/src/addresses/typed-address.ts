@@ -84,3 +84,10 @@ export function isAt(known: Locality, locality: string[], zip: string | null) {
   if (STREET_SUFFIXES.has(first) || DIRECTIONS.has(first)) return false;
   return typed.includes('') || known.city === null || (zip !== null && zip === known.zip);
 }
+
+/** For a street that is not known: the shortest reading that ends in a suffix and leaves only the town. */
+export const likelyDivision = ({ divisions }: TypedAddress, town: Locality) =>
+  divisions.find(({ street, locality }) => street.suffix !== '' && isAt(town, locality, null)) ??
+  divisions.find(({ locality }) => town.city !== null && isAt(town, locality, null)) ??
+  divisions.findLast(({ street }) => street.suffix !== '') ??
+  divisions.at(-1);

@@ -51,8 +51,8 @@ export function scorerFor(subject: FormulaSubject, candidates: Candidate[], toda
     settled(terms.reduce((sum, { points }) => sum + points(candidate), 0));
 
   return {
-    /** Most similar first; then nearer, more recent, and by listing key. */
-    rank: (unranked: Candidate[]) =>
+    /** The most similar first; then the nearer, the more recent, and by listing key. */
+    best: (unranked: Candidate[], count: number) =>
       unranked
         .map((candidate) => ({ candidate, penalty: penaltyOf(candidate) }))
         .sort(
@@ -62,6 +62,7 @@ export function scorerFor(subject: FormulaSubject, candidates: Candidate[], toda
             byText(b.sale.closeDate, a.sale.closeDate) ||
             byText(a.sale.listingKey, b.sale.listingKey),
         )
+        .slice(0, count)
         .map(({ candidate }) => candidate),
 
     score: (candidate: Candidate) => ({

@@ -1,21 +1,20 @@
 import type { Criteria } from '@mls/core/contracts';
+import { joinWords } from '@mls/core/format';
 import { pointOf } from '@mls/core/geo';
-import { sql } from 'drizzle-orm';
+import { findHome } from '../addresses';
 import { AppError } from '../platform/errors';
 import type { PlacedCriteria } from './criteria-sql';
 import type { Mls } from './mls';
-import { listings } from './schema';
 
 /** Finds the center of a radius search. */
 export async function placeCriteria(mls: Mls, { near, ...criteria }: Criteria): Promise<PlacedCriteria> {
   if (!near) return criteria;
-  const [home] = await mls
-    .select(
-      { lat: listings.lat, lng: listings.lng },
-      sql`upper(${listings.mlsNumber}) = upper(${near.address})`,
-    )
-    .limit(1);
-  const center = home && pointOf(home);
-  if (!center) throw new AppError('notFound', `I could not place ${near.address}.`);
-  return { ...criteria, near: { center, miles: near.miles } };
+  const finding = await findHome(mls, { address: near.address });
+  const center = finding.kind === 'found' && pointOf(finding.home);
+  if (center) return { ...criteria, near: { center, miles: near.miles } };
+
+  const candidates = finding.kind === 'found' ? finding.alternatives : (finding.answer.candidates ?? []);
+  const labels = candidates.map(({ label }) => `“${label}”`);
+  const advice = labels.length > 0 ? `Ask again with ${joinWords(labels, 'or')}.` : 'Try a city or ZIP instead.';
+  throw new AppError('notFound', `I could not place ${near.address}. ${advice}`);
 }

@@ -1,0 +1,49 @@
+import { type Anchor, placeOnStreet } from '@mls/core/addresses';
+import { eq, inArray, isNotNull, isNull, or, sql } from 'drizzle-orm';
+import type { Condition, Mls } from '../listings/mls';
+import { listings } from '../listings/schema';
+import { rowsOf } from '../platform/database';
+import { addressPoints } from './schema';
+import { housesOn, isAnchor } from './streets';
+
+/** Few enough that no statement holds up other requests. */
+const STREETS_AT_ONCE = 40;
+
+async function placeOn(mls: Mls, streetKeys: string[], unplaced: Condition) {
+  const anchors = new Map<string | null, Anchor[]>(streetKeys.map((key) => [key, []]));
+  for (const house of await housesOn(mls, streetKeys)) if (isAnchor(house)) anchors.get(house.streetKey)?.push(house);
+
+  const { listingKey, streetKey, houseNumber, city, zip } = listings;
+  const homes = await mls.select({ listingKey, streetKey, houseNumber, city, zip }, inArray(streetKey, streetKeys), unplaced);
+  const points = homes.flatMap((home) => {
+    const placed = placeOnStreet(home, anchors.get(home.streetKey) ?? []);
+    return placed ? [{ key: home.listingKey, ...placed.point }] : [];
+  });
+  if (points.length === 0) return;
+
+  await mls.db
+    .update(listings)
+    .set({ lat: sql`placed.lat`, lng: sql`placed.lng`, approximateLocation: true })
+    .from(sql`json_to_recordset(${JSON.stringify(points)}) as placed(key text, lat float8, lng float8)`)
+    .where(mls.owns(listings, eq(listingKey, sql`placed.key`), unplaced));
+}
+
+/**
+ * Gives a point to listings that came without one, from their street's other listings and address points.
+ * `afresh` also redoes those placed before.
+ */
+export async function placeListings(mls: Mls, { afresh = false } = {}) {
+  const { lat, streetKey, houseNumber, approximateLocation } = listings;
+  const unplaced = afresh ? or(isNull(lat), approximateLocation) : isNull(lat);
+  const streets = await rowsOf<{ key: string }>(
+    mls.db,
+    sql`select ${streetKey} as key ${mls.from(isNotNull(streetKey), isNotNull(houseNumber))}
+        group by 1
+        having bool_or(${unplaced}) and (
+          bool_or(${lat} is not null and not ${approximateLocation}) or
+          exists (select from ${addressPoints} where ${mls.owns(addressPoints, eq(addressPoints.streetKey, streetKey))}))`,
+  );
+  const keys = streets.map(({ key }) => key);
+  for (let start = 0; start < keys.length; start += STREETS_AT_ONCE)
+    await placeOn(mls, keys.slice(start, start + STREETS_AT_ONCE), unplaced);
+}

@@ -1,0 +1,75 @@
+import { type Anchor, type HomeIdentity, type KnownStreet, StreetDirectory } from '@mls/core/addresses';
+import { pointOf } from '@mls/core/geo';
+import { eq, inArray, isNotNull, sql } from 'drizzle-orm';
+import { perDataLoad } from '../listings/derived';
+import type { Mls } from '../listings/mls';
+import { listings } from '../listings/schema';
+import { addressPoints } from './schema';
+
+const STREET = {
+  streetKey: sql<string>`${listings.streetKey}`,
+  city: listings.city,
+  state: listings.state,
+  zip: listings.zip,
+  subdivision: listings.subdivision,
+};
+
+const POINT_STREET = {
+  streetKey: addressPoints.streetKey,
+  city: addressPoints.city,
+  state: addressPoints.state,
+  zip: addressPoints.zip,
+};
+
+/** Every street of the MLS's listings and address points. */
+export const streetDirectory = perDataLoad(async (mls) => {
+  const listed = await mls.select(STREET, isNotNull(listings.streetKey)).groupBy(...Object.values(STREET));
+  const loaded = await mls.db.selectDistinct(POINT_STREET).from(addressPoints).where(mls.owns(addressPoints));
+  return new StreetDirectory<KnownStreet>([
+    ...listed,
+    ...loaded.map((street) => ({ ...street, subdivision: null })),
+  ]);
+});
+
+/** A listing or an address point. Its `lat` and `lng` are null unless they were given, not worked out. */
+export type House = KnownStreet &
+  HomeIdentity & {
+    listingKey: string | null;
+    address: string;
+    lat: number | null;
+    lng: number | null;
+  };
+
+const given = (coordinate: typeof listings.lat | typeof listings.lng) =>
+  sql<number | null>`case when not ${listings.approximateLocation} then ${coordinate} end`;
+
+/** The listings on these streets, at one house number or at all. */
+export function listedOn(mls: Mls, streetKeys: string[], houseNumber?: string): Promise<House[]> {
+  return mls.select(
+    {
+      ...STREET,
+      listingKey: listings.listingKey,
+      address: sql<string>`${listings.address}`,
+      houseNumber: listings.houseNumber,
+      unit: listings.unit,
+      parcelNumber: sql<null>`null`,
+      lat: given(listings.lat),
+      lng: given(listings.lng),
+    },
+    inArray(listings.streetKey, streetKeys),
+    houseNumber === undefined ? undefined : eq(listings.houseNumber, houseNumber),
+  );
+}
+
+/** The listings and address points on these streets. */
+export async function housesOn(mls: Mls, streetKeys: string[]): Promise<House[]> {
+  const { houseNumber, address, lat, lng } = addressPoints;
+  const points = await mls.db
+    .select({ ...POINT_STREET, houseNumber, address, lat, lng })
+    .from(addressPoints)
+    .where(mls.owns(addressPoints, inArray(addressPoints.streetKey, streetKeys)));
+  const unlisted = { listingKey: null, subdivision: null, unit: null, parcelNumber: null };
+  return [...(await listedOn(mls, streetKeys)), ...points.map((point) => ({ ...point, ...unlisted }))];
+}
+
+export const isAnchor = (house: House): house is House & Anchor => pointOf(house) !== null;

@@ -1,0 +1,54 @@
+import { addMonths } from '@mls/core/calendar';
+import { LARGE_SIZE_GAP, milesApart, RADIUS_MILES, WEIGHTS } from '@mls/core/comps';
+import type { Competitor, CompSearch } from '@mls/core/contracts';
+import { pointOf } from '@mls/core/geo';
+import { and, between, eq, gt, inArray, notInArray, sql } from 'drizzle-orm';
+import { milesFrom } from '../listings/criteria-sql';
+import type { Mls } from '../listings/mls';
+import { listings } from '../listings/schema';
+import { comparedColumns } from './compared';
+import type { PricedHome } from './formula';
+import { around, inAreaOf } from './sales';
+
+const STATUSES = ['active', 'pending', 'expired'] as const;
+const SHOWN_OF_EACH = 4;
+const EXPIRED_WITHIN_MONTHS = 6;
+
+/** The listings of the subject's type and about its size, in the area that its comps came from. */
+export async function competitionOf(mls: Mls, subject: PricedHome, search: CompSearch): Promise<Competitor[]> {
+  const { listingKey, status, propertyType, listPrice, livingSqft, beds, offMarketDate, listDate } = listings;
+  const center = pointOf(subject);
+  const miles = search.radiusMiles ?? RADIUS_MILES;
+  const nearby = center
+    ? and(around(center, miles), sql`${milesFrom(center)} <= ${miles}`)
+    : inAreaOf(subject, search.area ?? 'zip');
+  if (!nearby) return [];
+
+  const sizeGap = sql`abs(${livingSqft} / ${subject.livingSqft}::float8 - 1)`;
+  const unlikeness = sql`${100 * WEIGHTS.sqft}::float8 * ${sizeGap}
+    + ${WEIGHTS.beds}::float8 * coalesce(abs(${beds} - ${subject.beds}::integer), 0)
+    + ${WEIGHTS.distance}::float8 * ${center ? milesFrom(center) : sql`0`}`;
+  const ended = sql`coalesce(${offMarketDate}, ${listDate})`;
+  const similar = mls.from(
+    inArray(status, STATUSES),
+    eq(propertyType, subject.propertyType),
+    nearby,
+    gt(listPrice, 0),
+    sql`${sizeGap} <= ${LARGE_SIZE_GAP}`,
+    sql`(${status} <> 'expired' or ${between(ended, addMonths(mls.today, -EXPIRED_WITHIN_MONTHS), mls.today)})`,
+    sql`(${listDate} > ${mls.today}::date) is not true`,
+    notInArray(listingKey, subject.ownSales),
+  );
+  const best = sql`select key from (
+      select ${listingKey} as key, row_number() over (partition by ${status} order by ${unlikeness}, ${listingKey}) as place
+      ${similar}
+    ) ranked where place <= ${SHOWN_OF_EACH}`;
+
+  const rows = await mls
+    .select(comparedColumns(mls.today), sql`${listingKey} = any(array(${best}))`)
+    .orderBy(listPrice, listingKey);
+  return STATUSES.flatMap((wanted) => rows.filter((row) => row.status === wanted)).map((row) => ({
+    ...row,
+    distanceMi: milesApart(subject, row),
+  }));
+}

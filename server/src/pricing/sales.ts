@@ -1,0 +1,73 @@
+import type { Sale, SaleSource } from '@mls/core/comps';
+import type { HomePlace, Period, Point, PropertyType } from '@mls/core/contracts';
+import { boxAround } from '@mls/core/geo';
+import { and, between, eq, inArray, isNull, or, sql } from 'drizzle-orm';
+import { cellOf, cellsAround } from '../listings/cells';
+import type { Condition, Mls } from '../listings/mls';
+import { listings } from '../listings/schema';
+import { onlyRow } from '../platform/database';
+
+const SALE = {
+  listingKey: listings.listingKey,
+  closeDate: listings.closeDate,
+  closePrice: listings.closePrice,
+  livingSqft: listings.livingSqft,
+  beds: listings.beds,
+  bathsTotal: listings.bathsTotal,
+  yearBuilt: listings.yearBuilt,
+  conditionScore: listings.conditionScore,
+  lat: listings.lat,
+  lng: listings.lng,
+  houseNumber: listings.houseNumber,
+  streetKey: listings.streetKey,
+  unit: listings.unit,
+  parcelNumber: listings.parcelNumber,
+  zip: listings.zip,
+  modifiedAt: sql`1000 * date_part('epoch', ${listings.modifiedAt})`,
+} satisfies Record<Exclude<keyof Sale, 'city'>, unknown>;
+
+const FIELDS = Object.keys(SALE) as (keyof typeof SALE)[];
+
+/** A mile may hold thousands of sales, and they arrive several times faster as a few arrays than as rows. */
+export async function salesWhere(mls: Mls, ...conditions: Condition[]) {
+  const arrays = Object.fromEntries(FIELDS.map((field) => [field, sql<unknown[] | null>`to_json(array_agg(${SALE[field]}))`]));
+  const columns = onlyRow(await mls.select(arrays, eq(listings.status, 'closed'), ...conditions));
+  return (columns.listingKey ?? []).map((_, index) => {
+    const sale: Record<string, unknown> = {};
+    for (const field of FIELDS) sale[field] = columns[field]?.[index];
+    return sale as unknown as Sale;
+  });
+}
+
+/** The square around a circle, in the terms of the index that serves it. */
+export function around(center: Point, miles: number) {
+  const { south, north, west, east } = boxAround(center, miles);
+  return and(
+    inArray(cellOf(listings), cellsAround(center, miles)),
+    between(listings.lat, south, north),
+    between(listings.lng, west, east),
+  );
+}
+
+/** Undefined where the home has no such area. Subdivisions of one name recur from town to town. */
+export function inAreaOf({ subdivision, zip, city }: HomePlace, area: 'subdivision' | 'zip') {
+  const inZip = zip === null ? undefined : eq(listings.zip, zip);
+  if (area === 'zip') return inZip;
+  const inTown = or(inZip, city === null ? undefined : eq(listings.city, city));
+  return subdivision === null ? undefined : and(eq(listings.subdivision, subdivision), inTown);
+}
+
+export function saleSource(mls: Mls, subject: HomePlace & { propertyType: PropertyType }, period: Period): SaleSource {
+  const comparable = and(
+    eq(listings.propertyType, subject.propertyType),
+    between(listings.closeDate, period.from, period.to),
+  );
+  return {
+    around: (center, miles) => salesWhere(mls, comparable, around(center, miles)),
+    async inArea(area) {
+      const within = inAreaOf(subject, area);
+      const unmeasured = subject.lat === null ? undefined : isNull(cellOf(listings));
+      return within ? salesWhere(mls, comparable, within, unmeasured) : null;
+    },
+  };
+}
