@@ -1,4 +1,4 @@
-import { type Anchor, placeOnStreet } from '@mls/core/addresses';
+import { type Anchor, type HomeIdentity, placeOnStreet } from '@mls/core/addresses';
 import { eq, inArray, isNotNull, isNull, or, sql } from 'drizzle-orm';
 import type { Condition, Mls } from '../listings/mls';
 import { listings } from '../listings/schema';
@@ -46,4 +46,10 @@ export async function placeListings(mls: Mls, { afresh = false } = {}) {
   const keys = streets.map(({ key }) => key);
   for (let start = 0; start < keys.length; start += STREETS_AT_ONCE)
     await placeOn(mls, keys.slice(start, start + STREETS_AT_ONCE), unplaced);
+}
+
+/** The same for one address that is not stored. */
+export async function placeAddress(mls: Mls, home: HomeIdentity) {
+  if (home.streetKey === null) return null;
+  return placeOnStreet(home, (await housesOn(mls, [home.streetKey])).filter(isAnchor))?.point ?? null;
 }

@@ -1,0 +1,95 @@
+import type { AddressCandidate, CompsQuery, SubjectFacts } from '@mls/core/contracts';
+import { escapeMarkdown, joinWords } from '@mls/core/format';
+import { randomUUID } from 'node:crypto';
+import { findHome, type Home, listCandidates } from '../addresses';
+import type { Answer, Answerer } from '../assistant/answer';
+import type { Turn } from '../conversations/responder';
+import { type Context, priced, rank } from './ranking';
+import type { Choices } from './schema';
+import { cardOf, insertCompSet } from './store';
+import { knownFacts } from './subject';
+import {
+  estimateSentence,
+  LAND_REFUSAL,
+  nothingFound,
+  paragraphs,
+  rangeSentence,
+  subjectSentence,
+  warningList,
+} from './wording';
+
+export const contextOf = ({ services, agent, conversationId }: Turn): Context => ({
+  services,
+  mls: agent.mls,
+  conversationId,
+});
+
+/** Each reply's card is a set of its own. */
+export const newSetOn = ({ messageId, conversationId }: Turn) => ({
+  id: randomUUID(),
+  messageId,
+  conversationId,
+  version: 1,
+});
+
+function askForFacts(home: Home, facts: SubjectFacts, candidates: AddressCandidate[]): Answer {
+  const known = knownFacts(home.record, facts);
+  const wanted = [
+    !known.propertyType && { question: 'is it a house, condo or townhouse', example: 'house' },
+    !known.livingSqft && { question: 'what is its living area', example: '1,850 sq ft' },
+  ].filter((fact) => fact !== false);
+  const example = [
+    ...wanted.map((fact) => fact.example),
+    ...(known.beds === null ? ['3/2'] : []),
+    ...(known.yearBuilt === null ? ['built 1998'] : []),
+  ];
+  const label = escapeMarkdown(home.label);
+  const opening = home.record ? `The MLS record of ${label} is incomplete.` : `This MLS has never listed ${label}.`;
+  const question = `To price it: ${joinWords(wanted.map((fact) => fact.question))}? For example, “${example.join(', ')}”.`;
+  const others = candidates.length > 0 && `Or did you mean one of these?\n\n${listCandidates(candidates)}`;
+  return { outcome: 'clarify', text: paragraphs(`${opening} ${question}`, others), candidates };
+}
+
+/** Ranks and saves a comp set for a home. Where there is one, it is the answer's only card. */
+export async function pullComps(
+  turn: Turn,
+  home: Home,
+  facts: SubjectFacts = {},
+  alternatives: AddressCandidate[] = [],
+): Promise<Answer> {
+  if (knownFacts(home.record, facts).propertyType === 'land') return { outcome: 'unsupported', text: LAND_REFUSAL };
+  const { mls } = turn.agent;
+  const choices: Choices = {
+    home: home.record ? { listingKey: home.record.listingKey } : home,
+    facts,
+    pin: null,
+    added: [],
+    toggled: [],
+  };
+  const ranking = await rank(contextOf(turn), home, choices);
+  if (!ranking) return askForFacts(home, facts, alternatives);
+
+  const label = escapeMarkdown(home.label);
+  if (ranking.search.radiusMiles === null && ranking.search.area === null)
+    return { outcome: 'clarify', text: `I could not place ${label}, and have no subdivision or ZIP to search instead.` };
+  if (ranking.comps.length === 0)
+    return { outcome: 'noResults', text: `There are no comps for ${label}. ${nothingFound(ranking)}` };
+
+  const unpriced = { ...newSetOn(turn), ...ranking, adjustments: [], improvements: [], recommendedPrice: null };
+  const compSet = await priced(mls, unpriced, choices);
+  await insertCompSet(mls.db, { compSet, choices });
+  const card = cardOf({ compSet, choices });
+  const text = paragraphs(
+    rangeSentence(compSet),
+    estimateSentence(compSet),
+    subjectSentence(compSet),
+    warningList(compSet.warnings),
+  );
+  return { outcome: 'answered', text, cards: [card], query: card.queryParams };
+}
+
+export const answerComps: Answerer<CompsQuery> = async (query, turn) => {
+  const finding = await findHome(turn.agent.mls, query.home);
+  if (finding.kind === 'unclear') return finding.answer;
+  return pullComps(turn, finding.home, query.facts, finding.alternatives);
+};

@@ -1,0 +1,65 @@
+import { lastMonths } from '@mls/core/calendar';
+import { LOOK_BACK_MONTHS, suggestedRange, warningsOf } from '@mls/core/comps';
+import type { CompSet } from '@mls/core/contracts';
+import { type Home, keyOf } from '../addresses';
+import { loadEstimator } from '../estimates';
+import type { Mls } from '../listings/mls';
+import type { Services } from '../platform/services';
+import { priceNotice } from '../reports/notices';
+import { competitionOf } from './competition';
+import { formulaComps } from './formula';
+import type { Choices } from './schema';
+import { subjectOf } from './subject';
+
+export interface Context {
+  services: Services;
+  mls: Mls;
+  conversationId: string;
+}
+
+/** The part of a comp set that comes from the MLS. Null while the subject lacks a fact that the formula needs. */
+export async function rank({ services, mls, conversationId }: Context, home: Home, choices: Choices) {
+  const subjectKey = keyOf(home);
+  const subject = subjectOf(home, choices, { condition: null, photos: [] }, mls.today);
+  if (!subject) return null;
+
+  const priced = { ...home, ...subject, ownSales: home.history.map(({ listingKey }) => listingKey) };
+  const { comps, search } = await formulaComps(mls, priced, lastMonths(LOOK_BACK_MONTHS, mls.today), {
+    added: choices.added,
+  });
+  return {
+    asOf: mls.today,
+    dataDate: mls.dataDate,
+    invented: mls.row.invented,
+    subjectAddress: home.label,
+    subjectListingKey: home.record?.listingKey ?? null,
+    subjectKey,
+    subject,
+    search,
+    comps,
+    competition: await competitionOf(mls, priced, search),
+    notice: await priceNotice(mls.db, subject.state ?? comps[0]?.state ?? null),
+  } satisfies Partial<CompSet>;
+}
+
+export type Ranking = NonNullable<Awaited<ReturnType<typeof rank>>>;
+
+export type Unpriced = Omit<CompSet, keyof ReturnType<typeof suggestedRange> | 'estimate' | 'warnings'>;
+
+/** Applies the agent's inclusions, and works out every figure that follows from them. */
+export async function priced(mls: Mls, set: Unpriced, { toggled }: Choices): Promise<CompSet> {
+  const comps = set.comps.map((comp) => ({
+    ...comp,
+    included: toggled.find(({ listingKey }) => listingKey === comp.listingKey)?.included ?? comp.included,
+  }));
+  const range = suggestedRange(comps);
+  const estimate = (await loadEstimator(mls)).estimate({
+    subject: set.subject,
+    comps,
+    ownSales: set.subject.history.map(({ listingKey }) => listingKey),
+    adjustment: set.adjustments.reduce((sum, { amount }) => sum + amount, 0),
+    suggestedPrice: range.suggestedPrice,
+    today: set.asOf,
+  });
+  return { ...set, comps, ...range, estimate, warnings: warningsOf({ ...set, comps }) };
+}
