@@ -15,6 +15,7 @@ import { photoFileRoutes, photoRoutes } from './photos/routes';
 import type { Http, Routes } from './platform/http/routes';
 import { createHttp } from './platform/http/server';
 import type { Services } from './platform/services';
+import { compSetRoutes } from './pricing/routes';
 
 /** What the demo adds to a real server. */
 export interface Extras {
@@ -57,6 +58,7 @@ export async function buildApp(services: Services, extras: Extras = {}): Promise
     conversationRoutes,
     messageRoutes(respond),
     listingRoutes,
+    compSetRoutes,
     marketRoutes,
     photoRoutes,
   ]);

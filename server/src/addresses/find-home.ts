@@ -47,7 +47,10 @@ async function findByNumber(mls: Mls, text: string) {
   const records = await listingsNumbered(mls, text);
   const homes = onePerHome(records.map((record) => ({ ...identityOf(record), record })));
   if (homes.length <= 1) return homes[0] && settled(await homeOfRecord(mls, homes[0].record));
-  const candidates = homes.map(({ record }) => ({ listingKey: record.listingKey, label: formatAddress(record) }));
+  const candidates = homes.map(({ record }) => ({
+    listingKey: record.listingKey,
+    label: formatAddress(record),
+  }));
   return unclear('More than one home has that MLS number. Which do you mean?', candidates);
 }
 
@@ -65,7 +68,10 @@ async function chooseListed(mls: Mls, matches: StreetMatch<House>[]) {
   if (first) return unclear('More than one home has that address. Which do you mean?', candidatesOf(inUnit));
   if (matches.length === 0 || matches.some(({ unit }) => unit !== null)) return undefined;
   const units = candidatesOf(matches.map(({ known }) => known));
-  return unclear('Which unit is it? The MLS has listed these, or you can give the address with another.', units);
+  return unclear(
+    'Which unit is it? The MLS has listed these, or you can give the address with another.',
+    units,
+  );
 }
 
 /** One for each street and town. */
@@ -97,7 +103,10 @@ function homeInZip(typed: TypedAddress, streets: KnownStreet[]) {
   const division = town && likelyDivision(typed, town);
   if (!division) return null;
   const { houseNumber } = typed;
-  return unlistedHome({ ...town, houseNumber, streetKey: streetKeyOf(division.street), unit: division.unit }, []);
+  return unlistedHome(
+    { ...town, houseNumber, streetKey: streetKeyOf(division.street), unit: division.unit },
+    [],
+  );
 }
 
 async function findUnlisted(
@@ -126,7 +135,10 @@ async function findUnlisted(
   const unplaced = fitting.length === 0 && homeInZip(typed, (await streetDirectory(mls)).streets);
   if (unplaced) return settled(unplaced, candidates.slice(0, MOST_CANDIDATES));
   if (candidates.length === 0) return undefined;
-  return unclear('I could not find that address. If it is none of these, give it again with its ZIP.', candidates);
+  return unclear(
+    'I could not find that address. If it is none of these, give it again with its ZIP.',
+    candidates,
+  );
 }
 
 async function findByAddress(mls: Mls, text: string) {

@@ -9,8 +9,7 @@ export const MOST_CANDIDATES = 5;
 
 export type Finding =
   /** For a home that was never listed, `alternatives` are listed homes that a slip may have meant. */
-  | { kind: 'found'; home: Home; alternatives: AddressCandidate[] }
-  | { kind: 'unclear'; answer: Answer };
+  { kind: 'found'; home: Home; alternatives: AddressCandidate[] } | { kind: 'unclear'; answer: Answer };
 
 export const settled = (home: Home, alternatives: AddressCandidate[] = []): Finding => ({
   kind: 'found',

@@ -74,7 +74,9 @@ function homeWith(record: Listing, history: Listing[]): Home {
     label: formatAddress(record),
     placement: pointOf(record) ? placement : 'none',
     record,
-    history: history.some(({ listingKey }) => listingKey === record.listingKey) ? history : [record, ...history],
+    history: history.some(({ listingKey }) => listingKey === record.listingKey)
+      ? history
+      : [record, ...history],
   };
 }
 

@@ -11,10 +11,15 @@ const STREETS_AT_ONCE = 40;
 
 async function placeOn(mls: Mls, streetKeys: string[], unplaced: Condition) {
   const anchors = new Map<string | null, Anchor[]>(streetKeys.map((key) => [key, []]));
-  for (const house of await housesOn(mls, streetKeys)) if (isAnchor(house)) anchors.get(house.streetKey)?.push(house);
+  for (const house of await housesOn(mls, streetKeys))
+    if (isAnchor(house)) anchors.get(house.streetKey)?.push(house);
 
   const { listingKey, streetKey, houseNumber, city, zip } = listings;
-  const homes = await mls.select({ listingKey, streetKey, houseNumber, city, zip }, inArray(streetKey, streetKeys), unplaced);
+  const homes = await mls.select(
+    { listingKey, streetKey, houseNumber, city, zip },
+    inArray(streetKey, streetKeys),
+    unplaced,
+  );
   const points = homes.flatMap((home) => {
     const placed = placeOnStreet(home, anchors.get(home.streetKey) ?? []);
     return placed ? [{ key: home.listingKey, ...placed.point }] : [];

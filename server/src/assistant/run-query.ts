@@ -1,6 +1,7 @@
 import type { Query } from '@mls/core/contracts';
 import type { Turn } from '../conversations/responder';
 import { answerProduction, answerStats } from '../market';
+import { answerComps, answerCompsEdit } from '../pricing';
 import type { Answer } from './answer';
 import { answerSearch } from './answers/search';
 
@@ -18,10 +19,10 @@ export function runQuery(query: Query, turn: Turn): Promise<Answer> {
       return answerProduction(query, turn);
 
     case 'comps':
-      return pending(turn);
+      return answerComps(query, turn);
 
     case 'compsEdit':
-      return pending(turn);
+      return answerCompsEdit(query, turn);
 
     case 'review':
       return pending(turn);

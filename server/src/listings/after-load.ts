@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { expireDepartedMembers } from '../accounts/membership';
+import { placeListings } from '../addresses';
 import { requestRefit } from '../estimates';
 import { vacuum } from '../platform/database';
 import type { Services } from '../platform/services';
@@ -12,8 +13,10 @@ import { listings, mlses } from './schema';
 export async function afterDataLoad(services: Services, mlsId: string) {
   const { db } = services;
   await vacuum(db, listings);
+  const mls = await Mls.open(db, mlsId);
+  await placeListings(mls);
   await expireDepartedMembers(db, mlsId);
-  await rebuildDirectory(await Mls.open(db, mlsId));
+  await rebuildDirectory(mls);
   await db.update(mlses).set({ dataVersion: randomUUID() }).where(eq(mlses.id, mlsId));
   await requestRefit(services, mlsId);
   await services.photos.requestScoring(mlsId);

@@ -15,6 +15,7 @@ export async function placeCriteria(mls: Mls, { near, ...criteria }: Criteria): 
 
   const candidates = finding.kind === 'found' ? finding.alternatives : (finding.answer.candidates ?? []);
   const labels = candidates.map(({ label }) => `“${label}”`);
-  const advice = labels.length > 0 ? `Ask again with ${joinWords(labels, 'or')}.` : 'Try a city or ZIP instead.';
+  const advice =
+    labels.length > 0 ? `Ask again with ${joinWords(labels, 'or')}.` : 'Try a city or ZIP instead.';
   throw new AppError('notFound', `I could not place ${near.address}. ${advice}`);
 }

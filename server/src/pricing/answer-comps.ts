@@ -44,7 +44,9 @@ function askForFacts(home: Home, facts: SubjectFacts, candidates: AddressCandida
     ...(known.yearBuilt === null ? ['built 1998'] : []),
   ];
   const label = escapeMarkdown(home.label);
-  const opening = home.record ? `The MLS record of ${label} is incomplete.` : `This MLS has never listed ${label}.`;
+  const opening = home.record
+    ? `The MLS record of ${label} is incomplete.`
+    : `This MLS has never listed ${label}.`;
   const question = `To price it: ${joinWords(wanted.map((fact) => fact.question))}? For example, “${example.join(', ')}”.`;
   const others = candidates.length > 0 && `Or did you mean one of these?\n\n${listCandidates(candidates)}`;
   return { outcome: 'clarify', text: paragraphs(`${opening} ${question}`, others), candidates };
@@ -57,7 +59,8 @@ export async function pullComps(
   facts: SubjectFacts = {},
   alternatives: AddressCandidate[] = [],
 ): Promise<Answer> {
-  if (knownFacts(home.record, facts).propertyType === 'land') return { outcome: 'unsupported', text: LAND_REFUSAL };
+  if (knownFacts(home.record, facts).propertyType === 'land')
+    return { outcome: 'unsupported', text: LAND_REFUSAL };
   const { mls } = turn.agent;
   const choices: Choices = {
     home: home.record ? { listingKey: home.record.listingKey } : home,
@@ -71,11 +74,20 @@ export async function pullComps(
 
   const label = escapeMarkdown(home.label);
   if (ranking.search.radiusMiles === null && ranking.search.area === null)
-    return { outcome: 'clarify', text: `I could not place ${label}, and have no subdivision or ZIP to search instead.` };
+    return {
+      outcome: 'clarify',
+      text: `I could not place ${label}, and have no subdivision or ZIP to search instead.`,
+    };
   if (ranking.comps.length === 0)
     return { outcome: 'noResults', text: `There are no comps for ${label}. ${nothingFound(ranking)}` };
 
-  const unpriced = { ...newSetOn(turn), ...ranking, adjustments: [], improvements: [], recommendedPrice: null };
+  const unpriced = {
+    ...newSetOn(turn),
+    ...ranking,
+    adjustments: [],
+    improvements: [],
+    recommendedPrice: null,
+  };
   const compSet = await priced(mls, unpriced, choices);
   await insertCompSet(mls.db, { compSet, choices });
   const card = cardOf({ compSet, choices });

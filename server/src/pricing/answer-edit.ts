@@ -62,14 +62,16 @@ function whatChanged(change: Change, before: CompSet, after: CompSet) {
   const added = after.comps.filter(
     (comp) => comp.added && !before.comps.some(({ listingKey }) => listingKey === comp.listingKey),
   );
-  const named = (verb: string, comps: Comp[]) => comps.length > 0 && `${verb} ${escapeMarkdown(streetsOf(comps))}.`;
+  const named = (verb: string, comps: Comp[]) =>
+    comps.length > 0 && `${verb} ${escapeMarkdown(streetsOf(comps))}.`;
   const { addAdjustment, recommendedPrice } = change;
   return [
     named('Excluded', toggled(false)),
     named('Included', toggled(true)),
     named('Added', added),
     change.facts && subjectSentence(after),
-    addAdjustment && `Your adjustment of ${formatSignedMoney(addAdjustment.amount)} moves the estimate, not the range.`,
+    addAdjustment &&
+      `Your adjustment of ${formatSignedMoney(addAdjustment.amount)} moves the estimate, not the range.`,
     recommendedPrice && `Your recommended price is **${formatMoney(recommendedPrice)}**.`,
   ]
     .filter(Boolean)
@@ -91,7 +93,8 @@ export const answerCompsEdit: Answerer<CompsEditQuery> = async (query, turn) => 
   }
 
   const before = await latestCompSet(db, turn.conversationId);
-  if (!before) return { outcome: 'clarify', text: 'There are no comps in this chat yet. Which address shall I price?' };
+  if (!before)
+    return { outcome: 'clarify', text: 'There are no comps in this chat yet. Which address shall I price?' };
 
   const change = changeOf(query, before.compSet);
   const { compSet: changed, choices } = await applyChange(contextOf(turn), before, change);

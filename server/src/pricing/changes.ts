@@ -45,7 +45,8 @@ function whyNoComp(listing: Listing, home: Home, mls: Mls) {
   if (listing.listingKey === home.record?.listingKey || isSameHome(home, identityOf(listing)))
     return 'is the subject’s own, so it is history and not a comp';
   if (listing.propertyType === 'lease') return 'is a lease, not a sale';
-  if (listing.status !== 'closed') return `is ${STATUS_LABELS[listing.status].toLowerCase()}, not a closed sale`;
+  if (listing.status !== 'closed')
+    return `is ${STATUS_LABELS[listing.status].toLowerCase()}, not a closed sale`;
   if (!listing.closePrice) return 'has no sold price';
   if (!listing.livingSqft) return 'has no living area to adjust by';
   if (!listing.closeDate) return 'has no close date';
@@ -81,7 +82,8 @@ function choicesAfter(choices: Choices, change: Change, added: string[]): Choice
 function opinionAfter(set: CompSet, change: Change) {
   const adjustments = set.adjustments.filter(({ id }) => id !== change.removeAdjustment);
   if (change.addAdjustment) adjustments.push({ id: randomUUID(), ...change.addAdjustment });
-  if (adjustments.length > MAX_ADJUSTMENTS) throw refusal(`A comp set holds at most ${MAX_ADJUSTMENTS} adjustments.`);
+  if (adjustments.length > MAX_ADJUSTMENTS)
+    throw refusal(`A comp set holds at most ${MAX_ADJUSTMENTS} adjustments.`);
   const total = adjustments.reduce((sum, { amount }) => sum + amount, 0);
   if (change.addAdjustment && set.comps.every(({ adjustedPrice }) => adjustedPrice + total <= 0))
     throw refusal('That adjustment would take the price below zero.');
@@ -89,8 +91,10 @@ function opinionAfter(set: CompSet, change: Change) {
   const improvements = [...new Set([...set.improvements, ...(change.improvements ?? [])])].filter(
     (improvement) => improvement !== change.removeImprovement,
   );
-  if (improvements.length > MOST_IMPROVEMENTS) throw refusal(`A comp set holds at most ${MOST_IMPROVEMENTS} improvements.`);
-  const recommendedPrice = change.recommendedPrice === undefined ? set.recommendedPrice : change.recommendedPrice;
+  if (improvements.length > MOST_IMPROVEMENTS)
+    throw refusal(`A comp set holds at most ${MOST_IMPROVEMENTS} improvements.`);
+  const recommendedPrice =
+    change.recommendedPrice === undefined ? set.recommendedPrice : change.recommendedPrice;
   return { adjustments, improvements, recommendedPrice };
 }
 
@@ -100,7 +104,8 @@ async function rankAgain(context: Context, earlier: Choices, change: Change) {
   const added = [];
   for (const mlsNumber of change.addSales ?? []) added.push(await saleToAdd(mls, mlsNumber, home));
   const choices = choicesAfter(earlier, change, added);
-  if (choices.added.length > MAX_COMPS - COMPS_SHOWN) throw refusal(`A comp set holds at most ${MAX_COMPS} comps.`);
+  if (choices.added.length > MAX_COMPS - COMPS_SHOWN)
+    throw refusal(`A comp set holds at most ${MAX_COMPS} comps.`);
   if (choices.facts.propertyType === 'land') throw refusal(LAND_REFUSAL);
 
   const ranking = await rank(context, home, choices);
@@ -118,9 +123,14 @@ export async function applyChange(context: Context, draft: Draft, change: Change
     );
   const opinion = opinionAfter(draft.compSet, change);
   const { facts, resetFacts, pin, addSales, removeSale, refresh } = change;
-  const reranks = [facts, resetFacts, pin, addSales?.[0], removeSale, refresh].some((part) => part !== undefined);
+  const reranks = [facts, resetFacts, pin, addSales?.[0], removeSale, refresh].some(
+    (part) => part !== undefined,
+  );
   const { ranking, choices } = reranks
     ? await rankAgain(context, draft.choices, change)
     : { ranking: null, choices: choicesAfter(draft.choices, change, []) };
-  return { choices, compSet: await priced(context.mls, { ...draft.compSet, ...ranking, ...opinion }, choices) };
+  return {
+    choices,
+    compSet: await priced(context.mls, { ...draft.compSet, ...ranking, ...opinion }, choices),
+  };
 }

@@ -15,7 +15,11 @@ const SHOWN_OF_EACH = 4;
 const EXPIRED_WITHIN_MONTHS = 6;
 
 /** The listings of the subject's type and about its size, in the area that its comps came from. */
-export async function competitionOf(mls: Mls, subject: PricedHome, search: CompSearch): Promise<Competitor[]> {
+export async function competitionOf(
+  mls: Mls,
+  subject: PricedHome,
+  search: CompSearch,
+): Promise<Competitor[]> {
   const { listingKey, status, propertyType, listPrice, livingSqft, beds, offMarketDate, listDate } = listings;
   const center = pointOf(subject);
   const miles = search.radiusMiles ?? RADIUS_MILES;

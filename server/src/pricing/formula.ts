@@ -47,7 +47,12 @@ async function addedCandidates(mls: Mls, subject: PricedHome, keys: string[], fo
 }
 
 /** The formula's comps for a home, from sales closed in `period`, in rank order. */
-export async function formulaComps(mls: Mls, subject: PricedHome, period: Period, { added = [], grade }: Options = {}) {
+export async function formulaComps(
+  mls: Mls,
+  subject: PricedHome,
+  period: Period,
+  { added = [], grade }: Options = {},
+) {
   const { candidates, search } = await findCandidates(subject, period, saleSource(mls, subject, period));
   const extra = await addedCandidates(mls, subject, added, candidates);
 

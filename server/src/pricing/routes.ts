@@ -21,7 +21,11 @@ async function editCompSet(services: Services, agent: Agent, id: string, change:
   for (let tries = 0; tries < MOST_TRIES; tries++) {
     const current = await requireCompSet(services.db, agent, id);
     const { conversationId, version } = current.compSet;
-    const { compSet, choices } = await applyChange({ services, mls: agent.mls, conversationId }, current, change);
+    const { compSet, choices } = await applyChange(
+      { services, mls: agent.mls, conversationId },
+      current,
+      change,
+    );
     const next = { ...compSet, version: version + 1 };
     if (await saveNextVersion(services.db, { compSet: next, choices })) return next;
   }

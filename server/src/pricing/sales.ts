@@ -30,7 +30,9 @@ const FIELDS = Object.keys(SALE) as (keyof typeof SALE)[];
 
 /** A mile may hold thousands of sales, and they arrive several times faster as a few arrays than as rows. */
 export async function salesWhere(mls: Mls, ...conditions: Condition[]) {
-  const arrays = Object.fromEntries(FIELDS.map((field) => [field, sql<unknown[] | null>`to_json(array_agg(${SALE[field]}))`]));
+  const arrays = Object.fromEntries(
+    FIELDS.map((field) => [field, sql<unknown[] | null>`to_json(array_agg(${SALE[field]}))`]),
+  );
   const columns = onlyRow(await mls.select(arrays, eq(listings.status, 'closed'), ...conditions));
   return (columns.listingKey ?? []).map((_, index) => {
     const sale: Record<string, unknown> = {};
@@ -57,7 +59,11 @@ export function inAreaOf({ subdivision, zip, city }: HomePlace, area: 'subdivisi
   return subdivision === null ? undefined : and(eq(listings.subdivision, subdivision), inTown);
 }
 
-export function saleSource(mls: Mls, subject: HomePlace & { propertyType: PropertyType }, period: Period): SaleSource {
+export function saleSource(
+  mls: Mls,
+  subject: HomePlace & { propertyType: PropertyType },
+  period: Period,
+): SaleSource {
   const comparable = and(
     eq(listings.propertyType, subject.propertyType),
     between(listings.closeDate, period.from, period.to),

@@ -65,7 +65,8 @@ export const saveNextVersion = (db: Database, draft: Draft) =>
       .for('no key update');
     const { cards, status } = found(message, 'comp set');
     // The end of the reply would write its own card over this one.
-    if (status === 'streaming') throw new AppError('conflict', 'This reply is still being written. Try again.');
+    if (status === 'streaming')
+      throw new AppError('conflict', 'This reply is still being written. Try again.');
 
     const saved = await tx
       .update(compSets)
@@ -73,7 +74,9 @@ export const saveNextVersion = (db: Database, draft: Draft) =>
       .where(and(eq(compSets.id, id), eq(compSets.version, version - 1)))
       .returning({ id: compSets.id });
     if (saved.length === 0) return false;
-    const updated = cards.map((card) => (card.type === 'comps' && card.data.compSet.id === id ? cardOf(draft) : card));
+    const updated = cards.map((card) =>
+      card.type === 'comps' && card.data.compSet.id === id ? cardOf(draft) : card,
+    );
     await saveCards(tx, messageId, updated);
     return true;
   });

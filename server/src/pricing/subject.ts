@@ -55,7 +55,8 @@ export function subjectOf(
   const { propertyType, livingSqft, ...others } = knownFacts(record, facts);
   if (!propertyType || !livingSqft) return null;
   const recorded = record ? factsOf(record) : {};
-  const ownPhoto = uploads.photos.find(({ room }) => room === 'exterior') ?? uploads.photos.find(({ room }) => room);
+  const ownPhoto =
+    uploads.photos.find(({ room }) => room === 'exterior') ?? uploads.photos.find(({ room }) => room);
 
   return {
     ...HomePlace.parse(home),

@@ -63,6 +63,7 @@ export function subjectSentence({ subject }: CompSet) {
   return `Priced as a ${TYPE_LABELS[subject.propertyType].one} (${formatSize(subject)}${built}), ${sourceOf(subject)}.`;
 }
 
-export const warningList = (warnings: CompSet['warnings']) => warnings.map(({ text }) => `- ${text}`).join('\n');
+export const warningList = (warnings: CompSet['warnings']) =>
+  warnings.map(({ text }) => `- ${text}`).join('\n');
 
 export const paragraphs = (...parts: (string | false)[]) => parts.filter(Boolean).join('\n\n');
