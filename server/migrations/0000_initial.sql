@@ -37,6 +37,19 @@ CREATE TABLE "verifications" (
 	"checked_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "address_points" (
+	"mls_id" text NOT NULL,
+	"source" text NOT NULL,
+	"street_key" text NOT NULL,
+	"house_number" text NOT NULL,
+	"address" text NOT NULL,
+	"city" text,
+	"state" text,
+	"zip" text,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "conversations" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -236,6 +249,15 @@ CREATE TABLE "secrets" (
 	"value" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "comp_sets" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"message_id" uuid NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"choices" json NOT NULL,
+	"comp_set" json NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "price_notices" (
 	"state" text PRIMARY KEY NOT NULL,
 	"text" text NOT NULL
@@ -244,6 +266,7 @@ CREATE TABLE "price_notices" (
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "verifications" ADD CONSTRAINT "verifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "verifications" ADD CONSTRAINT "verifications_mls_id_mlses_id_fk" FOREIGN KEY ("mls_id") REFERENCES "public"."mlses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "address_points" ADD CONSTRAINT "address_points_mls_id_mlses_id_fk" FOREIGN KEY ("mls_id") REFERENCES "public"."mlses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_mls_id_mlses_id_fk" FOREIGN KEY ("mls_id") REFERENCES "public"."mlses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_folder_id_folders_id_fk" FOREIGN KEY ("folder_id") REFERENCES "public"."folders"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -256,8 +279,11 @@ ALTER TABLE "members" ADD CONSTRAINT "members_mls_id_mlses_id_fk" FOREIGN KEY ("
 ALTER TABLE "offices" ADD CONSTRAINT "offices_mls_id_mlses_id_fk" FOREIGN KEY ("mls_id") REFERENCES "public"."mlses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listing_photos" ADD CONSTRAINT "listing_photos_listing" FOREIGN KEY ("mls_id","listing_key") REFERENCES "public"."listings"("mls_id","listing_key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subject_photos" ADD CONSTRAINT "subject_photos_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comp_sets" ADD CONSTRAINT "comp_sets_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comp_sets" ADD CONSTRAINT "comp_sets_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "verifications_by_user" ON "verifications" USING btree ("user_id","position");--> statement-breakpoint
+CREATE INDEX "address_points_by_address" ON "address_points" USING btree ("mls_id","street_key","house_number");--> statement-breakpoint
 CREATE INDEX "conversations_by_activity" ON "conversations" USING btree ("user_id","last_message_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "folders_by_name" ON "folders" USING btree ("user_id",lower("name"));--> statement-breakpoint
 CREATE INDEX "messages_in_order" ON "messages" USING btree ("conversation_id","position");--> statement-breakpoint
@@ -267,4 +293,6 @@ CREATE INDEX "listings_by_parcel" ON "listings" USING btree ("mls_id","parcel_nu
 CREATE INDEX "listings_by_cell" ON "listings" USING btree ("mls_id","status",((floor("lat" * 50) * 20000 + floor("lng" * 50))::integer),"property_type","close_date","lat","lng");--> statement-breakpoint
 CREATE INDEX "listings_by_number" ON "listings" USING btree ("mls_id",upper("mls_number"));--> statement-breakpoint
 CREATE INDEX "listing_photos_queue" ON "listing_photos" USING btree ("priority") WHERE "listing_photos"."due_at" is not null;--> statement-breakpoint
-CREATE UNIQUE INDEX "subject_photos_by_subject" ON "subject_photos" USING btree ("conversation_id","subject_key","digest");
+CREATE UNIQUE INDEX "subject_photos_by_subject" ON "subject_photos" USING btree ("conversation_id","subject_key","digest");--> statement-breakpoint
+CREATE INDEX "comp_sets_by_message" ON "comp_sets" USING btree ("message_id");--> statement-breakpoint
+CREATE INDEX "comp_sets_by_conversation" ON "comp_sets" USING btree ("conversation_id");
