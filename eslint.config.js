@@ -15,7 +15,11 @@ const forbid = (part, group, message) => ({
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', 'app/ios', 'app/android', 'test-results']),
   js.configs.recommended,
-  { files: ['app/**/*.{js,ts,tsx}'], extends: [expo] },
+  {
+    files: ['app/**/*.{js,ts,tsx}'],
+    extends: [expo],
+    settings: { 'import/resolver': { typescript: { project: 'app/tsconfig.json' } } },
+  },
   { files: ['**/*.{ts,tsx}'], extends: [typescript.configs.recommended] },
   {
     files: SOURCE,
