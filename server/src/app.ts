@@ -16,6 +16,7 @@ import type { Http, Routes } from './platform/http/routes';
 import { createHttp } from './platform/http/server';
 import type { Services } from './platform/services';
 import { compSetRoutes } from './pricing/routes';
+import { exportFileRoutes, exportRoutes, logoRoutes } from './reports/routes';
 
 /** What the demo adds to a real server. */
 export interface Extras {
@@ -48,6 +49,7 @@ export async function buildApp(services: Services, extras: Extras = {}): Promise
         () => about,
       ),
     photoFileRoutes,
+    exportFileRoutes,
     ...openRoutes,
   ]);
   await group(anyone, [signInRoutes]);
@@ -61,6 +63,8 @@ export async function buildApp(services: Services, extras: Extras = {}): Promise
     compSetRoutes,
     marketRoutes,
     photoRoutes,
+    exportRoutes,
+    logoRoutes,
   ]);
   return http;
 }

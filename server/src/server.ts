@@ -5,6 +5,7 @@ import { queuePhotosJob, scorePhotosJob } from './photos/jobs';
 import { AppError, codeOf } from './platform/errors';
 import type { Job } from './platform/jobs';
 import type { Services } from './platform/services';
+import { exportJob } from './reports/job';
 
 const JOBS: Job[] = [
   // One job a line.
@@ -13,6 +14,7 @@ const JOBS: Job[] = [
   refitJob,
   queuePhotosJob,
   scorePhotosJob,
+  exportJob,
 ];
 
 /** Listens and works the job queue. `stop` lets requests and replies under way finish. */

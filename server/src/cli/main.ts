@@ -6,6 +6,7 @@ import { addDemoCommand } from '../demo/commands';
 import { addMlsCommands } from '../feeds/commands';
 import { addPhotoCommands } from '../photos/commands';
 import { AppError, withoutParameters } from '../platform/errors';
+import { addNoticeCommands } from '../reports/commands';
 import { addServeCommand } from './serve';
 
 const program = new Command('mls-assistant')
@@ -18,6 +19,7 @@ addUserCommands(program);
 addMlsCommands(program);
 addBackupCommands(program);
 addPhotoCommands(program);
+addNoticeCommands(program);
 
 // A reader such as `head` may close the pipe early.
 process.stdout.on('error', () => process.exit());

@@ -21,7 +21,10 @@ const SUBJECT_PHOTOS = '/conversations/:id/subjects/:subjectKey/photos';
 /** The model may still be downloading. The app then asks again for the grade. */
 const GRADING_WAIT_MS = 10_000;
 
-async function readUpload(request: FastifyRequest) {
+export const acceptPhotos = (scope: Http) =>
+  scope.register(multipart, { limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 0 } });
+
+export async function readUpload(request: FastifyRequest) {
   try {
     const part = await request.file();
     if (part) return await part.toBuffer();
@@ -88,7 +91,7 @@ export const photoRoutes: Routes = (http, services) => {
   );
 
   void http.register(async (scope: Http) => {
-    await scope.register(multipart, { limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 0 } });
+    await acceptPhotos(scope);
     subjectRoutes(scope, services);
   });
 };

@@ -1,0 +1,91 @@
+import { formatDay } from '@mls/core/format';
+import { Document, Image, Page, Text, View } from '@react-pdf/renderer';
+import { type ComponentProps, type ReactNode, useContext } from 'react';
+import type { Letterhead } from '../content';
+import { EQUAL_HOUSING, EqualHousingLogo } from './equal-housing';
+import { Materials } from './materials';
+import { dotted, Inline, oneLine } from './parts';
+import { color, page, ruled, type } from './theme';
+
+const WIDEST_LOGO = 130;
+const INVENTED = 'Demo: the homes, prices and people in this document are invented.';
+
+interface Props {
+  letterhead: Letterhead;
+  children: ReactNode;
+}
+
+export function Report({ title, letterhead, children }: Props & { title: string }) {
+  const author = dotted(letterhead.agentName, letterhead.brokerageName);
+  return (
+    <Document title={title} author={author} creator="MLS Assistant" producer="MLS Assistant" language="en-US">
+      {children}
+    </Document>
+  );
+}
+
+function Footer({ letterhead, folio }: { letterhead: Letterhead; folio: string }) {
+  const { brokerageName, mlsName, dataDate, disclaimer, invented } = letterhead;
+  return (
+    <Inline gap={18} style={{ ...ruled.above, marginTop: 14, paddingTop: 8 }}>
+      <View style={{ flex: 1, gap: 2 }}>
+        <Text style={type.label}>{oneLine(brokerageName)}</Text>
+        <Text style={type.fine}>{oneLine(disclaimer)}</Text>
+        {invented && (
+          <Text style={[type.fine, { color: color.accentText, fontWeight: 500 }]}>{INVENTED}</Text>
+        )}
+        <Text style={type.fine}>{dotted(`${mlsName} data as of ${formatDay(dataDate)}`, folio)}</Text>
+      </View>
+      <EqualHousingLogo />
+    </Inline>
+  );
+}
+
+/** As many pages as the children fill, each with the footer. */
+export function Pages({ letterhead, children }: Props) {
+  const { fontFamily } = useContext(Materials);
+  const layout: ComponentProps<typeof Page>['layout'] = ({
+    children: flow,
+    pageNumber = 1,
+    totalPages = 1,
+  }) => (
+    <>
+      <View style={{ flexGrow: 1, flexBasis: 0 }}>{flow}</View>
+      <Footer letterhead={letterhead} folio={`Page ${pageNumber} of ${totalPages}`} />
+    </>
+  );
+  return (
+    <Page
+      size="LETTER"
+      layout={layout}
+      style={{ fontFamily, padding: page.margin, paddingTop: 42, paddingBottom: 28 }}
+    >
+      {children}
+    </Page>
+  );
+}
+
+/** No taller than the Equal Housing logo, and of no more area. */
+function logoSize({ width, height }: { width: number; height: number }) {
+  const sameArea = Math.sqrt((EQUAL_HOUSING.width * EQUAL_HOUSING.height) / (width * height));
+  const scale = Math.min(sameArea, EQUAL_HOUSING.height / height, WIDEST_LOGO / width);
+  return { width: width * scale, height: height * scale };
+}
+
+/** Who the document is from, what it is, and its date. */
+export function Masthead({ letterhead, kind }: { letterhead: Letterhead; kind: string }) {
+  const { agentName, brokerageName, licenseNumber, phone, email, logo, date } = letterhead;
+  return (
+    <Inline gap={12} style={{ alignItems: 'center', marginBottom: 16 }}>
+      {logo && <Image src={logo.url} cache={false} style={{ ...logoSize(logo), borderRadius: 3 }} />}
+      <View style={{ flex: 1 }}>
+        <Text style={type.strong}>{dotted(agentName, brokerageName)}</Text>
+        <Text style={type.caption}>{dotted(phone, email, licenseNumber && `License ${licenseNumber}`)}</Text>
+      </View>
+      <View style={{ alignItems: 'flex-end' }}>
+        <Text style={[type.strong, { color: color.accentText }]}>{kind}</Text>
+        <Text style={type.caption}>{formatDay(date)}</Text>
+      </View>
+    </Inline>
+  );
+}

@@ -1,0 +1,25 @@
+import { capitalize, formatPeriod } from '@mls/core/format';
+import { clientMarketSentence } from '@mls/core/statistics';
+import { MarketFigures } from '../market-figures';
+import { oneLine, Section } from '../parts';
+import { TrendChart } from '../trend-chart';
+import type { ReportProps } from './wording';
+
+const CHART_HEIGHT = 125;
+
+export function LocalMarket({ report: { market } }: ReportProps) {
+  if (!market) return null;
+  const scope = `${capitalize(market.scope)}, ${formatPeriod(market.period)}.`;
+  return (
+    <Section
+      title="The local market"
+      lead={oneLine([scope, clientMarketSentence(market)].filter(Boolean).join(' '))}
+    >
+      <MarketFigures
+        market={market}
+        metrics={['medianPrice', 'medianPricePerSqft', 'medianDom', 'saleToList', 'monthsOfSupply']}
+      />
+      <TrendChart market={market} height={CHART_HEIGHT} />
+    </Section>
+  );
+}
