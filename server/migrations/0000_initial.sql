@@ -258,6 +258,25 @@ CREATE TABLE "comp_sets" (
 	"comp_set" json NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "logos" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"url" text NOT NULL,
+	"width" integer NOT NULL,
+	"height" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "pdf_exports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"message_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"status" text DEFAULT 'queued' NOT NULL,
+	"file_name" text NOT NULL,
+	"content" json,
+	"file" "bytea",
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "price_notices" (
 	"state" text PRIMARY KEY NOT NULL,
 	"text" text NOT NULL
@@ -281,6 +300,9 @@ ALTER TABLE "listing_photos" ADD CONSTRAINT "listing_photos_listing" FOREIGN KEY
 ALTER TABLE "subject_photos" ADD CONSTRAINT "subject_photos_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comp_sets" ADD CONSTRAINT "comp_sets_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comp_sets" ADD CONSTRAINT "comp_sets_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "logos" ADD CONSTRAINT "logos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pdf_exports" ADD CONSTRAINT "pdf_exports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pdf_exports" ADD CONSTRAINT "pdf_exports_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "verifications_by_user" ON "verifications" USING btree ("user_id","position");--> statement-breakpoint
 CREATE INDEX "address_points_by_address" ON "address_points" USING btree ("mls_id","street_key","house_number");--> statement-breakpoint
@@ -295,4 +317,6 @@ CREATE INDEX "listings_by_number" ON "listings" USING btree ("mls_id",upper("mls
 CREATE INDEX "listing_photos_queue" ON "listing_photos" USING btree ("priority") WHERE "listing_photos"."due_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "subject_photos_by_subject" ON "subject_photos" USING btree ("conversation_id","subject_key","digest");--> statement-breakpoint
 CREATE INDEX "comp_sets_by_message" ON "comp_sets" USING btree ("message_id");--> statement-breakpoint
-CREATE INDEX "comp_sets_by_conversation" ON "comp_sets" USING btree ("conversation_id");
+CREATE INDEX "comp_sets_by_conversation" ON "comp_sets" USING btree ("conversation_id");--> statement-breakpoint
+CREATE INDEX "pdf_exports_by_message" ON "pdf_exports" USING btree ("message_id");--> statement-breakpoint
+CREATE INDEX "pdf_exports_by_user" ON "pdf_exports" USING btree ("user_id","status");
