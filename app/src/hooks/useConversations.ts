@@ -10,6 +10,8 @@ import { useDebounced } from './useDebounced';
 /** Where a page starts. */
 type Position = { cursor?: string; olderThan?: string };
 
+const START: Position = {};
+
 /** The cached conversations that match, checked against the server page by page as they scroll into view. */
 export function useConversations({ folder, search }: ConversationFilter) {
   const cached = useConversationStore((state) => state.conversations);
@@ -19,7 +21,7 @@ export function useConversations({ folder, search }: ConversationFilter) {
   const { data, error, isPending, isFetching, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
     queryKey: [...queryKeys.conversations, asked],
     gcTime: 0,
-    initialPageParam: {} as Position,
+    initialPageParam: START,
     queryFn: async ({ pageParam, signal }): Promise<Position> => {
       const page = await getConversations(asked, pageParam.cursor);
       if (!signal.aborted) useConversationStore.getState().putPage(asked, page, pageParam.olderThan);
