@@ -57,7 +57,13 @@ export const Estimate = z.object({
 });
 export type Estimate = z.infer<typeof Estimate>;
 
-export const NoEstimateReason = z.enum(['tooFewSales', 'notFitted', 'noSimilarSales', 'allExcluded']);
+export const NoEstimateReason = z.enum([
+  'tooFewSales',
+  'notFitted',
+  'noSimilarSales',
+  'allExcluded',
+  'adjustedAway',
+]);
 export type NoEstimateReason = z.infer<typeof NoEstimateReason>;
 
 export const EstimateResult = z.discriminatedUnion('status', [

@@ -1,6 +1,6 @@
 import { AdjustmentKind, type AdjustmentLine } from '../contracts';
 import { type ByFact, FACT_NAMES, FACTS } from './facts';
-import { meanOf, sumOf } from './numbers';
+import { sumOf } from './numbers';
 import { effectOf, levelOn, type Rates } from './rates';
 
 /** One side of a comparison. `location` is the log price of its place, where that can be told. */
@@ -11,11 +11,6 @@ export interface Side {
 }
 
 const LINE_DOLLARS = 100;
-
-/** A gap from the suggested range's middle that is larger than this share is explained. */
-const WIDE_GAP = 0.05;
-const LEAST_CAUSE = 0.01;
-const MOST_CAUSES = 3;
 
 /** What one kind of difference does to the log price. A fact that either side lacks earns nothing. */
 function step(rates: Rates, kind: AdjustmentKind, comp: Side, subject: Side) {
@@ -51,22 +46,3 @@ export function adjustmentLines(
 }
 
 export const totalOf = (lines: AdjustmentLine[]) => sumOf(lines, ({ amount }) => amount);
-
-interface Compared {
-  lines: AdjustmentLine[];
-  /** What the suggested range's formula adds to the comp for size. */
-  scaling: number;
-}
-
-/** The adjustments, averaged over the comps, that the suggested range leaves out and that lead away from it. */
-export function gapCauses(comps: Compared[], price: number, suggestedPrice: number | null): AdjustmentLine[] {
-  if (!suggestedPrice || comps.length === 0 || Math.abs(price / suggestedPrice - 1) <= WIDE_GAP) return [];
-  const direction = Math.sign(price - suggestedPrice);
-  const leftOut = (kind: AdjustmentKind, { lines, scaling }: Compared) =>
-    totalOf(lines.filter((line) => line.kind === kind)) - (kind === 'size' ? scaling : 0);
-  return AdjustmentKind.options
-    .map((kind) => ({ kind, amount: Math.round(meanOf(comps, (comp) => leftOut(kind, comp))) }))
-    .filter(({ amount }) => direction * amount >= LEAST_CAUSE * suggestedPrice)
-    .sort((a, b) => direction * (b.amount - a.amount))
-    .slice(0, MOST_CAUSES);
-}

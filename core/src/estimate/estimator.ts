@@ -1,15 +1,15 @@
 import { daysBetween } from '../calendar';
-import type { AdjustmentLine, Day, EstimateResult, NoEstimateReason } from '../contracts';
-import { adjustmentLines, gapCauses, type Side, totalOf } from './adjustments';
-import { FACT_NAMES, FACTS, type Home, readFacts } from './facts';
+import type { Day, EstimateResult, NoEstimateReason } from '../contracts';
+import { adjustmentLines, gapCauses, type Side } from './adjustments';
+import { type Home, readFacts } from './facts';
 import type { PriceModel } from './fit';
 import { krige } from './kriging';
-import { type FindNeighbors, LEAST_NEIGHBORS, neighborFinder } from './neighbors';
-import { huberWeight, sumOf } from './numbers';
+import { CLOSE_NEIGHBORS, type FindNeighbors, LEAST_NEIGHBORS, neighborFinder } from './neighbors';
 import { isDwelling, type Sale } from './sales';
 import { dayNumber, DAYS_PER_YEAR, DAYS_TO_CLOSE, type Evidence, placeOf, type Site } from './site';
-import { surveyor } from './survey';
+import { type Survey, surveyor } from './survey';
 import { valueSite } from './valuation';
+import { type LinedComp, weigh } from './weighing';
 
 export interface EstimateComp extends Sale {
   included: boolean;
@@ -33,12 +33,8 @@ export interface Estimator {
   estimate(request: EstimateRequest): EstimateResult;
 }
 
-/** The wider market counts as much as this many comps that need no adjustment. */
-const WIDER_MARKET_WEIGHT = 12;
-/** A comp whose lines, signs ignored, come to this share of its price counts half. */
-const HALF_WEIGHT_GROSS = 0.3;
-/** A comp further than this many usual misses from the wider market pulls no harder than one that far. */
-const OUTLIER_MISSES = 2;
+type IsEvidence = (sale: Evidence) => boolean;
+
 /** 80% of a normal distribution lies within this many standard deviations. */
 const LIKELY_DEVIATIONS = 1.28;
 
@@ -46,13 +42,6 @@ const unavailable = (reason: NoEstimateReason): EstimateResult => ({ status: 'un
 
 /** Stands in where an MLS has no model. */
 export const noEstimator = (reason: NoEstimateReason): Estimator => ({ estimate: () => unavailable(reason) });
-
-/** As an appraiser would, trusts most the comps that need the least adjustment. */
-function trustIn(soldPrice: number, lines: AdjustmentLine[], widerPrice: number, usualMiss: number) {
-  const gross = sumOf(lines, ({ amount }) => Math.abs(amount)) / soldPrice;
-  const miss = (soldPrice + totalOf(lines)) / widerPrice - 1;
-  return huberWeight(miss, OUTLIER_MISSES * usualMiss) / (1 + (gross / HALF_WEIGHT_GROSS) ** 2);
-}
 
 export class FittedEstimator implements Estimator {
   private readonly findNeighbors: FindNeighbors;
@@ -65,94 +54,71 @@ export class FittedEstimator implements Estimator {
 
   estimate(request: EstimateRequest): EstimateResult {
     const { subject, ownSales, today } = request;
-    const { model } = this;
+    const daysOld = daysBetween(this.model.salesThrough, today);
+    if (daysOld < 0) return unavailable('notFitted');
+    if (daysOld > DAYS_PER_YEAR || !isDwelling(subject)) return unavailable('noSimilarSales');
+
     const comps = request.comps.filter(
       (comp) => comp.closePrice >= 1 && comp.closeDate <= today && !ownSales.includes(comp.listingKey),
     );
-    const daysOld = daysBetween(model.salesThrough, today);
-    if (daysOld < 0) return unavailable('notFitted');
-    if (comps.length > 0 && !comps.some((comp) => comp.included)) return unavailable('allExcluded');
+    const excluded = comps.filter((comp) => !comp.included).map((comp) => comp.listingKey);
+    if (comps.length > 0 && excluded.length === comps.length) return unavailable('allExcluded');
 
-    const barred = new Set([...ownSales, ...comps.flatMap((comp) => (comp.included ? [] : comp.listingKey))]);
-    const near = (site: Site) => this.findNeighbors(site, (sale) => !barred.has(sale.listingKey));
-    const survey =
-      isDwelling(subject) && daysOld <= DAYS_PER_YEAR
-        ? this.survey(subject, dayNumber(today) + DAYS_TO_CLOSE, near)
-        : null;
+    const barred = new Set([...ownSales, ...excluded]);
+    const isEvidence: IsEvidence = (sale) => !barred.has(sale.listingKey);
+    const survey = this.survey(subject, dayNumber(today) + DAYS_TO_CLOSE, (site) =>
+      this.findNeighbors(site, isEvidence),
+    );
     if (!survey?.neighbors.some((sale) => sale.type === subject.propertyType))
       return unavailable('noSimilarSales');
+    return this.conclude(request, survey, this.line(comps, survey, isEvidence));
+  }
 
-    const { logPrice, location, usualMiss } = valueSite(model, survey.site, survey.neighbors);
-    const widerPrice = Math.round(Math.exp(logPrice));
-    const subjectSide: Side = { known: survey.known, day: survey.site.day, location };
-    const adjusted = comps.map((comp) => {
-      const soldPrice = Math.round(comp.closePrice);
-      const lines = adjustmentLines(
-        model.rates,
-        soldPrice,
-        this.sideOf(comp, survey.site, near),
-        subjectSide,
-      );
-      const trust = comp.included ? trustIn(soldPrice, lines, widerPrice, usualMiss) : 0;
-      const own = Math.round(request.adjustment) + Math.round(comp.adjustment ?? 0);
-      if (own !== 0) lines.push({ kind: 'agent', amount: own });
-      const scaling =
-        subject.livingSqft && comp.livingSqft ? soldPrice * (subject.livingSqft / comp.livingSqft - 1) : 0;
-      return {
-        listingKey: comp.listingKey,
-        soldPrice,
-        lines,
-        adjustedPrice: soldPrice + totalOf(lines),
-        trust,
-        scaling,
-      };
-    });
-
-    const allTrust = WIDER_MARKET_WEIGHT + sumOf(adjusted, ({ trust }) => trust);
-    const widerMarket = {
-      price: widerPrice + Math.round(request.adjustment),
-      weight: WIDER_MARKET_WEIGHT / allTrust,
-      sales: survey.neighbors.length,
+  private line(comps: EstimateComp[], { site, known }: Survey, isEvidence: IsEvidence): LinedComp[] {
+    const { rates, reading, kernel } = this.model;
+    const locationOf = (placed: Site) => {
+      const neighbors = this.findNeighbors(placed, isEvidence, CLOSE_NEIGHBORS);
+      return neighbors.length < LEAST_NEIGHBORS ? null : krige(kernel, placed, neighbors).location;
     };
-    const weighted = adjusted.map(({ trust, scaling, ...comp }) => ({ ...comp, weight: trust / allTrust }));
-    const price = Math.max(
-      0,
-      Math.round(
-        widerMarket.weight * widerMarket.price + sumOf(weighted, (comp) => comp.weight * comp.adjustedPrice),
-      ),
-    );
-    const reach = Math.exp(Math.hypot(model.reach * usualMiss, LIKELY_DEVIATIONS * survey.doubt));
+    const subject: Side = { known, day: site.day, location: locationOf(site) };
+
+    return comps.map((comp) => {
+      const place = placeOf(comp, reading.latitude);
+      // Two places are compared on the same footing: both on the map, or both by their areas.
+      const isComparable = !place.point === !site.place.point;
+      const side: Side = {
+        known: readFacts(comp, reading.blankMeansNo),
+        day: dayNumber(comp.closeDate),
+        location: isComparable ? locationOf({ ...site, place }) : null,
+      };
+      const { listingKey, included } = comp;
+      const soldPrice = Math.round(comp.closePrice);
+      const lines = adjustmentLines(rates, soldPrice, side, subject);
+      return { listingKey, included, soldPrice, lines, adjustment: Math.round(comp.adjustment ?? 0) };
+    });
+  }
+
+  private conclude(request: EstimateRequest, survey: Survey, lined: LinedComp[]): EstimateResult {
+    const { typicalError, testedSales, salesThrough, sales, reach } = this.model;
+    const { logPrice, usualMiss } = valueSite(this.model, survey.site, survey.neighbors);
+    const wider = { price: Math.round(Math.exp(logPrice)), usualMiss };
+    const { price, comps, widerMarket } = weigh(lined, wider, Math.round(request.adjustment));
+    if (price <= 0) return unavailable('adjustedAway');
+
+    const stretch = Math.exp(Math.hypot(reach * usualMiss, LIKELY_DEVIATIONS * survey.doubt));
     return {
       status: 'ready',
       price,
-      likelyLow: Math.round(price / reach),
-      likelyHigh: Math.round(price * reach),
-      typicalError: model.typicalError,
-      testedSales: model.testedSales,
-      fittedSales: model.sales.length,
-      salesThrough: model.salesThrough,
-      comps: weighted,
-      widerMarket,
-      gapCauses: gapCauses(
-        adjusted.filter(({ trust }) => trust > 0),
-        price,
-        request.suggestedPrice,
-      ),
-      assumed: [
-        ...new Set(FACT_NAMES.filter((name) => survey.known[name] === null).map((name) => FACTS[name].kind)),
-      ],
-    };
-  }
-
-  /** A comp's location is what the subject would fetch on the comp's spot. */
-  private sideOf(comp: Sale, subject: Site, near: (site: Site) => Evidence[]): Side {
-    const { reading, kernel } = this.model;
-    const site = { ...subject, place: placeOf(comp, reading.latitude) };
-    const neighbors = near(site);
-    return {
-      known: readFacts(comp, reading.blankMeansNo),
-      day: dayNumber(comp.closeDate),
-      location: neighbors.length < LEAST_NEIGHBORS ? null : krige(kernel, site, neighbors).location,
+      likelyLow: Math.round(price / stretch),
+      likelyHigh: Math.round(price * stretch),
+      typicalError,
+      testedSales,
+      fittedSales: sales.length,
+      salesThrough,
+      comps,
+      widerMarket: { ...widerMarket, sales: survey.neighbors.length },
+      gapCauses: gapCauses(request, price, comps),
+      assumed: survey.assumed,
     };
   }
 }

@@ -1,13 +1,13 @@
-import { median, quantile } from 'simple-statistics';
+import { mean, median, quantile } from 'simple-statistics';
 import type { Day } from '../contracts';
 import type { Kernel } from './kernel';
 import { tuneKernel } from './kriging';
-import { LEAST_NEIGHBORS, neighborFinder } from './neighbors';
-import { evenSample, meanOf, robustSpread, trimmed } from './numbers';
-import { fitRates, ratedValue } from './rates';
+import { CLOSE_NEIGHBORS, LEAST_NEIGHBORS, neighborFinder } from './neighbors';
+import { evenSample, LEAST_SPREAD, robustSpread, trimmed } from './numbers';
+import { fitRates, ratedValue, type Rates } from './rates';
 import { chooseReading, type Reading, type RecordedSale, toSoldSites, usableSales } from './sales';
 import { DAYS_TO_CLOSE, type Evidence, type SoldSite } from './site';
-import { boost, type Boosting } from './trees';
+import { boost } from './trees';
 import { firstLook, type Market, valueSite } from './valuation';
 
 /** Raise it when a stored model would mean something else to this code. */
@@ -15,9 +15,9 @@ export const MODEL_FORMAT = 1;
 
 /** Only the newest sales are used, which bounds a refit's time and a model's size. */
 export const MOST_SALES = 60_000;
-export const LEAST_SALES = 200;
+const LEAST_SALES = 200;
 
-export const LIKELY_SHARE = 0.8;
+const LIKELY_SHARE = 0.8;
 
 /** How the method did on the newest sales, fitted without them. */
 interface Calibration {
@@ -36,82 +36,61 @@ export interface PriceModel extends Market, Calibration {
 
 const TESTED = { days: 60, least: 400, most: 2000, largestShare: 0.25 };
 const TUNING_NEIGHBORHOODS = 60;
-const TREE_ROWS = { trial: 8000, final: 20_000 };
+const TREE_ROWS = { trial: 6000, final: 18_000 };
 
-const CORRECTIONS: Omit<Boosting, 'missLimit'> = {
-  trees: 200,
-  depth: 5,
-  learningRate: 0.04,
-  leastLeafRows: 15,
-  columnShare: 0.4,
-};
-const HUBER_SPREADS = 1.2;
-const DIRECT_TREES = 500;
-const DIFFICULTY: Omit<Boosting, 'missLimit'> = {
-  trees: 60,
-  depth: 3,
-  learningRate: 0.05,
-  leastLeafRows: 50,
-  columnShare: 0.4,
-};
+const CORRECTIONS = { trees: 250, depth: 6, learningRate: 0.055, leastLeafRows: 15, columnShare: 0.3 };
+const DIFFICULTY = { trees: 60, depth: 3, learningRate: 0.05, leastLeafRows: 50, columnShare: 0.4 };
+/** Low, so that the corrections follow the median sale and no single one can bend them. */
+const MISS_LIMIT_SPREADS = 0.5;
+
+/** Every field is named, since objects made by spreading are slow to read. */
+function toEvidence(rates: Rates, site: SoldSite): Evidence {
+  const { type, place, facts, day, listingKey, logPrice } = site;
+  return {
+    type,
+    place,
+    facts,
+    day,
+    listingKey,
+    logPrice,
+    residual: trimmed(logPrice - ratedValue(rates, site)),
+  };
+}
+
+function fitTrees(clues: number[][], misses: number[]) {
+  const missLimit = MISS_LIMIT_SPREADS * robustSpread(misses);
+  const roots = misses.map((miss) => Math.sqrt(Math.abs(miss) + LEAST_SPREAD));
+  const usual = mean(roots);
+  const excess = roots.map((root) => root - usual);
+  return {
+    corrections: boost(clues, misses, { ...CORRECTIONS, missLimit }),
+    difficulty: { usual, trees: boost(clues, excess, { ...DIFFICULTY, missLimit: usual }) },
+  };
+}
 
 function fitMarket(sites: SoldSite[], treeRows: number, tuned?: Kernel) {
   const rates = fitRates(sites);
-  const sales = sites.map((site): Evidence => ({
-    type: site.type,
-    place: site.place,
-    facts: site.facts,
-    day: site.day,
-    listingKey: site.listingKey,
-    logPrice: site.logPrice,
-    residual: trimmed(site.logPrice - ratedValue(rates, site)),
-  }));
+  const sales = sites.map((site) => toEvidence(rates, site));
   const findNeighbors = neighborFinder(sales);
-  const sampled = (count: number) =>
+  const sampled = (count: number, size?: number) =>
     evenSample(sales, count)
-      .map((sale) => ({ sale, neighbors: findNeighbors(sale, (other) => other !== sale) }))
+      .map((sale) => ({ sale, neighbors: findNeighbors(sale, (other) => other !== sale, size) }))
       .filter(({ neighbors }) => neighbors.length >= LEAST_NEIGHBORS);
-  const kernel = tuned ?? tuneKernel(sampled(TUNING_NEIGHBORHOODS).map(({ neighbors }) => neighbors));
+  const kernel =
+    tuned ?? tuneKernel(sampled(TUNING_NEIGHBORHOODS, CLOSE_NEIGHBORS).map(({ neighbors }) => neighbors));
 
   // Each sale is priced from the others, so the trees learn from honest misses.
   const looks = sampled(treeRows).map(({ sale, neighbors }) => {
-    const { logPrice, clues, plain, drift } = firstLook({ rates, kernel }, sale, neighbors);
-    return { clues, miss: sale.logPrice - logPrice, plain, y: sale.logPrice - drift };
+    const { logPrice, clues } = firstLook({ rates, kernel }, sale, neighbors);
+    return { clues, miss: sale.logPrice - logPrice };
   });
   if (looks.length === 0) return null;
-  const rows = looks.map(({ clues }) => clues);
-  const misses = looks.map(({ miss }) => miss);
-  const spread = robustSpread(misses);
-  const roots = misses.map((miss) => Math.sqrt(Math.abs(miss) + 0.01));
-  const usual = meanOf(roots, (root) => root);
-  const y = meanOf(looks, (l) => l.y);
-  const market: Market = {
-    rates,
-    kernel,
-    corrections: boost(rows, misses, { ...CORRECTIONS, missLimit: HUBER_SPREADS * spread }),
-    difficulty: {
-      usual,
-      trees: boost(
-        rows,
-        roots.map((root) => root - usual),
-        { ...DIFFICULTY, missLimit: usual },
-      ),
-    },
-    direct: {
-      usual: y,
-      trees: boost(
-        looks.map((l) => l.plain),
-        looks.map((l) => l.y - y),
-        {
-          ...CORRECTIONS,
-          trees: DIRECT_TREES,
-          learningRate: 0.07,
-          leastLeafRows: 8,
-          missLimit: 2.5 * spread,
-        },
-      ),
-    },
-  };
+
+  const trees = fitTrees(
+    looks.map(({ clues }) => clues),
+    looks.map(({ miss }) => miss),
+  );
+  const market: Market = { rates, kernel, ...trees };
   return { market, sales, findNeighbors };
 }
 

@@ -1,10 +1,6 @@
-export {
-  type EstimateComp,
-  type EstimateRequest,
-  type Estimator,
-  FittedEstimator,
-  noEstimator,
-} from './estimator';
+export { type Accuracy, accuracyOf, type Prediction } from './accuracy';
+export { FittedEstimator, noEstimator } from './estimator';
 export type { Home } from './facts';
 export { fitPriceModel, MODEL_FORMAT, MOST_SALES, type PriceModel } from './fit';
-export { type RecordedSale, usableSales } from './sales';
+export type { EstimateComp, EstimateRequest, Estimator } from './request';
+export type { RecordedSale } from './sales';

@@ -1,13 +1,16 @@
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
-import { groupBy } from './numbers';
+import { clamp, groupBy } from './numbers';
 import { type Evidence, type Site } from './site';
 
-const NEIGHBORS = 50;
+/** More neighbors price a little better, and a market of few sales can afford them. */
+const NEIGHBORS = { least: 50, most: 100, perFit: 400_000 };
+/** Enough to tell a location's level, at a fraction of the work. */
+export const CLOSE_NEIGHBORS = 40;
 /** Fewer say too little about a location to price it. */
 export const LEAST_NEIGHBORS = 5;
 /** So that a house among condo towers is still priced from houses. */
-const LEAST_OF_SAME_TYPE = 25;
+const SHARE_OF_SAME_TYPE = 0.5;
 
 const KM_PER_MILE = 1.609344;
 const NEAR_KM = 3 * KM_PER_MILE;
@@ -65,7 +68,7 @@ function searchOf(sales: Evidence[]) {
   };
 }
 
-export type FindNeighbors = (site: Site, allowed: Allowed) => Evidence[];
+export type FindNeighbors = (site: Site, allowed: Allowed, count?: number) => Evidence[];
 
 /** Finds the sales that say most about a site's location, nearest first. */
 export function neighborFinder(sales: Evidence[]): FindNeighbors {
@@ -74,10 +77,13 @@ export function neighborFinder(sales: Evidence[]): FindNeighbors {
     [...groupBy(sales, (sale) => sale.type)].map(([type, group]) => [type, searchOf(group)]),
   );
 
-  return (site, allowed) => {
-    const nearest = anyType(site, NEIGHBORS, allowed);
-    if (nearest.filter((sale) => sale.type === site.type).length >= LEAST_OF_SAME_TYPE) return nearest;
-    const sameType = byType.get(site.type)?.(site, LEAST_OF_SAME_TYPE, allowed) ?? [];
-    return [...new Set([...sameType, ...nearest])].slice(0, NEIGHBORS);
+  const usualCount = clamp(Math.round(NEIGHBORS.perFit / sales.length), NEIGHBORS.least, NEIGHBORS.most);
+
+  return (site, allowed, count = usualCount) => {
+    const leastOfType = Math.ceil(SHARE_OF_SAME_TYPE * count);
+    const nearest = anyType(site, count, allowed);
+    if (nearest.filter((sale) => sale.type === site.type).length >= leastOfType) return nearest;
+    const sameType = byType.get(site.type)?.(site, leastOfType, allowed) ?? [];
+    return [...new Set([...sameType, ...nearest])].slice(0, count);
   };
 }

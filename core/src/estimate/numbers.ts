@@ -4,7 +4,7 @@ import { median } from 'simple-statistics';
 const MAD_TO_DEVIATION = 1.4826;
 
 /** Keeps a market of identical prices from dividing by zero. */
-const LEAST_SPREAD = 0.005;
+export const LEAST_SPREAD = 0.005;
 
 /** A standard deviation of log prices that outliers do not move. */
 export const robustSpread = (values: number[], center = 0) =>

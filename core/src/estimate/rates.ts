@@ -41,8 +41,8 @@ const USUAL_MONTHLY_BEND = 0.002;
 const FIRST_SPREAD = 0.15;
 
 const HALF_LIFE_YEARS = 4;
-const ROBUST_ROUNDS = 3;
-const HUBER_SPREADS = 1.3;
+const ROBUST_ROUNDS = 4;
+const HUBER_SPREADS = 0.6;
 
 const BLOCK_MILES = [0.3, 1];
 const LEAST_BLOCK_SALES = 5;

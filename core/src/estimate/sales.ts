@@ -1,7 +1,9 @@
 import { linearRegression, linearRegressionLine, median } from 'simple-statistics';
+import { type HomeIdentity, onePerHome } from '../addresses';
+import { PLAUSIBLE_SALE_TO_LIST } from '../comps';
 import { type Day, DWELLING_TYPES, type Listing } from '../contracts';
 import { byFact, FACT_NAMES, type FactName, FACTS, type Home, readFacts } from './facts';
-import { groupBy, trimmed } from './numbers';
+import { trimmed } from './numbers';
 import { dayNumber, placeOf, type SoldSite } from './site';
 
 export interface Sale extends Home {
@@ -10,10 +12,7 @@ export interface Sale extends Home {
   closeDate: Day;
 }
 
-export interface RecordedSale extends Sale, Pick<Listing, 'listPrice' | 'saleConditions'> {
-  /** The same for every record of one home. */
-  homeKey: string;
-}
+export type RecordedSale = Sale & HomeIdentity & Pick<Listing, 'listPrice' | 'saleConditions'>;
 
 /** How one MLS's records are turned into numbers. */
 export interface Reading {
@@ -32,8 +31,11 @@ const BLANKS_PER_NO = 10;
 
 export const isDwelling = ({ propertyType }: Home) => DWELLING_TYPES.some((type) => type === propertyType);
 
-const isArmsLength = ({ saleConditions, listPrice, closePrice }: RecordedSale) =>
-  saleConditions.length === 0 && (!listPrice || Math.abs(closePrice / listPrice - 1) <= 0.5);
+function isArmsLength({ saleConditions, listPrice, closePrice }: RecordedSale) {
+  const { least, most } = PLAUSIBLE_SALE_TO_LIST;
+  const saleToList = listPrice ? closePrice / listPrice : 1;
+  return saleConditions.length === 0 && saleToList >= least && saleToList <= most;
+}
 
 /** The sales that rates may be fitted to, oldest first: each dwelling's latest sale at arm's length. */
 export function usableSales(sales: readonly RecordedSale[]) {
@@ -46,8 +48,7 @@ export function usableSales(sales: readonly RecordedSale[]) {
   const logRate = (sale: Sale) => Math.log(sale.closePrice) - (FACTS.size.read(sale) ?? 0);
   const usual = median(sound.map(logRate));
   const plausible = sound.filter((sale) => Math.abs(logRate(sale) - usual) < Math.log(WILDEST_PRICE_RATIO));
-  const homes = groupBy(plausible, (sale) => sale.homeKey);
-  return plausible.filter((sale) => homes.get(sale.homeKey)?.at(-1) === sale);
+  return onePerHome(plausible.reverse()).reverse();
 }
 
 const compare = (a: string, b: string) => Number(a > b) - Number(a < b);

@@ -1,5 +1,6 @@
 import { median, standardDeviation } from 'simple-statistics';
-import { byFact, type ByFact, FACT_NAMES, type Home, readFacts } from './facts';
+import type { AdjustmentKind } from '../contracts';
+import { byFact, type ByFact, FACT_NAMES, FACTS, type Home, readFacts } from './facts';
 import type { PriceModel } from './fit';
 import { covariance, traitReader } from './kernel';
 import { LEAST_NEIGHBORS } from './neighbors';
@@ -13,6 +14,7 @@ export interface Survey {
   /** Its facts as recorded, where `site` has them filled in. */
   known: ByFact<number | null>;
   neighbors: Evidence[];
+  assumed: AdjustmentKind[];
   /** How much the facts that had to be assumed could move its log price, as a standard deviation. */
   doubt: number;
 }
@@ -31,10 +33,10 @@ export function surveyor({ reading, kernel, rates, sales }: PriceModel) {
     const recorded = readFacts(home, reading.blankMeansNo);
     const known = byFact((name) => (reading.rated.includes(name) ? recorded[name] : 0));
     const place = placeOf(home, reading.latitude);
-    const siteWith = (assumed: ByFact<number>): Site => ({
+    const siteWith = (usual: ByFact<number>): Site => ({
       type: home.propertyType,
       place,
-      facts: byFact((name) => known[name] ?? assumed[name]),
+      facts: byFact((name) => known[name] ?? usual[name]),
       day,
     });
     const site = siteWith(usualFacts);
@@ -42,7 +44,7 @@ export function surveyor({ reading, kernel, rates, sales }: PriceModel) {
     if (neighbors.length < LEAST_NEIGHBORS) return null;
 
     const unknown = FACT_NAMES.filter((name) => known[name] === null);
-    if (unknown.length === 0) return { site, known, neighbors, doubt: 0 };
+    if (unknown.length === 0) return { site, known, neighbors, assumed: [], doubt: 0 };
 
     const traitsOf = traitReader(kernel, site.facts.size);
     const alike = neighbors
@@ -51,6 +53,13 @@ export function surveyor({ reading, kernel, rates, sales }: PriceModel) {
       .slice(0, LOOK_ALIKES)
       .map(({ sale }) => sale);
     const effects = alike.map(({ facts }) => sumOf(unknown, (name) => effectOf(rates, name, facts[name])));
-    return { site: siteWith(medianFacts(alike)), known, neighbors, doubt: standardDeviation(effects) };
+    const assumed = [...new Set(unknown.map((name) => FACTS[name].kind))];
+    return {
+      site: siteWith(medianFacts(alike)),
+      known,
+      neighbors,
+      assumed,
+      doubt: standardDeviation(effects),
+    };
   };
 }

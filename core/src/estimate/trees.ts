@@ -103,9 +103,9 @@ function grow(columns: Column[], rows: Int32Array, pulls: Float64Array, settings
 }
 
 /** Lehmer's generator from a fixed seed: the same sales always give the same trees. */
-function seededRandom() {
+export function seededRandom(seed = 1) {
   const modulus = 2 ** 31 - 1;
-  let state = 1;
+  let state = seed;
   return () => (state = (state * 48_271) % modulus) / modulus;
 }
 

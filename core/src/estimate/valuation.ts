@@ -13,11 +13,9 @@ export interface Market {
   corrections: Tree[];
   /** How hard a home is to price, as the square root of its usual miss. */
   difficulty: { usual: number; trees: Tree[] };
-  direct: { usual: number; trees: Tree[] };
 }
 
 const CLOSEST = 12;
-const DIRECT = 0.3;
 /** No home is taken to be easier to price than this share of the usual. */
 const LEAST_DIFFICULTY = 0.5;
 
@@ -30,8 +28,7 @@ export function firstLook(
   const { facts, place } = site;
   const kriged = krige(kernel, site, neighbors);
   const rated = ratedValue(rates, site);
-  const drift = levelOn(rates, site.day);
-  const timeless = rated - drift;
+  const timeless = rated - levelOn(rates, site.day);
   const { east, north } = place.point ?? { east: NaN, north: NaN };
   const closest = neighbors.slice(0, CLOSEST);
   const usual = (name: keyof typeof facts, sales = neighbors) => meanOf(sales, (sale) => sale.facts[name]);
@@ -67,22 +64,16 @@ export function firstLook(
   const evidence = [kriged.spread, kriged.noise, meanOf(neighbors, milesTo), meanOf(closest, milesTo)];
   return {
     logPrice: rated + kriged.residual,
-    location: kriged.location,
-    drift,
-    plain: [...home, ...position, kriged.location],
     clues: [...home, ...position, ...levels, ...street, ...standsOut, ...evidence],
   };
 }
 
 /** What the sales around a site indicate for it, in log price, and how far such a figure usually misses. */
 export function valueSite(market: Market, site: Site, neighbors: Evidence[]) {
-  const { logPrice, location, clues, plain, drift } = firstLook(market, site, neighbors);
+  const { logPrice, clues } = firstLook(market, site, neighbors);
   const { usual, trees } = market.difficulty;
   return {
-    logPrice:
-      (1 - DIRECT) * (logPrice + predict(market.corrections, clues)) +
-      DIRECT * (drift + market.direct.usual + predict(market.direct.trees, plain)),
-    location,
+    logPrice: logPrice + predict(market.corrections, clues),
     usualMiss: Math.max(LEAST_DIFFICULTY * usual, usual + predict(trees, clues)) ** 2,
   };
 }

@@ -22,4 +22,5 @@ export const NO_ESTIMATE_MESSAGES: Record<NoEstimateReason, string> = {
   notFitted: "The estimated sale price is not ready yet: its rates are being fitted to this MLS's sales.",
   noSimilarSales: 'There are too few sales of homes like this one in its area for an estimated sale price.',
   allExcluded: 'Include at least one comp to see an estimated sale price.',
+  adjustedAway: 'Your adjustments take off more than the whole price. Check their amounts.',
 };

@@ -1,5 +1,5 @@
 import { type Day, DWELLING_TYPES } from '@mls/core/contracts';
-import { MOST_SALES } from '@mls/core/estimate';
+import { MOST_SALES, type RecordedSale } from '@mls/core/estimate';
 import { desc, eq, gt, gte, inArray, lt } from 'drizzle-orm';
 import type { Mls } from '../listings/mls';
 import { listings } from '../listings/schema';
@@ -10,7 +10,9 @@ const PAGE_SALES = 1000;
 const SALE = {
   listingKey: listings.listingKey,
   parcelNumber: listings.parcelNumber,
-  address: listings.address,
+  houseNumber: listings.houseNumber,
+  streetKey: listings.streetKey,
+  unit: listings.unit,
   propertyType: listings.propertyType,
   closePrice: listings.closePrice,
   closeDate: listings.closeDate,
@@ -35,7 +37,7 @@ const SALE = {
   fireplace: listings.fireplace,
   propertyCondition: listings.propertyCondition,
   conditionScore: listings.conditionScore,
-};
+} satisfies Record<keyof RecordedSale, unknown>;
 
 /** The newest sales of dwellings that closed before a day, as pages of JSON, which pass cheaply to a worker. */
 export async function salePagesBefore(mls: Mls, day: Day) {
