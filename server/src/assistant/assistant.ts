@@ -3,24 +3,23 @@ import { escapeMarkdown } from '@mls/core/format';
 import { type QueryReading, readQuestion, screenQuestion } from '@mls/core/questions';
 import { describeQuery } from '@mls/core/wording';
 import type { Responder, Turn } from '../conversations/responder';
+import { directoryOf } from '../listings/directory';
 import { AppError } from '../platform/errors';
 import type { Answer } from './answer';
 import { caveatsFor, withoutLacking } from './caveats';
 import { contextOf } from './context';
-import { type Lexicon, lexiconOf } from './lexicon';
 import { LanguageModel } from './model/language-model';
 import { runQuery } from './run-query';
 
 /** question → guard → Query → answer → words. A language model, if one is set, may choose the Query and word the lead. */
 export const assistant: Responder = async (turn, write) => {
-  const lexicon = await lexiconOf(turn.agent.mls);
-  const context = await contextOf(turn, lexicon);
+  const context = await contextOf(turn);
   const builtIn = readQuestion(turn.text, context);
 
   const model = LanguageModel.configuredFor(turn);
   const mayAskModel =
     model &&
-    screenQuestion(turn.text, lexicon.vocabulary).verdict === 'pass' &&
+    screenQuestion(turn.text, context.vocabulary).verdict === 'pass' &&
     !(builtIn.kind === 'reply' && builtIn.outcome === 'refused');
   const modelReading = mayAskModel ? await model.read(context, builtIn) : undefined;
   const reading = modelReading ?? builtIn;
@@ -35,14 +34,7 @@ export const assistant: Responder = async (turn, write) => {
     };
   }
 
-  const {
-    text,
-    cards = [],
-    candidates = [],
-    outcome,
-    query,
-    readAs,
-  } = await answerReading(reading, turn, lexicon);
+  const { text, cards = [], candidates = [], outcome, query, readAs } = await answerReading(reading, turn);
   const [lead = '', ...rest] = text.split('\n\n');
   // A model that has just failed is not waited for a second time.
   const worded = modelReading && cards.length > 0 ? await model?.reword(lead) : undefined;
@@ -52,8 +44,9 @@ export const assistant: Responder = async (turn, write) => {
   return { outcome, query, readAs, candidates };
 };
 
-async function answerReading({ query: asked, unread, notes }: QueryReading, turn: Turn, lexicon: Lexicon) {
-  const { query, dropped } = withoutLacking(asked, lexicon.lacking);
+async function answerReading({ query: asked, unread, notes }: QueryReading, turn: Turn) {
+  const { lacking, nameOf } = await directoryOf(turn.agent.mls);
+  const { query, dropped } = withoutLacking(asked, lacking);
   const answer = await runOrAsk(query, turn);
   const caveats = caveatsFor(unread, dropped);
   return {
@@ -61,7 +54,7 @@ async function answerReading({ query: asked, unread, notes }: QueryReading, turn
     text: [answer.text, ...caveats, ...notes].join('\n\n'),
     outcome: answer.outcome === 'answered' && caveats.length > 0 ? 'partial' : answer.outcome,
     query: answer.query ?? query,
-    readAs: describeQuery(query, lexicon.nameOf),
+    readAs: describeQuery(query, nameOf),
   };
 }
 

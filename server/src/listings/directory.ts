@@ -1,21 +1,25 @@
 import { type Criteria, fieldsOfKind } from '@mls/core/contracts';
 import type { MlsNames } from '@mls/core/questions';
+import type { NameOf } from '@mls/core/wording';
 import { and, eq, isNotNull, type SQL, sql } from 'drizzle-orm';
 import { fieldSql } from './criteria-sql';
+import { perDataLoad } from './derived';
 import type { Mls } from './mls';
 import { directories, listings, members, offices } from './schema';
 
-export interface Directory {
-  names: MlsNames;
-  lacking: (keyof Criteria)[];
-}
-
 const NO_NAMES: MlsNames = { cities: [], zips: [], subdivisions: [], counties: [], agents: [], offices: [] };
 
-export async function readDirectory(mls: Mls): Promise<Directory> {
-  const [directory] = await mls.db.select().from(directories).where(mls.owns(directories));
-  return directory ?? { names: NO_NAMES, lacking: [] };
-}
+/** An MLS's names, and the fields that its data lacks. An agent's `detail` is their office's name. */
+export const directoryOf = perDataLoad(async (mls) => {
+  const [stored] = await mls.db.select().from(directories).where(mls.owns(directories));
+  const { names = NO_NAMES, lacking = [] } = stored ?? {};
+  const byId = {
+    agent: new Map(names.agents.map((agent) => [agent.id, agent])),
+    office: new Map(names.offices.map((office) => [office.id, office])),
+  };
+  const nameOf: NameOf = (kind, id) => byId[kind].get(id)?.name;
+  return { names, lacking, byId, nameOf };
+});
 
 export async function rebuildDirectory(mls: Mls) {
   const directory = {

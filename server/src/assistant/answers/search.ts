@@ -1,10 +1,10 @@
 import type { Criteria, SearchQuery, Sort } from '@mls/core/contracts';
 import { capitalize, countOf, escapeMarkdown, formatMoney } from '@mls/core/format';
 import { describeScope } from '@mls/core/wording';
+import { directoryOf } from '../../listings/directory';
 import { placeCriteria } from '../../listings/place-criteria';
 import { listMatches, newestFirst, summarizeMatches, withDefaultStatus } from '../../listings/search';
 import type { Answerer } from '../answer';
-import { lexiconOf } from '../lexicon';
 import { listingsCard } from './listings-card';
 import { adviseLoosening } from './loosening';
 
@@ -35,7 +35,7 @@ function describePrices(lowest: number | null, highest: number | null) {
 }
 
 export const answerSearch: Answerer<SearchQuery> = async (query, { agent: { mls } }) => {
-  const { nameOf } = await lexiconOf(mls);
+  const { nameOf } = await directoryOf(mls);
   const asked: Criteria = withDefaultStatus(query.criteria);
   const criteria = await placeCriteria(mls, asked);
   const scope = describeScope(asked, nameOf);
