@@ -82,7 +82,7 @@ export const Subject = z.object({
   livingSqft: z.number(),
   placement: Placement,
   conditionSource: z.enum(['agent', 'uploads', 'listing']).nullable(),
-  /** The lead photo: the agent's own, else the record's. */
+  /** The record's lead photo. The agent's own are asked for by `subjectKey`, since their links expire. */
   photoUrl: z.string().nullable(),
   /** The facts that the agent stated or corrected. */
   edited: z.array(SubjectFacts.keyof()),

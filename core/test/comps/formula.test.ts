@@ -19,7 +19,8 @@ const candidate = (listingKey, facts = {}, miles = 0) => ({
   chargedMiles: miles,
 });
 
-const scoresOf = (candidates, subject = SUBJECT) => candidates.map(scorerFor(subject, candidates, TODAY).score);
+const scoresOf = (candidates, subject = SUBJECT) =>
+  candidates.map(scorerFor(subject, candidates, TODAY).score);
 const rankOf = (candidates) =>
   scorerFor(SUBJECT, candidates, TODAY)
     .best(candidates, 10)
@@ -51,7 +52,9 @@ test('charges a comp that lacks a fact the median of those that have it', () => 
 
 test('ranks on the unrounded penalty, then the nearer, then the key', () => {
   expect(rankOf([candidate('a', {}, 0.02), candidate('b', {}, 0.01)])).toEqual(['b', 'a']);
-  expect(rankOf([candidate('a', {}, 0.75), candidate('c', { beds: 4 }), candidate('b', { beds: 2 })])).toEqual(['b', 'c', 'a']);
+  expect(
+    rankOf([candidate('a', {}, 0.75), candidate('c', { beds: 4 }), candidate('b', { beds: 2 })]),
+  ).toEqual(['b', 'c', 'a']);
 });
 
 describe('for any sales', () => {
@@ -75,7 +78,10 @@ describe('for any sales', () => {
     const source = { around: async () => all, inArea: async () => null };
     const { candidates, search } = await findCandidates(SUBJECT, YEAR, source);
     const { best, score } = scorerFor(SUBJECT, candidates, TODAY);
-    return { search, comps: best(candidates, 10).map((each) => ({ ...each, ...score(each), included: true })) };
+    return {
+      search,
+      comps: best(candidates, 10).map((each) => ({ ...each, ...score(each), included: true })),
+    };
   }
 
   test('comps are distinct homes in the period and the radius, best first', () =>

@@ -24,13 +24,14 @@ async function placeOn(mls: Mls, streetKeys: string[], unplaced: Condition) {
     const placed = placeOnStreet(home, anchors.get(home.streetKey) ?? []);
     return placed ? [{ key: home.listingKey, ...placed.point }] : [];
   });
-  if (points.length === 0) return;
+  if (points.length === 0) return 0;
 
   await mls.db
     .update(listings)
     .set({ lat: sql`placed.lat`, lng: sql`placed.lng`, approximateLocation: true })
     .from(sql`json_to_recordset(${JSON.stringify(points)}) as placed(key text, lat float8, lng float8)`)
     .where(mls.owns(listings, eq(listingKey, sql`placed.key`), unplaced));
+  return points.length;
 }
 
 /**
@@ -49,8 +50,10 @@ export async function placeListings(mls: Mls, { afresh = false } = {}) {
           exists (select from ${addressPoints} where ${mls.owns(addressPoints, eq(addressPoints.streetKey, streetKey))}))`,
   );
   const keys = streets.map(({ key }) => key);
+  let placed = 0;
   for (let start = 0; start < keys.length; start += STREETS_AT_ONCE)
-    await placeOn(mls, keys.slice(start, start + STREETS_AT_ONCE), unplaced);
+    placed += await placeOn(mls, keys.slice(start, start + STREETS_AT_ONCE), unplaced);
+  return placed;
 }
 
 /** The same for one address that is not stored. */

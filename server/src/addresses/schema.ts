@@ -1,4 +1,4 @@
-import { doublePrecision, index, pgTable, text } from 'drizzle-orm/pg-core';
+import { doublePrecision, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { mlsId } from '../listings/schema';
 
 /** Buildings whose point the operator loaded, for placing homes that the MLS does not. */
@@ -6,10 +6,10 @@ export const addressPoints = pgTable(
   'address_points',
   {
     mlsId: mlsId(),
-    /** The name of the file that it came from. */
-    source: text().notNull(),
     streetKey: text().notNull(),
     houseNumber: text().notNull(),
+    /** Tells one town's 100 Main St from another's, since files often leave out the town. */
+    cell: integer().notNull(),
     address: text().notNull(),
     city: text(),
     state: text(),
@@ -17,5 +17,5 @@ export const addressPoints = pgTable(
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),
   },
-  (table) => [index('address_points_by_address').on(table.mlsId, table.streetKey, table.houseNumber)],
+  (table) => [primaryKey({ columns: [table.mlsId, table.streetKey, table.houseNumber, table.cell] })],
 );

@@ -1,12 +1,14 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import { addUserCommands } from '../accounts/commands';
+import { addAddressCommands } from '../addresses/commands';
 import { addBackupCommands } from '../backups/commands';
 import { addDemoCommand } from '../demo/commands';
 import { addMlsCommands } from '../feeds/commands';
 import { addPhotoCommands } from '../photos/commands';
 import { AppError, withoutParameters } from '../platform/errors';
 import { addNoticeCommands } from '../reports/commands';
+import { addPriceCommand } from '../pricing/commands';
 import { addServeCommand } from './serve';
 
 const program = new Command('mls-assistant')
@@ -20,6 +22,8 @@ addMlsCommands(program);
 addBackupCommands(program);
 addPhotoCommands(program);
 addNoticeCommands(program);
+addPriceCommand(program);
+addAddressCommands(program);
 
 // A reader such as `head` may close the pipe early.
 process.stdout.on('error', () => process.exit());

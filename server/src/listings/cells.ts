@@ -11,6 +11,9 @@ const literal = (value: number) => sql.raw(String(value));
 export const cellOf = ({ lat, lng }: { lat: SQLWrapper; lng: SQLWrapper }) =>
   sql`((floor(${lat} * ${literal(PER_DEGREE)}) * ${literal(PER_ROW)} + floor(${lng} * ${literal(PER_DEGREE)}))::integer)`;
 
+export const cellAt = ({ lat, lng }: Point) =>
+  Math.floor(lat * PER_DEGREE) * PER_ROW + Math.floor(lng * PER_DEGREE);
+
 function span(from: number, to: number) {
   const first = Math.floor(from * PER_DEGREE);
   return Array.from({ length: Math.floor(to * PER_DEGREE) - first + 1 }, (_, step) => first + step);

@@ -7,6 +7,7 @@ import type { Mls } from '../listings/mls';
 import type { Services } from '../platform/services';
 import { priceNotice } from '../reports/notices';
 import { competitionOf } from './competition';
+import { gradeFirst, subjectCondition } from './condition';
 import { formulaComps } from './formula';
 import type { Choices } from './schema';
 import { subjectOf } from './subject';
@@ -18,14 +19,17 @@ export interface Context {
 }
 
 /** The part of a comp set that comes from the MLS. Null while the subject lacks a fact that the formula needs. */
-export async function rank({ services, mls, conversationId }: Context, home: Home, choices: Choices) {
+export async function rank(context: Context, home: Home, choices: Choices) {
+  const { mls } = context;
   const subjectKey = keyOf(home);
-  const subject = subjectOf(home, choices, { condition: null, photos: [] }, mls.today);
+  const condition = await subjectCondition(context, subjectKey, choices.facts, home.record);
+  const subject = subjectOf(home, choices, condition, mls.today);
   if (!subject) return null;
 
-  const priced = { ...home, ...subject, ownSales: home.history.map(({ listingKey }) => listingKey) };
-  const { comps, search } = await formulaComps(mls, priced, lastMonths(LOOK_BACK_MONTHS, mls.today), {
+  const described = { ...home, ...subject, ownSales: home.history.map(({ listingKey }) => listingKey) };
+  const { comps, search } = await formulaComps(mls, described, lastMonths(LOOK_BACK_MONTHS, mls.today), {
     added: choices.added,
+    grade: (keys) => gradeFirst(context, keys),
   });
   return {
     asOf: mls.today,
@@ -37,7 +41,7 @@ export async function rank({ services, mls, conversationId }: Context, home: Hom
     subject,
     search,
     comps,
-    competition: await competitionOf(mls, priced, search),
+    competition: await competitionOf(mls, described, search),
     notice: await priceNotice(mls.db, subject.state ?? comps[0]?.state ?? null),
   } satisfies Partial<CompSet>;
 }

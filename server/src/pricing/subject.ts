@@ -6,7 +6,6 @@ import {
   ListingEvent,
   type Subject,
   SubjectFacts,
-  type SubjectPhotos,
 } from '@mls/core/contracts';
 import type { Home } from '../addresses';
 import type { Choices } from './schema';
@@ -16,7 +15,8 @@ const FACTS = SubjectFacts.keyof().options;
 const UNKNOWN = Object.fromEntries(HomeFacts.keyof().options.map((fact) => [fact, null])) as HomeFacts;
 
 /** A record's facts, without those that no home could have, such as a living area of 1 sq ft. */
-function factsOf(record: Partial<Listing>): SubjectFacts {
+function factsOf(listing: Partial<Listing>): SubjectFacts {
+  const record = { ...listing, lotSqft: listing.lotSqft && Math.round(listing.lotSqft) };
   const isSound = (fact: keyof SubjectFacts) =>
     record[fact] !== undefined && SubjectFacts.shape[fact].safeParse(record[fact]).success;
   return Object.fromEntries(FACTS.filter(isSound).map((fact) => [fact, record[fact]]));
@@ -33,40 +33,27 @@ export const knownFacts = (record: Partial<Listing> | null, edits: SubjectFacts 
 
 const dateOf = ({ closeDate, listDate }: Listing) => closeDate ?? listDate;
 
-function conditionOf(facts: SubjectFacts, uploads: SubjectPhotos, record: Listing | null) {
-  const sources = [
-    ['agent', facts.conditionScore],
-    ['uploads', uploads.condition?.score],
-    ['listing', record?.conditionScore],
-  ] as const;
-  const [conditionSource = null, conditionScore = null] =
-    sources.find(([, score]) => typeof score === 'number') ?? [];
-  return { conditionSource, conditionScore };
-}
-
 /** Null while its type or living area is unknown: those are asked for, never guessed. */
 export function subjectOf(
   home: Home,
   { facts, pin }: Pick<Choices, 'facts' | 'pin'>,
-  uploads: SubjectPhotos,
+  condition: Pick<Subject, 'conditionScore' | 'conditionSource'>,
   today: Day,
 ): Subject | null {
   const { record } = home;
   const { propertyType, livingSqft, ...others } = knownFacts(record, facts);
   if (!propertyType || !livingSqft) return null;
   const recorded = record ? factsOf(record) : {};
-  const ownPhoto =
-    uploads.photos.find(({ room }) => room === 'exterior') ?? uploads.photos.find(({ room }) => room);
 
   return {
     ...HomePlace.parse(home),
     ...pin,
     ...others,
-    ...conditionOf(facts, uploads, record),
+    ...condition,
     propertyType,
     livingSqft,
     placement: pin ? 'agent' : home.placement,
-    photoUrl: ownPhoto?.url ?? record?.photoUrls[0] ?? null,
+    photoUrl: record?.photoUrls[0] ?? null,
     edited: FACTS.filter((fact) => fact in facts && facts[fact] !== recorded[fact]),
     record: record && { mlsNumber: record.mlsNumber, date: dateOf(record), facts: recorded },
     history: home.history

@@ -12,7 +12,10 @@ let mls;
 beforeAll(async () => {
   mls = await server.addMls({
     listings: [
-      at('old', '31 Tamarack Avenue', undefined, undefined, { listDate: '2020-01-05', closeDate: '2020-03-01' }),
+      at('old', '31 Tamarack Avenue', undefined, undefined, {
+        listDate: '2020-01-05',
+        closeDate: '2020-03-01',
+      }),
       at('tamarack', '31 Tamarack Ave', undefined, undefined, { subdivision: 'Mill Pond' }),
       at('4b', '70 N Lake View Dr Unit 4B'),
       at('5a', '70 N Lake View Dr #5A'),
@@ -70,7 +73,10 @@ test('gives every listing of the home, newest first', async () => {
 test.each([
   ['500 Main St', ['500 Main St, Brookfield 44403', '500 Main St, West Hubbard 44425']],
   ['77 Kinsman Rd', ['77 N Kinsman Rd, Brookfield 44403', '77 S Kinsman Rd, Brookfield 44403']],
-  ['70 N Lake View Dr', ['70 N Lake View Dr #5A, Brookfield 44403', '70 N Lake View Dr Unit 4B, Brookfield 44403']],
+  [
+    '70 N Lake View Dr',
+    ['70 N Lake View Dr #5A, Brookfield 44403', '70 N Lake View Dr Unit 4B, Brookfield 44403'],
+  ],
   ['8 Foundry Sq', ['8 Foundry Sq Apt 2, Brookfield 44403']],
   ['31 Tamarack Ct', ['31 Tamarack Ave, Brookfield 44403']],
   ['905 W 9th St', ['905 E 9th St, Brookfield 44403']],
@@ -89,7 +95,11 @@ test.each([
 describe('a home that was never listed', () => {
   test('is placed between its neighbors, and never taken for one of them', async () => {
     const { home, alternatives } = await find('20 ohara lane');
-    expect(home).toMatchObject({ record: null, label: "20 O'Hara Ln, Brookfield 44403", placement: 'street' });
+    expect(home).toMatchObject({
+      record: null,
+      label: "20 O'Hara Ln, Brookfield 44403",
+      placement: 'street',
+    });
     expect(home.lat).toBeCloseTo(41.201, 6);
     expect(home.subdivision).toBe('Tara');
     expect(alternatives[0].label).toBe("10 O'Hara Ln, Brookfield 44403");
@@ -102,8 +112,14 @@ describe('a home that was never listed', () => {
 
   test('on a street of two towns is asked about', async () => {
     const { answer } = await find('520 Main St');
-    expect(labelsOf(answer.candidates)).toEqual(['520 Main St, Brookfield 44403', '520 Main St, West Hubbard 44425']);
-    expect((await find('520 Main St, West Hubbard 44425')).home).toMatchObject({ record: null, zip: '44425' });
+    expect(labelsOf(answer.candidates)).toEqual([
+      '520 Main St, Brookfield 44403',
+      '520 Main St, West Hubbard 44425',
+    ]);
+    expect((await find('520 Main St, West Hubbard 44425')).home).toMatchObject({
+      record: null,
+      zip: '44425',
+    });
   });
 
   test('is left unplaced far past the known end of its street', async () => {
@@ -118,5 +134,6 @@ describe('a home that was never listed', () => {
 
 test('another MLS’s homes are not found', async () => {
   const other = await server.addMls({ listings: [aListing()] });
-  for (const address of ['31 Tamarack Ave', 'N-old']) expect((await findHome(other, { address })).kind).toBe('unclear');
+  for (const address of ['31 Tamarack Ave', 'N-old'])
+    expect((await findHome(other, { address })).kind).toBe('unclear');
 });

@@ -105,11 +105,9 @@ test('sales that were not at arm’s length start excluded, with the reason', as
     aSale({ listingKey: 'bank', saleConditions: ['bankOwned'] }),
     aSale({ listingKey: 'cheap', listPrice: 900_000, closePrice: 400_000 }),
   ]);
-  expect(set.comps.filter(({ included }) => !included).map(({ exclusionReason }) => exclusionReason)).toEqual([
-    'Over twice the median adjusted price',
-    'Bank-owned',
-    'Closed at 44% of its list price',
-  ]);
+  expect(set.comps.filter(({ included }) => !included).map(({ exclusionReason }) => exclusionReason)).toEqual(
+    ['Over twice the median adjusted price', 'Bank-owned', 'Closed at 44% of its list price'],
+  );
   expect(set.suggestedPrice).toBe(500_000);
 });
 
@@ -135,8 +133,7 @@ test('asks for the facts of a home that was never listed, then prices it', async
   expect(asked).toMatchObject({ outcome: 'clarify', cards: [] });
   expect(asked.text).toMatch(/never listed 16 Larch Ct.*living area/);
 
-  const facts = { propertyType: 'house', livingSqft: 1800 };
-  const { cards, text } = await agent.ask(JSON.stringify({ kind: 'compsEdit', facts }), asked.conversationId);
+  const { cards, text } = await agent.ask('house, 1,800 sq ft', asked.conversationId);
   expect(cards[0].data.compSet).toMatchObject({ subjectListingKey: null, suggestedPrice: 450_000 });
   expect(text).toContain('place is approximate');
 });
