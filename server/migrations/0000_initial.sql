@@ -39,15 +39,16 @@ CREATE TABLE "verifications" (
 --> statement-breakpoint
 CREATE TABLE "address_points" (
 	"mls_id" text NOT NULL,
-	"source" text NOT NULL,
 	"street_key" text NOT NULL,
 	"house_number" text NOT NULL,
+	"cell" integer NOT NULL,
 	"address" text NOT NULL,
 	"city" text,
 	"state" text,
 	"zip" text,
 	"lat" double precision NOT NULL,
-	"lng" double precision NOT NULL
+	"lng" double precision NOT NULL,
+	CONSTRAINT "address_points_mls_id_street_key_house_number_cell_pk" PRIMARY KEY("mls_id","street_key","house_number","cell")
 );
 --> statement-breakpoint
 CREATE TABLE "conversations" (
@@ -305,7 +306,6 @@ ALTER TABLE "pdf_exports" ADD CONSTRAINT "pdf_exports_user_id_users_id_fk" FOREI
 ALTER TABLE "pdf_exports" ADD CONSTRAINT "pdf_exports_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "verifications_by_user" ON "verifications" USING btree ("user_id","position");--> statement-breakpoint
-CREATE INDEX "address_points_by_address" ON "address_points" USING btree ("mls_id","street_key","house_number");--> statement-breakpoint
 CREATE INDEX "conversations_by_activity" ON "conversations" USING btree ("user_id","last_message_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "folders_by_name" ON "folders" USING btree ("user_id",lower("name"));--> statement-breakpoint
 CREATE INDEX "messages_in_order" ON "messages" USING btree ("conversation_id","position");--> statement-breakpoint
