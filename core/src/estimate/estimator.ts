@@ -1,6 +1,6 @@
 import { daysBetween } from '../calendar';
 import type { Day, EstimateResult, NoEstimateReason } from '../contracts';
-import { adjustmentLines, gapCauses, type Side } from './adjustments';
+import { adjustmentLines, type Side } from './adjustments';
 import { type Home, readFacts } from './facts';
 import type { PriceModel } from './fit';
 import { krige } from './kriging';
