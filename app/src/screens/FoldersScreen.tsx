@@ -55,7 +55,7 @@ export function FoldersScreen() {
               trailing={
                 <Inline>
                   <IconButton
-                    icon="pencil-outline"
+                    icon="create-outline"
                     tone="secondary"
                     label={`Rename ${folder.name}`}
                     onPress={() => setNaming({ folder })}

@@ -10,7 +10,7 @@ import { NameDialog } from './NameDialog';
 
 export const CONVERSATION_ACTIONS = [
   { id: 'move', label: 'Move', icon: 'folder-outline', tone: 'plain' },
-  { id: 'rename', label: 'Rename', icon: 'pencil-outline', tone: 'plain' },
+  { id: 'rename', label: 'Rename', icon: 'create-outline', tone: 'plain' },
   { id: 'delete', label: 'Delete', icon: 'trash-outline', tone: 'error' },
 ] as const satisfies { icon: IconName; [field: string]: string }[];
 

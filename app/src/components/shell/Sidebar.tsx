@@ -8,7 +8,7 @@ import { size, space, themedStyles } from '@/theme';
 import { DataDate } from './DataDate';
 
 const DESTINATIONS: { route: keyof Routes; label: string; icon: IconName }[] = [
-  { route: 'Chat', label: 'New chat', icon: 'create-outline' },
+  { route: 'Chat', label: 'New chat', icon: 'add-circle-outline' },
   { route: 'Home', label: 'Conversations', icon: 'chatbubbles-outline' },
   { route: 'MyListings', label: 'My listings', icon: 'home-outline' },
   { route: 'Folders', label: 'Folders', icon: 'folder-outline' },

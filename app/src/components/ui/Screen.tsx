@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { column, size, space, themedStyles } from '@/theme';
 import { Header, type HeaderProps } from './Header';
+import { Divider } from './Panel';
 
 interface Props extends Partial<HeaderProps> {
   /** `page` and `form` scroll in a centered column; `fill` is for a list or a viewer that scrolls itself. */
@@ -33,6 +34,7 @@ export function Screen({ title, leading, trailing, layout = 'page', banner, foot
             {children}
           </ScrollView>
         )}
+        {footer && layout !== 'fill' && <Divider />}
         {footer && <View style={styles.footer}>{footer}</View>}
       </SafeAreaView>
     </KeyboardAvoidingView>

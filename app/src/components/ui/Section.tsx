@@ -5,7 +5,7 @@ import { Text } from './Text';
 export function Section({ title, children }: { title: string; children: ReactNode }) {
   return (
     <Stack gap="sm">
-      <Text role="heading" variant="label" tone="secondary">
+      <Text role="heading" variant="strong">
         {title}
       </Text>
       <Stack>{children}</Stack>
