@@ -1,4 +1,5 @@
-import type { ListingsCard, ListingSummary, SearchQuery } from '@mls/core/contracts';
+import { type Listing, type ListingsCard, ListingSummary } from '@mls/core/contracts';
+import { formatAddress } from '@mls/core/format';
 import type { Mls } from '../../listings/mls';
 
 interface Matches {
@@ -9,7 +10,7 @@ interface Matches {
 
 export const listingsCard = (
   mls: Mls,
-  queryParams: SearchQuery,
+  queryParams: ListingsCard['queryParams'],
   { listings, total, summary }: Matches,
 ): ListingsCard => ({
   type: 'listings',
@@ -20,3 +21,15 @@ export const listingsCard = (
   dataDate: mls.dataDate,
   data: { listings },
 });
+
+/** One listing, whatever its status. */
+export const cardOfListing = (mls: Mls, listing: Listing) =>
+  listingsCard(
+    mls,
+    { kind: 'lookup', home: { listingKey: listing.listingKey } },
+    {
+      listings: [ListingSummary.parse({ ...listing, photoUrl: listing.photoUrls[0] ?? null })],
+      total: 1,
+      summary: formatAddress(listing),
+    },
+  );

@@ -1,0 +1,115 @@
+import { screenCopy } from '@mls/core/questions';
+import { writeMarketing, writeReview } from '@mls/core/reviews';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+const photo = (room, unusable = null) => ({ url: room, room, condition: 7, unusable });
+const comps = [1, 2, 3].map(() => ({ included: true, conditionScore: 7 }));
+
+/** A sound listing, but for `changes`. */
+const evidence = (changes = {}, rest = {}) => ({
+  listing: {
+    ...{
+      status: 'active',
+      propertyType: 'house',
+      address: '7 Heron Ct',
+      city: 'Brookfield',
+      subdivision: null,
+    },
+    ...{
+      listPrice: 499_000,
+      originalListPrice: 499_000,
+      listDate: '2026-05-01',
+      daysOnMarket: 12,
+      cumulativeDaysOnMarket: null,
+    },
+    ...{ beds: 3, bathsTotal: 2.5, livingSqft: 2000, yearBuilt: 2000, garageSpaces: 2, conditionScore: 7 },
+    photoUrls: ['a', 'b', 'c'],
+    remarks: 'A 3 bed, 3 bath home with a walk-in closet. '.repeat(4),
+    ...changes,
+  },
+  compSet: { suggestedLow: 485_000, suggestedPrice: 500_000, suggestedHigh: 515_000, comps },
+  rivals: {
+    active: 4,
+    cheaper: 1,
+    pendingSinceListed: 0,
+    expiredSinceListed: 0,
+    medianPhotoCount: 3,
+    medianDom: 20,
+    sold: 12,
+  },
+  earlierDays: 0,
+  photos: ['exterior', 'kitchen', 'bathroom'].map((room) => photo(room)),
+  lacking: [],
+  ...rest,
+});
+
+const actionsIn = (text) => [...text.matchAll(/^\d\. \*\*(.*?)\*\*/gm)].map(([, action]) => action);
+const actionsFor = (changes, rest) => actionsIn(writeReview(evidence(changes, rest), 'feedback'));
+
+test('a sound listing is called sound, with what the data cannot show', () => {
+  const text = writeReview(evidence(), 'feedback');
+  expect(text).toMatch(/^\*\*This listing is sound\.\*\*/);
+  expect(text).toContain('no showings, web views or buyer feedback');
+});
+
+test.each([
+  [{ listPrice: 505_000 }, {}, 'List at $500,000.'],
+  [{ listPrice: 560_000 }, {}, 'Reprice to $500,000.'],
+  [{ photoUrls: [] }, { photos: [] }, 'Add photos.'],
+  [{}, { photos: [photo('exterior'), photo('bathroom')] }, 'Show the kitchen.'],
+  [{}, { photos: [photo('bathroom'), photo('exterior'), photo('kitchen')] }, 'Change the lead photo.'],
+  [{ conditionScore: 5 }, {}, 'Close the gap in condition, or price for it.'],
+  [{ beds: 4 }, {}, 'Check the bedrooms.'],
+  [{ yearBuilt: null }, {}, 'Fill in year built.'],
+  [{ pool: true }, {}, 'Mention the pool.'],
+  [
+    { remarks: 'Lovely. '.repeat(30) + 'Call 555-010-0199.' },
+    {},
+    'Take a phone number out of the public remarks.',
+  ],
+])('%j %j advises "%s" and nothing else', (changes, rest, action) => {
+  expect(actionsFor(changes, rest)).toEqual([action]);
+});
+
+test('no new price rests on thin evidence, and no field that the whole MLS lacks is blamed on the listing', () => {
+  const thin = {
+    suggestedLow: 485_000,
+    suggestedPrice: 500_000,
+    suggestedHigh: 515_000,
+    comps: comps.slice(1),
+  };
+  expect(
+    actionsFor(
+      { listPrice: 565_000, yearBuilt: null, remarks: null },
+      { compSet: thin, lacking: ['yearBuilt', 'remarks'] },
+    ),
+  ).toEqual([]);
+});
+
+test('any review has at most five actions and none once off the market, and its copy passes the fair-housing guard', () => {
+  const orUnknown = (value) => fc.option(value);
+  const anyListing = fc.record({
+    status: fc.constantFrom('active', 'pending', 'closed'),
+    listPrice: orUnknown(fc.integer({ min: 300_000, max: 700_000 })),
+    closePrice: fc.constant(500_000),
+    beds: orUnknown(fc.nat(6)),
+    livingSqft: orUnknown(fc.constant(1800)),
+    remarks: fc.constantFrom(null, 'Adults only, 9 bed. Lockbox on door.'),
+    pool: orUnknown(fc.boolean()),
+    view: orUnknown(fc.boolean()),
+    seniorCommunity: orUnknown(fc.boolean()),
+    photoUrls: fc.constantFrom([], ['a']),
+  });
+  fc.assert(
+    fc.property(anyListing, (listing) => {
+      expect(actionsFor(listing).length).toBeLessThanOrEqual(listing.status === 'active' ? 5 : 0);
+      const marketing = writeMarketing(evidence(listing));
+      const [copy] = marketing.split('**Checklist**');
+      expect(screenCopy(copy)).toEqual([]);
+      expect(copy.includes('55+')).toBe(listing.seniorCommunity === true);
+      expect(marketing).not.toMatch(/null|undefined|NaN/);
+    }),
+    { seed: 3, numRuns: 300 },
+  );
+});

@@ -1,0 +1,88 @@
+import { addMonths } from '@mls/core/calendar';
+import type { CompSet, Listing, PropertyType } from '@mls/core/contracts';
+import { pointOf } from '@mls/core/geo';
+import type { Evidence, Rivals } from '@mls/core/reviews';
+import { and, eq, gte, lt, ne, type SQL, sql } from 'drizzle-orm';
+import { sumBy } from 'es-toolkit';
+import type { Home } from '../addresses';
+import type { Turn } from '../conversations/responder';
+import { matching, type PlacedCriteria } from '../listings/criteria-sql';
+import { directoryOf } from '../listings/directory';
+import type { Mls } from '../listings/mls';
+import { listings } from '../listings/schema';
+import { marketStats } from '../market';
+import { onlyRow } from '../platform/database';
+
+const NEARBY_MILES = 1;
+const SIZE_SPREAD = 0.2;
+
+export type ListingForSale = Listing & { propertyType: PropertyType };
+
+/** The same type and about the same size, within a mile, or in the same ZIP or city where the listing has no point. */
+function similarTo(listing: ListingForSale) {
+  const { propertyType, livingSqft, zip, city, mlsNumber } = listing;
+  const size = livingSqft
+    ? { sqft: { gte: livingSqft * (1 - SIZE_SPREAD), lte: livingSqft * (1 + SIZE_SPREAD) } }
+    : {};
+  const area = zip ? { zip: [zip] } : city ? { city: [city] } : {};
+  const center = pointOf(listing);
+  const home = { type: [propertyType], ...size };
+  return {
+    scope: { ...home, ...(center ? { near: { address: mlsNumber, miles: NEARBY_MILES } } : area) },
+    placed: {
+      ...home,
+      ...(center ? { near: { center, miles: NEARBY_MILES } } : area),
+    } satisfies PlacedCriteria,
+  };
+}
+
+async function surveyRivals(mls: Mls, listing: ListingForSale): Promise<Rivals> {
+  const { scope, placed } = similarTo(listing);
+  const since = listing.listDate ?? mls.today;
+  const isActive = eq(listings.status, 'active');
+  const countWhere = (condition: SQL | undefined) => sql<number>`count(*) filter (where ${condition})`;
+  const counts = await mls.select(
+    {
+      active: countWhere(isActive),
+      cheaper: countWhere(and(isActive, lt(listings.listPrice, listing.listPrice ?? 0))),
+      pendingSinceListed: countWhere(gte(listings.contractDate, since)),
+      expiredSinceListed: countWhere(and(eq(listings.status, 'expired'), gte(listings.offMarketDate, since))),
+      medianPhotoCount: sql<
+        number | null
+      >`percentile_cont(0.5) within group (order by cardinality(${listings.photoUrls})) filter (where ${isActive})`,
+    },
+    matching({ ...placed, status: ['active', 'pending', 'closed', 'expired'] }, mls.today),
+    ne(listings.listingKey, listing.listingKey),
+  );
+  const { figures, counts: samples } = await marketStats(mls, { criteria: scope, metric: 'medianDom' });
+  return { ...onlyRow(counts), medianDom: figures.medianDom, sold: samples.medianDom };
+}
+
+/** The home's listings that ended unsold in the year before this one. */
+function earlierDays({ history }: Home, { listingKey, listDate }: Listing) {
+  if (!listDate) return 0;
+  const isEarlier = (other: Listing) =>
+    other.listingKey !== listingKey &&
+    ['expired', 'withdrawn'].includes(other.status) &&
+    other.listDate !== null &&
+    other.listDate < listDate &&
+    (other.offMarketDate ?? other.listDate) >= addMonths(listDate, -12);
+  return sumBy(history.filter(isEarlier), (other) => other.daysOnMarket ?? 0);
+}
+
+export async function gatherEvidence(
+  { agent: { mls }, services }: Turn,
+  home: Home,
+  listing: ListingForSale,
+  compSet: CompSet | null,
+): Promise<Evidence> {
+  const { status, photos } = await services.photos.listing(listing);
+  return {
+    listing,
+    compSet,
+    rivals: await surveyRivals(mls, listing),
+    earlierDays: earlierDays(home, listing),
+    photos: status === 'scored' ? photos : [],
+    lacking: (await directoryOf(mls)).lacking,
+  };
+}

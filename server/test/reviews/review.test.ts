@@ -1,0 +1,89 @@
+import { beforeAll, expect, test } from 'vitest';
+import { aListing, aSale } from '../support/listings';
+import { useServer } from '../support/server';
+
+const server = useServer();
+
+let agent;
+beforeAll(async () => {
+  const mine = { listAgentId: 'A1', listDate: '2026-04-16' };
+  agent = await server.agentWith({
+    listings: [
+      aListing({
+        ...mine,
+        listingKey: 'high',
+        address: '7 Heron Ct',
+        listPrice: 560_000,
+        originalListPrice: 575_000,
+        pool: true,
+        remarks: 'Perfect for families.',
+      }),
+      aListing({
+        listingKey: 'before',
+        address: '7 Heron Ct',
+        status: 'expired',
+        listDate: '2025-11-01',
+        offMarketDate: '2026-01-30',
+        daysOnMarket: 90,
+      }),
+      aListing({
+        ...mine,
+        listingKey: 'agreed',
+        address: '9 Aspen Way',
+        status: 'pending',
+        contractDate: '2026-05-01',
+        listPrice: 600_000,
+      }),
+      aListing({ listingKey: 'theirs', address: '11 Birch St', listAgentId: 'A2', listPrice: 480_000 }),
+      ...[480_000, 490_000, 500_000].map((closePrice) => aSale({ closePrice, daysOnMarket: 26 })),
+    ],
+  });
+});
+
+test('a review leads with its verdict and gives a new price, from the comps on its card', async () => {
+  const { text, cards } = await agent.ask('Review my listing at 7 Heron Ct');
+  expect(cards[0].data.compSet).toMatchObject({
+    subjectListingKey: 'high',
+    suggestedLow: 475_300,
+    suggestedHigh: 504_700,
+  });
+  expect(text).toMatch(
+    /^\*\*It is priced above the comps\.\*\* 7 Heron Ct is listed at \$560,000, \$55,300 \(11\.0%\) above the comp range/,
+  );
+  expect(text).toContain('150 days, counting earlier listings, against a median of 26 for 3 similar sales');
+  expect(text).toContain(
+    'Of 1 similar home for sale nearby, 1 asks less. Since it was listed, 1 went under contract.',
+  );
+  expect(text).toMatch(/1\. \*\*Reprice to \$490,000\.\*\*.*\n2\. \*\*Take “Perfect for families” out/);
+});
+
+test('a listing is found by its street alone, or chosen from a list', async () => {
+  expect((await agent.ask('review my listing on Heron Court')).cards[0].data.compSet.subjectListingKey).toBe(
+    'high',
+  );
+  const asked = await agent.ask('review my listing');
+  expect(asked.candidates.map(({ listingKey }) => listingKey)).toEqual(['high', 'agreed']);
+  const { text } = await agent.ask('the second one', asked.conversationId);
+  expect(text).toMatch(/^\*\*Looking back:\*\* 9 Aspen Way/);
+  expect(text).not.toContain('Reprice');
+});
+
+test("another agent's listing is looked up, but not reviewed", async () => {
+  expect(await agent.ask('review my listing at 11 Birch St')).toMatchObject({
+    outcome: 'unsupported',
+    cards: [],
+  });
+  expect(await agent.ask('tell me about 11 Birch St')).toMatchObject({
+    text: expect.stringContaining('is for sale at $480,000'),
+    cards: [{ resultIds: ['theirs'] }],
+  });
+});
+
+test("marketing copy comes from the listing's facts, and never claims a high price is a good one", async () => {
+  const { text } = await agent.ask('write a description for 7 Heron Ct');
+  expect(text).toContain(
+    '> 3-bedroom, 2-bath house in Brookfield, with 2,000 sq ft of living space, built in 2000. It offers a private pool.',
+  );
+  expect(text).toContain('- Reduced by $15,000.');
+  expect(text).not.toContain('comp range');
+});
