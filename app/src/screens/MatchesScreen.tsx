@@ -24,7 +24,7 @@ export function MatchesScreen({ route }: ScreenProps<'Matches'>) {
         <ListingList
           queryKey={['matches', route.params, online]}
           fetchPage={async (cursor) =>
-            online
+            online && card.queryParams.kind === 'search'
               ? searchListings({ query: card.queryParams, cursor })
               : { items: card.data.listings, nextCursor: null }
           }

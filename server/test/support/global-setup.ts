@@ -14,7 +14,7 @@ declare module 'vitest' {
 
 /** Builds the workers, and makes one migrated embedded database for each test file to copy. */
 export default async function setup(project: TestProject) {
-  execFileSync(process.execPath, ['scripts/build-server.js']);
+  execFileSync(process.execPath, ['scripts/build-server.js'], { stdio: 'inherit' });
   const scratch = mkdtempSync(join(tmpdir(), 'mls-test-'));
   const template = await openServices(readSettings({ DATA_DIR: join(scratch, 'template') }), 'command');
   await template.close();

@@ -13,7 +13,8 @@ const SHOWN = 5;
 export function ListingsCardView({ card, message }: CardProps<ListingsCard>) {
   const navigation = useNavigation();
   const shown = card.data.listings.slice(0, SHOWN);
-  const count = Math.min(card.total, card.queryParams.limit ?? card.total);
+  const { total, queryParams: query } = card;
+  const count = query.kind === 'search' ? Math.min(total, query.limit ?? total) : total;
   return (
     <CardFrame
       card={card}
