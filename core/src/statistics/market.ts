@@ -1,4 +1,5 @@
 import { bisectLeft, bisectRight } from 'd3-array';
+import { memoize } from 'es-toolkit';
 import { lastMonths } from '../calendar';
 import { type Day, type Figures, Metric, type Period } from '../contracts';
 import { type Coverage, coveredPart, covers } from './coverage';
@@ -39,11 +40,6 @@ export function byMetric<Value>(valueOf: (metric: Metric) => Value) {
     Metric,
     Value
   >;
-}
-
-function once<Key, Value>(make: (key: Key) => Value) {
-  const made = new Map<Key, Value>();
-  return (key: Key) => made.get(key) ?? (made.set(key, make(key)).get(key) as Value);
 }
 
 function sortedDays(records: readonly MarketRecord[], field: EventDay | 'leftDay') {
@@ -146,13 +142,13 @@ export class Market {
     return this.actives.map(hasPriceCut).filter((cut) => cut !== null);
   }
 
-  private readonly eventDays = once((event: EventDay) => sortedDays(this.records, event));
+  private readonly eventDays = memoize((event: EventDay) => sortedDays(this.records, event));
 
-  private readonly spellDays = once((end: 'listDay' | 'leftDay') =>
+  private readonly spellDays = memoize((end: 'listDay' | 'leftDay') =>
     sortedDays(this.records.filter(hasSpell), end),
   );
 
-  private readonly salesValues = once((of: SalesRule['of']) => {
+  private readonly salesValues = memoize((of: SalesRule['of']) => {
     const days: DayNumber[] = [];
     const values: number[] = [];
     for (const record of this.records) {

@@ -77,7 +77,7 @@ export function comparisonSentences({ metric, periods, changes, asOf }: StatsDat
       ? changeSentence(
           metric,
           other.change,
-          `${isSnapshot(metric) ? `on ${formatDay(other.period.to)}` : `in ${formatPeriod(other.period)}`}`,
+          isSnapshot(metric) ? `on ${formatDay(other.period.to)}` : `in ${formatPeriod(other.period)}`,
           voice,
         )
       : valueIn(other),

@@ -2,11 +2,12 @@ import type { ProductionCard, ProductionQuery } from '@mls/core/contracts';
 import { escapeMarkdown, formatPeriod, joinWords } from '@mls/core/format';
 import { productionHeadline, productionReply, rankProducers } from '@mls/core/production';
 import { coverageNote, happenedIn, periodAsked, sentences } from '@mls/core/statistics';
+import { describeScope } from '@mls/core/wording';
 import { memoize, omit } from 'es-toolkit';
 import { isPlaceholder } from '../accounts/roster';
 import type { Answerer } from '../assistant/answer';
+import { directoryOf } from '../listings/directory';
 import type { Mls } from '../listings/mls';
-import { findNames, nameScope } from './names';
 import { openMarket } from './scope';
 
 const LIMITS =
@@ -23,27 +24,23 @@ async function productionCard(mls: Mls, query: ProductionQuery): Promise<Product
   const isUnranked = memoize((id: string) => isPlaceholder(mls, id));
   const { standings, producers } = rankProducers(sales, query, isUnranked);
 
-  const ids = standings.map(({ id }) => id);
-  const names = await findNames(mls, role, ids);
-  const officeNames = await findNames(mls, 'office', officeIds);
-  const rows = standings.map((standing) => {
-    const { name, officeName = null } = names.get(standing.id) ?? {};
-    return { ...standing, name: name ?? `ID ${standing.id}`, officeName };
-  });
+  const { nameOf, byId } = await directoryOf(mls);
+  const rows = standings.map((standing) => ({
+    ...standing,
+    name: nameOf(role, standing.id) ?? `ID ${standing.id}`,
+    officeName: byId[role].get(standing.id)?.detail ?? null,
+  }));
+  const offices = officeIds?.map((id) => nameOf('office', id) ?? `office ${id}`);
   const lacksBuyers =
     sales.length > 0 && sales.every((sale) => (sale.buyerAgentId ?? sale.buyerOfficeId) === null);
   const notes = sentences([
-    officeIds &&
-      `Only sides closed at ${joinWords(
-        officeIds.map((id) => officeNames.get(id)?.name ?? `office ${id}`),
-        'or',
-      )} count.`,
+    offices && `Only sides closed at ${joinWords(offices, 'or')} count.`,
     coverageNote(market.coverage, [period]),
     lacksBuyers && 'The data does not name the buying side of these sales.',
     LIMITS,
   ]);
   const data = {
-    scope: await nameScope(mls, scope),
+    scope: describeScope(scope, nameOf),
     period,
     closedCount: sales.length,
     invented: mls.row.invented,
@@ -53,7 +50,7 @@ async function productionCard(mls: Mls, query: ProductionQuery): Promise<Product
   const card = {
     type: query.kind,
     queryParams: query,
-    resultIds: ids,
+    resultIds: rows.map(({ id }) => id),
     total: producers,
     dataDate: mls.dataDate,
     summary: '',

@@ -29,7 +29,7 @@ async function matchedBySearch(mls: Mls, records: MarketRecord[], scope: Scope) 
 /** The listings in `scope`, of every status and date. */
 export async function openMarket(mls: Mls, scope: Scope) {
   const { records, survey } = await loadLedger(mls);
-  const isPlain = Object.values(omit(scope, HELD)).every((criterion) => criterion === undefined);
+  const isPlain = Object.keys(omit(scope, HELD)).length === 0;
   const inScope = isPlain ? inPlacesAndTypes(records, scope) : await matchedBySearch(mls, records, scope);
   return new Market(inScope, { ...survey, asOf: mls.info.stale ? mls.dataDate : mls.today });
 }

@@ -1,14 +1,15 @@
 import type { StatsCard, StatsQuery } from '@mls/core/contracts';
 import { escapeMarkdown } from '@mls/core/format';
 import { buildStats, statsHeadline, statsReply } from '@mls/core/statistics';
+import { describeScope } from '@mls/core/wording';
 import type { Answerer } from '../assistant/answer';
+import { directoryOf } from '../listings/directory';
 import type { Mls } from '../listings/mls';
-import { nameScope } from './names';
 import { openMarket } from './scope';
 
 async function measureMarket(mls: Mls, query: StatsQuery) {
   const market = await openMarket(mls, query.criteria);
-  const scope = await nameScope(mls, query.criteria);
+  const scope = describeScope(query.criteria, (await directoryOf(mls)).nameOf);
   const data = buildStats(market, query, { today: mls.today, scope, invented: mls.row.invented });
   const card: StatsCard = {
     type: 'stats',
