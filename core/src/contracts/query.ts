@@ -4,7 +4,9 @@ import { Criteria, Sort } from './criteria';
 import { SubjectFacts } from './listing';
 
 /** Both ends are included. */
-export const Period = z.strictObject({ from: Day, to: Day });
+export const Period = z
+  .strictObject({ from: Day, to: Day })
+  .refine(({ from, to }) => from <= to, 'A period cannot end before it starts.');
 export type Period = z.infer<typeof Period>;
 
 export const Metric = z.enum([

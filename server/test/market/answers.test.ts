@@ -1,0 +1,143 @@
+import { addDays } from '@mls/core/calendar';
+import { describe, expect, test } from 'vitest';
+import { afterDataLoad } from '../../src/listings/after-load';
+import { storeListings } from '../../src/listings/store';
+import { aListing, aSale, TODAY } from '../support/listings';
+import { useServer } from '../support/server';
+
+const server = useServer();
+
+const times = (count, make) => Array.from({ length: count }, (_, index) => make(index));
+const stats = (more = {}) => ({ kind: 'stats', criteria: {}, ...more });
+
+/** A sale every other day for two years. */
+const steadySales = (facts = {}) =>
+  times(365, (index) => {
+    const [listDate, contractDate, closeDate] = [50, 30, 0].map((ago) => addDays(TODAY, -2 * index - ago));
+    return aSale({ listDate, contractDate, closeDate, ...facts });
+  });
+
+describe('statistics', () => {
+  test('the reply leads with the figure, its dates and its count, and says whose market it is', async () => {
+    const agent = await server.agentWith({ listings: [...steadySales(), ...times(30, () => aListing())] });
+    const { text, cards, outcome } = await agent.ask('median price in Brookfield');
+    expect(outcome).toBe('answered');
+    expect(text).toContain(
+      'Homes in Brookfield sold for a median of **$490,000** from Jun 15, 2025 to Jun 15, 2026 (183 sales).',
+    );
+    expect(text).toContain('With 2.0 months of supply today, it is a **seller’s market**');
+    expect(cards).toMatchObject([{ type: 'stats', total: 183, dataDate: TODAY }]);
+  });
+
+  test('follow-ups break down, narrow, compare and show the sales', async () => {
+    const condos = steadySales({ propertyType: 'condo', zip: '44404', closePrice: 300_000 });
+    const agent = await server.agentWith({ listings: [...steadySales(), ...condos, aListing()] });
+    const { conversationId } = await agent.ask('median price in Brookfield');
+    const next = async (text) => (await agent.ask(text, conversationId)).cards[0];
+
+    expect((await next('by ZIP')).data.groups.map(({ key }) => key)).toEqual(['44403', '44404']);
+    expect((await next('just condos')).data.figures.medianPrice).toBe(300_000);
+    expect((await next('versus last year')).data.periods).toHaveLength(2);
+    expect(await next('show me those sales')).toMatchObject({ type: 'listings', total: 183 });
+  });
+
+  test('dates that the data does not cover get no figure, and the reply names those that it does', async () => {
+    const agent = await server.agentWith({ listings: steadySales() });
+    const { text, cards, outcome } = await agent.ask('how many homes sold in 2019');
+    expect({ cards, outcome }).toEqual({ cards: [], outcome: 'noResults' });
+    expect(text).toContain('covers only sales from Jun 17, 2024 to Jun 15, 2026');
+  });
+
+  test('a scope with no listings gets no card', async () => {
+    const agent = await server.agentWith({ listings: [aSale(), aListing()] });
+    expect(await agent.ask('median price of condos')).toMatchObject({ outcome: 'noResults', cards: [] });
+  });
+
+  test('names from the MLS stay text in the reply', async () => {
+    const agent = await server.agentWith({ listings: [aSale({ city: '[A](x)' }), aSale({ city: '*B*' })] });
+    const { text } = await agent.ask('median price by city');
+    expect(text).toContain('\\[A\\](x)');
+    expect(text).toContain('\\*B\\*');
+  });
+
+  test('a load of data shows in the next answer, and no other MLS ever does', async () => {
+    const mls = await server.addMls({ listings: [aSale()] });
+    const [agent, other] = [await server.agentIn(mls), await server.agentWith({ listings: [aSale()] })];
+    const sold = async (client) =>
+      (await client.post('/market/stats', stats())).body.data.figures.closedCount;
+    expect(await sold(agent)).toBe(1);
+    await storeListings(
+      server.db,
+      mls.id,
+      times(5200, () => aSale()),
+    );
+    await afterDataLoad(server.services, mls.id);
+    expect([await sold(agent), await sold(other)]).toEqual([5201, 1]);
+  });
+
+  test('the listings behind a bar come a page at a time, latest first, each once', async () => {
+    const agent = await server.agentWith({ listings: [...steadySales(), ...steadySales({ zip: '44404' })] });
+    const query = stats({ groupBy: 'zip', period: { from: '2026-04-01', to: '2026-05-31' } });
+    const first = (await agent.post('/market/listings', { query, groupKey: '44404' })).body;
+    const second = (
+      await agent.post('/market/listings', { query, groupKey: '44404', cursor: first.nextCursor })
+    ).body;
+    const all = [...first.items, ...second.items];
+    expect(second.nextCursor).toBeNull();
+    expect(new Set(all.map(({ zip }) => zip))).toEqual(new Set(['44404']));
+    expect(all.map(({ closeDate }) => closeDate)).toEqual(
+      times(30, (index) => addDays('2026-05-30', -2 * index)),
+    );
+  });
+
+  test.each([
+    ['an unknown figure', { metric: 'mode' }],
+    ['a period that ends before it starts', { period: { from: '2026-05-01', to: '2026-04-01' } }],
+  ])('%s is refused', async (_, more) => {
+    const agent = await server.agentWith({ listings: [aSale()] });
+    expect((await agent.post('/market/stats', stats(more))).body.code).toBe('invalid');
+  });
+});
+
+describe('production', () => {
+  const members = [
+    { memberId: 'A1', fullName: 'Ada Moss', officeId: 'O1' },
+    { memberId: 'A2', fullName: 'Ben Ortiz', officeId: 'O2' },
+    { memberId: 'A3', fullName: 'Cleo Park', officeId: 'O1' },
+  ];
+  const offices = [
+    { officeId: 'O1', name: 'Quarry Realty' },
+    { officeId: 'O2', name: 'Tern Homes' },
+  ];
+  const deal = (closePrice, listAgentId, listOfficeId, buyerAgentId, buyerOfficeId) =>
+    aSale({ closePrice, listAgentId, listOfficeId, buyerAgentId, buyerOfficeId });
+  const listings = () => [
+    deal(400_000, 'A1', 'O1', 'A2', 'O2'),
+    deal(900_000, 'A2', 'O2', 'nonmem', 'NONMEM'),
+    deal(200_000, 'A2', 'O2', 'A3', 'O1'),
+  ];
+
+  test('a ranking names its agents and their offices, and leaves out placeholders', async () => {
+    const agent = await server.agentWith({ listings: listings(), members, offices });
+    const { text, cards } = await agent.ask('top agents');
+    expect(text).toContain(
+      '**Ben Ortiz** leads 3 agents by volume, with $1.5M on 3 sides: 50.0% of the market.',
+    );
+    expect(cards[0].data.rows.map(({ name, officeName }) => [name, officeName])).toEqual([
+      ['Ben Ortiz', 'Tern Homes'],
+      ['Ada Moss', 'Quarry Realty'],
+      ['Cleo Park', 'Quarry Realty'],
+    ]);
+  });
+
+  test('an office’s top agents are its own, on either side', async () => {
+    const agent = await server.agentWith({ listings: listings(), members, offices });
+    const { cards } = await agent.ask('top agents at Quarry Realty');
+    expect(cards[0].resultIds).toEqual(['A1', 'A3']);
+  });
+
+  test('sales that name no agents give no ranking', async () => {
+    const agent = await server.agentWith({ listings: [aSale()] });
+    expect(await agent.ask('top offices')).toMatchObject({ outcome: 'noResults', cards: [] });
+  });
+});
