@@ -2,6 +2,7 @@ const UNTRANSPILED =
   'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|gifted-charts-core|@ronradtke|@shopify|@gorhom|react-error-boundary|d3-array|internmap';
 
 const project = (platform) => ({
+  displayName: platform,
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/test'],
   resolver: 'react-native-worklets/jest/resolver.js',
