@@ -56,6 +56,6 @@ export function shortFormsOf(kind: NameKind, words: string[]): string[][] {
   const brand = kind === 'office' && words.length > 2 ? [words.slice(0, 2)] : [];
   const withoutArticle = words[0] === 'the' ? forms.map((form) => form.slice(1)) : [];
   return [...forms.slice(1), ...brand, ...withoutArticle].filter(
-    (form) => form.length > 0 && form.at(-1) !== 'and',
+    (form) => form.length > 0 && !/^(and|real)$/.test(form.at(-1) ?? ''),
   );
 }

@@ -26,6 +26,8 @@ export interface Vocabulary {
 /** What agents enter where there is no subdivision. */
 const PLACEHOLDER =
   /^(none|na|no|other|unknown|unk|tbd|0+|notapplicable|notlisted|no(tina?)?subdivision|seeremarks)$/;
+/** Ids that cannot be taken for a word or a number. */
+const MEMBER_ID = /^[a-z]+\d{2,}$/;
 const SHORTEST_FUZZY_KEY = 6;
 
 function labelled(kind: NameKind, { id, name, detail }: Member) {
@@ -64,6 +66,10 @@ export function createVocabulary(names: MlsNames): Vocabulary {
     for (const short of new Set(shortForms.map((form) => form.join('')))) {
       if (short !== key) meaningsOf(short).short.push(name);
     }
+    if (name.kind === 'agent' || name.kind === 'office') {
+      const id = wordsOfName(name.value).join('');
+      if (MEMBER_ID.test(id)) meaningsOf(id).short.push(name);
+    }
     for (const word of words) allWords.add(word);
     // A lone first or last name is too like thousands of others to guess at.
     for (const form of [words, ...shortForms]) {
@@ -74,7 +80,7 @@ export function createVocabulary(names: MlsNames): Vocabulary {
   return { meanings, words: allWords, nearMisses };
 }
 
-const LONG_KEY = 11;
+const LONG_KEY = 9;
 
 /** What a misspelled name means. */
 export function guessMeanings({ meanings, nearMisses }: Vocabulary, key: string): Meanings | undefined {

@@ -78,7 +78,7 @@ export function askAboutNamesakes({ names, message }: Clues, query: Query): Repl
     return {
       kind: 'reply',
       outcome: 'clarify',
-      text: `${mention.names.length} ${mention.kind}s match ${said}. Ask again with the full name or the MLS ID.`,
+      text: `${mention.names.length} ${mention.kind}s match ${said}. Ask again with the full name.`,
     };
   }
   const candidates = mention.names.map(({ label }) => ({ listingKey: null, label }));

@@ -4,7 +4,7 @@ import { startOfWeek } from 'date-fns/startOfWeek';
 import { addDays, addMonths, endOfMonth } from '../../calendar';
 import type { Day, Period } from '../../contracts';
 import { cover, type Match, type Message, spanAt } from '../text/message';
-import { table, wordSet } from '../text/phrases';
+import { phrases, table, wordSet } from '../text/phrases';
 
 /** A run of months that has a name; `first` counts from 1. */
 interface Season {
@@ -62,6 +62,19 @@ const WEEKS = table([
   [0, 'this week{,s}'],
   [1, 'last week{,s}'],
 ]);
+
+const DAYS_AGO = table([
+  [0, 'today{,s}'],
+  [1, 'yesterday{,s} | overnight'],
+]);
+const WEEKDAYS = table(
+  'sunday monday tuesday wednesday thursday friday saturday'
+    .split(' ')
+    .map((name, at) => [at, `{,last} ${name}`] as const),
+);
+const EVENT = phrases(
+  'listed | sold{,s} | closed | closings | sales | {hit,came on} {,the} {,market} | new {,listings} | expired{,s} | since | pending',
+);
 
 const OLDEST_YEAR = 1980;
 const yearOf = (day: Day) => Number(day.slice(0, 4));
@@ -160,6 +173,19 @@ export class CalendarReader {
     return value && { ...cover(span, stated, relative), value };
   }
 
+  /** "Yesterday" and "Friday" are a period only beside an event: "listed today", "since Friday". */
+  private recentDayAt(at: number): Match<Period> | undefined {
+    const { message, today } = this;
+    const recent = message.at(DAYS_AGO, at);
+    const weekday = message.at(WEEKDAYS, at);
+    const match = recent ?? weekday;
+    if (!match || !(message.before(match, EVENT) ?? (recent && message.after(match, EVENT))))
+      return undefined;
+    const daysAgo = recent ? recent.value : (new UTCDate(today).getDay() - match.value + 7) % 7 || 7;
+    const day = addDays(today, -daysAgo);
+    return { ...match, value: { from: day, to: day } };
+  }
+
   private currentAt(at: number): Match<Period> | undefined {
     const week = this.message.at(WEEKS, at);
     if (week) {
@@ -182,6 +208,7 @@ export class CalendarReader {
     const year = this.yearAt(from);
     return (
       this.numericAt(from) ??
+      this.recentDayAt(from) ??
       this.currentAt(from) ??
       this.seasonAt(from) ??
       (year && { ...year, value: monthsFrom(year.value, 1, 12) })

@@ -1,5 +1,5 @@
 import type { Criteria, Day, GroupBy, Metric, Sort } from '../../contracts';
-import { findUnrated } from '../fair-housing/screen-question';
+import { findUnrated } from '../fair-housing/unrated';
 import type { Vocabulary } from '../names/vocabulary';
 import type { Message, Span } from '../text/message';
 import { phrases, table } from '../text/phrases';
@@ -13,9 +13,9 @@ import {
   takeLookalikes,
 } from './features';
 import { GROUPS, MEASURES, METRICS, OTHER_FIGURES } from './figures';
-import { type HomeMention, readHomes, readStreets } from './homes';
-import { findLeftovers } from './leftovers';
-import { type NameMention, readNames } from './names';
+import { type HomeMention, readHomes } from './homes';
+import { findLeftovers, type Leftover } from './leftovers';
+import { type NameMention, findNames } from './names';
 import { type PeriodMention, readPeriods } from './periods';
 import { positionAt } from './positions';
 import { type Quantity, readQuantities } from './quantities';
@@ -53,7 +53,7 @@ export interface Clues {
   /** What was asked about that the MLS does not record. */
   topics: string[];
   unrated: string[];
-  unread: Span[];
+  unread: Leftover[];
 }
 
 export interface Setting {
@@ -81,6 +81,8 @@ const ROLLING = table([
 const SORTING = phrases('sort{,ed} | order{,ed}');
 /** Cues whose words would otherwise be read as a period or a number. */
 const EARLY_CUES = new Set<Cue>(['yearOverYear', 'afresh', 'myOffice', 'ownFigures']);
+/** Cues after which a number and a name are an address. */
+const HOME_CUES = new Set<Cue>(['comps', 'worth', 'review', 'overpriced', 'stalled', 'lookup', 'marketing']);
 const FIGURE_CUES: Cue[] = ['agents', 'offices', 'who', 'middle', 'mean'];
 
 const valuesOf = <Value>(matches: { value: Value }[]) => [...new Set(matches.map(({ value }) => value))];
@@ -88,12 +90,15 @@ const valuesOf = <Value>(matches: { value: Value }[]) => [...new Set(matches.map
 /** Names go first, since any word may be in one, and what is only part of a story is set aside. */
 function readNamed(message: Message, { vocabulary, isAboutHome }: Setting) {
   const remarks = readLiteralRemarks(message);
-  const homes = readHomes(message, vocabulary, isAboutHome);
+  const { homes, streets } = readHomes(
+    message,
+    vocabulary,
+    isAboutHome || findCues(message, HOME_CUES).length > 0,
+  );
   const radius = readRadius(message);
   const center = homes.find((home) => radius !== undefined || isNear(message, home));
   skipAsides(message, homes.length > 0 || isAboutHome);
-  const streets = readStreets(message, vocabulary);
-  const names = readNames(message, vocabulary);
+  const names = findNames(message, vocabulary);
   message.claim(...names);
   skipIdioms(message);
   return { remarks, homes, radius, center, streets, names };

@@ -1,10 +1,11 @@
 import { DIRECTIONS, stateCode, STREET_SUFFIXES } from '../../addresses';
-import { namesOfKind, type Vocabulary } from '../names/vocabulary';
-import { cover, type Message, type Span, spanAt } from '../text/message';
+import type { Vocabulary } from '../names/vocabulary';
+import { cover, lengthOf, type Message, type Span, spanAt } from '../text/message';
 import { phrases, TRADE_WORDS, wordSet } from '../text/phrases';
 import { isSmallTalk, SMALL_WORDS } from '../text/small-words';
 import { BOUND_BEFORE } from './bounds';
-import { nameAt } from './names';
+import { gluedRun, mlsNumberAt } from './mls-numbers';
+import { NameReader } from './names';
 import { UNITS } from './units';
 
 export interface HomeMention extends Span {
@@ -16,116 +17,94 @@ export interface HomeMention extends Span {
 }
 
 const LONGEST_STREET = 5;
-const LONGEST_ADDRESS = 200;
+export const LONGEST_ADDRESS = 200;
 
-const MLS_LABEL = phrases('{mls,ml,listing} {#,number,no,id} {,#} | mls');
-const UNIT_LABEL = phrases('{unit,apt,apartment,suite,ste,number,no} {,#} | #');
-const NOT_A_HOUSE_NUMBER = phrases('/ | - | top | last | past | q | zip | built | in | under | 1st');
-/** Suffixes that are rarely anything else. */
+/** Suffixes that are rarely anything else, unlike Ridge or Point. */
 const PLAIN_SUFFIXES = wordSet(
-  'st street ave avenue rd road dr drive ln lane ct court blvd boulevard pkwy cir circle ter terrace hwy',
+  'st street ave avenue rd road dr drive ln lane ct court blvd boulevard pkwy parkway cir circle ter terrace hwy highway',
 );
-const ADDRESS_LEAD = phrases(`
-  {comp,comps,cma,comparables,value,worth,review,price,pricing,listing,feedback,details,info} {,for,on,of,at,out}
-  | {mile,miles,mi,radius} {of,from,around} | near | close to | {now,then} do | {how,what} about | same for | tell me about | look up
-`);
-const ADDRESS_TRAIL = phrases('comp{,s} | cma | worth | value | {sell,go,list,appraise} {for,at}');
-
-/** Tokens typed without a space between them: "4B", "ML900001". */
-function gluedRun(message: Message, from: number): Span {
-  const rest = message.runFrom(from + 1, (at) => !message.tokens[at]?.glued || message.word(at) === '/');
-  return { from, to: rest.to };
-}
-
-function mlsNumberAt(message: Message, from: number): HomeMention | undefined {
-  const label = message.at(MLS_LABEL, from);
-  const start =
-    label && !message.tokens[label.to]?.glued
-      ? label.to
-      : from + Number(label !== undefined && message.word(from + 1) === '#') * 2;
-  const isSplit = /^ml$/.test(message.word(start)) && message.numberAt(start + 1);
-  const id = isSplit ? { from: start, to: start + 2 } : gluedRun(message, start);
-  const text = message
-    .quote(id)
-    .replaceAll(' ', '')
-    .replace(/^mls(?=\d)/i, '');
-  const isId = label ? /^[a-z]{0,4}-?\d{4,}[a-z]?$/i.test(text) : /^([a-z]{1,4}\d{5,}|#\d{6,})$/i.test(text);
-  if (!isId || /^(under|over|max|min|zip|sub)/i.test(text)) return undefined;
-  const address = /^#?\d/.test(text) ? `MLS# ${text.replace('#', '')}` : text;
-  return { from, to: id.to, address, isMlsNumber: true, isPlaced: true };
-}
+const ROUTES = wordSet('road rd highway hwy route');
+const NOT_A_HOUSE_NUMBER = phrases('/ | - | top | last | past | q | zip | built | in | under');
+const CENTER_LEAD = phrases('{mile,miles,mi,radius} {of,from,around} | near | close to');
+const UNIT_LABEL = phrases('{unit,apt,apartment,suite,ste,number,no} {,#} | #');
+const STREET_LEAD = wordSet('my the on our off for of in');
 
 class AddressReader {
+  private readonly names: NameReader;
+
   constructor(
     private readonly message: Message,
-    private readonly vocabulary: Vocabulary,
+    vocabulary: Vocabulary,
     private readonly expectsAddress: boolean,
-  ) {}
+  ) {
+    this.names = new NameReader(message, vocabulary);
+  }
 
   private placeAt(at: number) {
-    const name = nameAt(this.message, this.vocabulary, at);
+    const name = this.names.at(at);
     return name?.kind === 'city' || name?.kind === 'zip' ? name : undefined;
   }
 
   private canNameStreet(at: number) {
-    const { message } = this;
-    const token = message.tokens[at];
-    if (token?.number) return token.number.ordinal;
+    const { word = '', number, proper } = this.message.tokens[at] ?? {};
+    if (number) return number.ordinal;
     return (
-      !SMALL_WORDS.has(message.word(at)) ||
-      STREET_SUFFIXES.has(message.word(at)) ||
-      DIRECTIONS.has(message.word(at)) ||
-      (token?.proper === true && token.word !== 'i')
+      !SMALL_WORDS.has(word) || STREET_SUFFIXES.has(word) || DIRECTIONS.has(word) || (proper && word !== 'i')
     );
   }
 
-  /** The street's words, up to its last suffix before any city. */
+  /** The "St" of St. Albans is no suffix. */
+  private isPlainSuffix(at: number) {
+    return this.message.is(at, PLAIN_SUFFIXES) && !this.placeAt(at);
+  }
+
+  /** A street that ends in a lesser suffix or in none: "Sunset Ridge", "W 5th". */
+  private looseStreet(run: Span): Span {
+    const { message } = this;
+    let to = run.from;
+    for (let at = run.from; at < run.to && !(at > run.from && this.placeAt(at)); at++) {
+      const word = message.word(at);
+      const isNameWord =
+        !TRADE_WORDS.has(word) || DIRECTIONS.has(word) || message.tokens[at]?.number !== undefined;
+      if ((isNameWord && to === at) || (at > run.from && STREET_SUFFIXES.has(word))) to = at + 1;
+    }
+    return { from: run.from, to };
+  }
+
   private street(number: Span): Span | undefined {
     const { message } = this;
     const run = message.runFrom(
       number.to,
       (at) => at >= number.to + LONGEST_STREET || !this.canNameStreet(at),
     );
-    let suffixEnd: number | undefined;
-    for (let at = run.from + 1; at < run.to && !(suffixEnd && this.placeAt(at)); at++) {
-      if (STREET_SUFFIXES.has(message.word(at))) suffixEnd = at + 1;
-      if (PLAIN_SUFFIXES.has(message.word(at)) && !DIRECTIONS.has(message.word(at - 1))) break;
+    for (let at = run.from + 1; at < run.to; at++) {
+      if (!this.isPlainSuffix(at)) continue;
+      const isRoute = message.is(at, ROUTES) && message.word(at - 1) === 'county' && message.numberAt(at + 1);
+      return { from: run.from, to: at + (isRoute ? 2 : 1) };
     }
-    const isPlain =
-      suffixEnd !== undefined &&
-      PLAIN_SUFFIXES.has(message.word(suffixEnd - 1)) &&
-      !this.placeAt(suffixEnd - 1);
-    if (isPlain) return { from: run.from, to: suffixEnd ?? run.to };
-
-    const isNameWord = (at: number) =>
-      DIRECTIONS.has(message.word(at)) || !TRADE_WORDS.has(message.word(at)) || message.tokens[at]?.number;
-    const bare = message.runFrom(
-      run.from,
-      (at) => at >= run.to || !isNameWord(at) || (at > run.from && this.placeAt(at) !== undefined),
-    );
-    const street = { from: run.from, to: Math.max(suffixEnd ?? 0, bare.to) };
-    if (street.to === street.from || this.placeAt(run.from)?.to === street.to) return undefined;
-    const isCued =
-      this.expectsAddress || (message.before(number, ADDRESS_LEAD) ?? message.after(street, ADDRESS_TRAIL));
-    const isWritten =
-      suffixEnd !== undefined && (nameAt(message, this.vocabulary, run.from)?.to ?? 0) < street.to;
-    return isCued || (isWritten && !message.before(number, BOUND_BEFORE)) ? street : undefined;
+    const street = this.looseStreet(run);
+    if (
+      lengthOf(street) === 0 ||
+      this.placeAt(run.from)?.to === street.to ||
+      message.before(number, BOUND_BEFORE)?.value.startsWith('l')
+    )
+      return undefined;
+    // "450 Fox Run" may be a price and a subdivision.
+    const isPlace = (this.names.at(run.from)?.to ?? 0) >= street.to;
+    const isWritten = lengthOf(street) > 1 && STREET_SUFFIXES.has(message.word(street.to - 1)) && !isPlace;
+    return isWritten || this.expectsAddress || message.before(number, CENTER_LEAD) ? street : undefined;
   }
 
   private unit(at: number): Span | undefined {
     const { message } = this;
-    if (!message.sameSentence(at - 1, at)) return undefined;
     const label = message.at(UNIT_LABEL, at);
     const id = gluedRun(message, label?.to ?? at);
-    if (
-      message.at(UNITS, id.from + 1) ||
-      message.word(id.to) === '/' ||
-      message.tokens[id.from]?.number?.money
-    )
-      return undefined;
+    const isFact =
+      message.at(UNITS, id.from + 1) ?? (message.word(id.to) === '/' || message.numberAt(id.from)?.money);
+    if (isFact || !message.sameSentence(at - 1, at)) return undefined;
     if (!label) return /^(\d{1,4}-?[a-z]|[a-z]-?\d{1,4})$/i.test(message.quote(id)) ? id : undefined;
-    const hasLetter = /^[b-h]$/.test(message.word(id.to)) && message.sameClause(id.from, id.to);
-    return /\d|^[a-z]$/.test(message.word(id.from)) || id.to > id.from + 1
+    const hasLetter = /^[b-h]$/.test(message.word(id.to)) && !message.endsClause(id);
+    return /\d|^[a-z]$/.test(message.word(id.from)) || lengthOf(id) > 1
       ? { from: at, to: id.to + Number(hasLetter) }
       : undefined;
   }
@@ -136,17 +115,15 @@ class AddressReader {
     const parts: string[] = [];
     let to = from;
     while (message.sameSentence(from - 1, to)) {
-      const at = to + Number(message.word(to) === 'in');
-      const place = this.placeAt(at);
-      const raw = message.tokens[to]?.raw ?? '';
-      const text =
-        place?.names[0]?.value ??
-        (/^\d{5}$/.test(raw) || (parts.length > 0 && !/^(in|or|me|ok|hi|oh)$/.test(raw) && stateCode(raw))
-          ? raw
-          : undefined);
-      if (text === undefined) break;
-      parts.push(text);
-      to = place?.to ?? to + 1;
+      const known = this.placeAt(to + Number(message.word(to) === 'in'));
+      const { raw = '', proper = false } = message.tokens[to] ?? {};
+      const isState = parts.length > 0 && stateCode(raw) !== null && (proper || !message.is(to, SMALL_WORDS));
+      // A town that the MLS lacks must not be dropped, or its namesake street here would be priced.
+      const isUnknownTown =
+        proper && !TRADE_WORDS.has(message.word(to)) && !message.sameClause(from - 1, from);
+      if (!known && !isState && !isUnknownTown) break;
+      parts.push(known?.names[0]?.value ?? raw);
+      to = known?.to ?? to + 1;
     }
     return { to, text: parts.join(' ') };
   }
@@ -154,63 +131,64 @@ class AddressReader {
   private isHouseNumber(at: number) {
     const { message } = this;
     if (!message.numberAt(at)?.plain || message.before(spanAt(at), NOT_A_HOUSE_NUMBER)) return false;
-    const isZip = namesOfKind(this.vocabulary.meanings.get(message.word(at)), 'zip').length > 0;
-    const isCounted = message.at(UNITS, at + 1) !== undefined || isSmallTalk(message.word(at + 1));
+    const isCounted =
+      message.at(UNITS, at + 1) !== undefined ||
+      (isSmallTalk(message.word(at + 1)) && !DIRECTIONS.has(message.word(at + 1)));
     return (
-      !isZip &&
-      (!isCounted || DIRECTIONS.has(message.word(at + 1)) || PLAIN_SUFFIXES.has(message.word(at + 2)))
+      !isCounted ||
+      this.isPlainSuffix(at + 2) ||
+      (message.word(at + 1) === 'county' && message.is(at + 2, ROUTES))
     );
   }
 
-  private spell({ from, to }: Span) {
-    const tokens = this.message.tokens.slice(from, to);
-    return tokens
-      .map(({ raw, word, number, glued }, at) => (at > 0 && !glued ? ' ' : '') + (number ? word : raw))
-      .join('');
+  private spell(span: Span) {
+    const words = this.message
+      .tokensOf(span)
+      .map(({ raw, word, number, glued }) => (glued ? '' : ' ') + (number ? word : raw));
+    return words.join('').trim();
   }
 
-  at(from: number): HomeMention | undefined {
+  addressAt(from: number): HomeMention | undefined {
     const { message } = this;
     if (!this.isHouseNumber(from)) return undefined;
     const hasLetter = message.tokens[from + 1]?.glued && /^[a-d]$/.test(message.word(from + 1));
-    const street = this.street({ from, to: from + 1 + Number(hasLetter) });
-    if (!street) return undefined;
+    const street = this.street({ from, to: from + (hasLetter ? 2 : 1) });
+    // Five digits before a bare name are a ZIP and its subdivision.
+    if (!street || (this.placeAt(from) && !this.expectsAddress && !this.isPlainSuffix(street.to - 1)))
+      return undefined;
+    const direction = spanAt(street.to);
     const hasDirection =
       DIRECTIONS.has(message.word(street.to)) &&
+      !message.endsClause(street) &&
       !this.placeAt(street.to) &&
-      !message.sameClause(street.to, street.to + 1);
-    const streetEnd = street.to + Number(hasDirection && message.sameClause(from, street.to));
-    const line = cover({ from, to: streetEnd }, this.unit(streetEnd));
+      (message.word(street.to) !== 'w' || message.endsClause(direction));
+    const named = cover(spanAt(from), street, hasDirection ? direction : undefined);
+    const line = cover(named, this.unit(named.to));
     const place = this.place(line.to);
     const address = [this.spell(line), place.text].filter(Boolean).join(', ').slice(0, LONGEST_ADDRESS);
     return { from, to: place.to, address, isMlsNumber: false, isPlaced: place.text !== '' };
   }
+
+  streetEndingAt(at: number): Span | undefined {
+    const { message } = this;
+    if (!this.isPlainSuffix(at)) return undefined;
+    const name = message.runTo(at, (before) => at - before > LONGEST_STREET || !this.canNameStreet(before));
+    const isNamed =
+      lengthOf(name) > 0 && message.is(name.from - 1, STREET_LEAD) && !isSmallTalk(message.word(name.from));
+    return isNamed && this.names.at(name.from)?.to !== at + 1 ? cover(name, spanAt(at)) : undefined;
+  }
 }
 
 /** Street addresses and MLS numbers. Without a suffix, "412 Maple" is one only where an address is expected. */
-export function readHomes(message: Message, vocabulary: Vocabulary, expectsAddress: boolean): HomeMention[] {
-  const addresses = new AddressReader(message, vocabulary, expectsAddress);
-  const homes = message.scan((at) => mlsNumberAt(message, at) ?? addresses.at(at));
-  message.claim(...homes);
-  return homes;
-}
-
-/** A street without a number, as in "my Fox Run Ct listing". */
-export function readStreets(message: Message, vocabulary: Vocabulary): Span[] {
-  const streets = message.scan((at) => {
-    if (!PLAIN_SUFFIXES.has(message.word(at)) || nameAt(message, vocabulary, at)) return undefined;
-    let from = at;
-    const isNameWord = (before: number) =>
-      message.isFree(before) &&
-      message.sameClause(before, at) &&
-      (!TRADE_WORDS.has(message.word(before)) ||
-        Boolean(message.tokens[before]?.proper) ||
-        Boolean(message.tokens[before]?.number?.ordinal) ||
-        message.word(before) === 'run');
-    while (at - from < LONGEST_STREET && isNameWord(from - 1)) from--;
-    const isNamed = from < at && /^(my|the|on|our|off|for|of|in)$/.test(message.word(from - 1));
-    return isNamed && nameAt(message, vocabulary, from)?.to !== at + 1 ? { from, to: at + 1 } : undefined;
+export function readHomes(message: Message, vocabulary: Vocabulary, expectsAddress: boolean) {
+  const reader = new AddressReader(message, vocabulary, expectsAddress);
+  const homes = message.read((at): HomeMention | undefined => {
+    const id = mlsNumberAt(message, at);
+    return id
+      ? { from: id.from, to: id.to, address: id.value, isMlsNumber: true, isPlaced: true }
+      : reader.addressAt(at);
   });
-  message.claim(...streets);
-  return streets;
+  /** Streets without a number, as in "my Fox Run Ct listing". */
+  const streets = message.read((at) => reader.streetEndingAt(at));
+  return { homes, streets };
 }

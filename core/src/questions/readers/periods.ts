@@ -1,6 +1,6 @@
 import { addDays, addMonths } from '../../calendar';
 import type { Day, Period } from '../../contracts';
-import { cover, type Match, type Message, type Span, spanAt } from '../text/message';
+import { cover, lengthOf, type Match, type Message, type Span, spanAt } from '../text/message';
 import { keyed, phrases, table, wordSet } from '../text/phrases';
 import { BOUND_AFTER, BOUND_BEFORE } from './bounds';
 import { CalendarReader } from './calendar';
@@ -9,14 +9,21 @@ import { LABELS, UNITS } from './units';
 export interface PeriodMention extends Span {
   period: Period;
   /** Nothing but years, which in a search of homes for sale are years of building. */
-  isYears: boolean;
+  isYears?: boolean;
+  /** "Built in the last 5 years". */
+  isOfBuilding?: boolean;
 }
 
 /** Before any MLS's data. */
 export const EARLIEST_DAY = '1900-01-01';
-const LONGEST_COUNT = 3650;
+const LONGEST_COUNT = 1200;
 
-const LENGTHS = table<{ days?: number; months?: number }>([
+interface Length {
+  days?: number;
+  months?: number;
+}
+
+const LENGTHS = table<Length>([
   [{ days: 1 / 24 }, 'hours | hrs'],
   [{ days: 1 }, 'day{,s} | d'],
   [{ days: 7 }, 'week{,s} | wk{,s}'],
@@ -26,7 +33,6 @@ const LENGTHS = table<{ days?: number; months?: number }>([
   [{ months: 12 }, 'year{,s} | yr{,s}'],
 ]);
 const VAGUE_COUNTS = table([
-  [1, 'a'],
   [2, '{,a} couple {,of}'],
   [3, '{,a} few'],
 ]);
@@ -37,30 +43,29 @@ const BACK_FROM_TODAY = phrases(
 const ROLLING = phrases(
   '{,within,over} {,the,this} past | {,within,over} the last | {in,within} last | trailing',
 );
-const WHOLE_PHRASES = table([[12, 'ttm | ltm | t12 | l12m']]);
-const DAYS_AGO = table([
-  [0, 'today{,s}'],
-  [1, 'yesterday{,s} | overnight'],
-]);
-const EVENT = phrases(
-  'listed | sold{,s} | closed | closings | sales | {hit,came on} {,the} {,market} | new {,listings} | expired{,s} | since | pending',
+const TRAILING_YEAR = phrases('ttm | ltm | t12 | l12m');
+const EVENTS = wordSet(
+  'listed sold solds closed closings sales hit came expired expireds pending pendings back',
 );
-const EVENT_BRIDGE = wordSet('in within for the over');
-const NOT_A_PERIOD = phrases(
-  `on {,the} {market,mkt} | old | ago | of {supply,inventory} | fixed | {rolling,moving} | average | dom`,
-);
+const NOT_A_PERIOD = phrases('on {,the} {market,mkt} | old | ago | of {supply,inventory} | fixed | dom');
+/** Bounds that make a length of time a period, not a count of days on market. */
+const SPANNING = wordSet('within');
+const BUILT = phrases('built {,in,within} | constructed {,in,within}');
 
 const OPENINGS = keyed({
-  since: 'since | starting {,in,from} | going back to | back to',
+  since: 'since | starting {,in,from} | going back to',
   after: 'after',
   before: 'before | prior to',
   range: 'between | from',
 });
+const ARTICLE = wordSet('the');
 const THROUGH = phrases('to | through | thru | until | till | -');
 const AND = phrases('and');
-const UNTIL_NOW = phrases('{to,through,thru,until} {now,today,date,present} | onward{,s} | so far | ytd');
+const UNTIL_NOW = phrases('{to,through,thru,until} {now,today,date,present} | onward{,s}');
+const COMPARING = wordSet('compare compared comparing');
+const LINKS = wordSet('- to and or');
 const YEAR_BRIDGE = wordSet(
-  'in after before since between from or and to the year is of no not than later earlier sometime around',
+  'in after before since between from the year is of no not than later earlier sometime around',
 );
 
 class PeriodReader {
@@ -74,17 +79,30 @@ class PeriodReader {
     this.calendar = new CalendarReader(message, today);
   }
 
-  private endingToday(span: Span, count: number, { days = 0, months = 0 }): Match<Period> | undefined {
-    if (count <= 0 || count * (days + months) > LONGEST_COUNT) return undefined;
+  private endingToday(span: Span, count: number, { days = 0, months = 0 }: Length) {
+    if (count <= 0 || count * Math.max(days, months) > LONGEST_COUNT) return undefined;
     const from = addDays(addMonths(this.today, -Math.round(count * months)), -Math.ceil(count * days));
-    return { ...span, value: { from, to: this.today } };
+    return { ...span, period: { from, to: this.today } };
   }
 
-  /** "The last 90 days", "past year", "solds 6 months". */
-  private rollingAt(at: number): Match<Period> | undefined {
+  /** Whether a length of time that nothing leads, as in "solds 6 months", reaches back from today. */
+  private reachesBack(span: Span, { months }: Length) {
     const { message } = this;
-    const whole = message.at(WHOLE_PHRASES, at);
-    if (whole) return this.endingToday(whole, whole.value, { months: 1 });
+    if (message.after(span, NOT_A_PERIOD) ?? message.after(span, BOUND_AFTER)) return false;
+    const bound = message.before(span, BOUND_BEFORE);
+    const isSpanned =
+      bound &&
+      (message.is(bound.from, SPANNING) ||
+        (message.word(bound.from) === 'over' && months === 12 && this.expectsPeriod));
+    if (bound && !isSpanned) return false;
+    return this.expectsPeriod || message.includes(EVENTS) || message.before(span, BUILT) !== undefined;
+  }
+
+  /** "The last 90 days", "past year". */
+  private rollingAt(at: number): PeriodMention | undefined {
+    const { message } = this;
+    const year = message.at(TRAILING_YEAR, at);
+    if (year) return this.endingToday(year, 1, { months: 12 });
     const rolling = message.at(ROLLING, at);
     const single = rolling && message.after(rolling, LENGTHS);
     if (single) return this.endingToday(cover(rolling, single), 1, single.value);
@@ -92,106 +110,80 @@ class PeriodReader {
     const lead = message.at(BACK_FROM_TODAY, at);
     const start = lead?.to ?? at;
     const figure = message.numberAt(start);
-    const count = figure ? { ...spanAt(start), value: figure.value } : message.at(VAGUE_COUNTS, start);
+    const count = figure
+      ? { ...spanAt(start), value: figure.value }
+      : lead && message.at(VAGUE_COUNTS, start);
     if (!count) return undefined;
     const length = message.after(count, LENGTHS);
-    // "Solds last 90" counts days.
-    if (!length)
-      return lead && count.value % 30 === 0 && !message.after(count, UNITS)
-        ? this.endingToday(cover(lead, count), count.value, { days: 1 })
-        : undefined;
     const span = cover(count, lead, length);
-    if (lead) return this.endingToday(span, count.value, length.value);
-    const bound = message.before(span, BOUND_BEFORE);
-    const isWithin = bound && message.word(bound.from) === 'within';
-    const isBounded =
-      (bound && !isWithin) ||
-      message.after(span, BOUND_AFTER) ||
-      message.after(span, NOT_A_PERIOD) ||
-      /^(rolling|moving)$/.test(message.word(at - 1));
-    const isDated =
-      message.word(span.to) === 'back' ||
-      message.before(span, EVENT, EVENT_BRIDGE) ||
-      (this.expectsPeriod && figure);
-    return isDated &&
-      !isBounded &&
-      !(
-        message.word(at - 1) === 'in' &&
-        length.value.days &&
-        !message.word(at - 2).endsWith('s') &&
-        this.expectsPeriod
-      )
-      ? this.endingToday(span, count.value, length.value)
+    if (length)
+      return (lead ?? this.reachesBack(span, length.value))
+        ? this.endingToday(span, count.value, length.value)
+        : undefined;
+    // "Solds last 90" counts days.
+    return lead && count.value % 30 === 0 && !message.after(count, UNITS)
+      ? this.endingToday(span, count.value, { days: 1 })
       : undefined;
   }
 
-  private dayAt(at: number): Match<Period> | undefined {
-    const match = this.message.at(DAYS_AGO, at);
-    if (!match || !(this.message.before(match, EVENT) ?? this.message.after(match, EVENT))) return undefined;
-    const day = addDays(this.today, -match.value);
-    return { ...match, value: { from: day, to: day } };
+  /** Whether a year, with any second year that it is linked to, is a size or a year of building. */
+  private isQuantity(at: number) {
+    const { message } = this;
+    const linked = (step: number) =>
+      message.is(at + step, LINKS) && message.numberAt(at + 2 * step) ? at + 2 * step : at;
+    const years = { from: linked(-1), to: linked(1) + 1 };
+    const label = message.before(years, LABELS, YEAR_BRIDGE);
+    const bound = message.before(years, BOUND_BEFORE);
+    const unit = message.after(years, UNITS);
+    return [
+      (label?.value === 'yearBuilt' || label?.value === 'sqft') && message.word(label.from) !== 'year',
+      bound && !message.at(OPENINGS, bound.from) && bound.value !== 'about',
+      unit && unit.value.field !== 'other',
+      message.after(years, BOUND_AFTER) && !message.after(years, UNTIL_NOW),
+      message.word(years.to) === 's',
+    ].some(Boolean);
   }
 
-  /** A year that is a size, a price or a year of building. */
-  private isQuantity(year: Span) {
-    const { message } = this;
-    const label = message.before(year, LABELS, YEAR_BRIDGE);
-    const bound = message.before(year, BOUND_BEFORE);
-    const next =
-      message.word(year.to) === '-' || message.word(year.to) === 'to' || message.word(year.to) === 'and'
-        ? spanAt(year.to + 1)
-        : year;
-    const unit = message.after(message.numberAt(next.from) ? next : year, UNITS);
-    const isBounded =
-      (bound && !message.at(OPENINGS, bound.from)) ||
-      (message.after(year, BOUND_AFTER) && !message.after(year, UNTIL_NOW));
-    return Boolean(
-      (label && /yearBuilt|sqft/.test(label.value) && message.word(label.from) !== 'year') ||
-      (unit && message.word(unit.from) !== 'units') ||
-      isBounded ||
-      message.word(year.to) === 's',
-    );
+  private opened({ from, to }: Period, opening: string | undefined): Period {
+    if (opening === 'since') return { from, to: this.today };
+    if (opening === 'after') return { from: addDays(to, 1), to: this.today };
+    return opening === 'before' ? { from: EARLIEST_DAY, to: addDays(from, -1) } : { from, to };
+  }
+
+  /** "November to February" began the year before, and "March to May 2025" in 2025. */
+  private joined(first: Match<Period>, last: Match<Period>): Period {
+    let { from } = first.value;
+    while (from > last.value.to) from = addMonths(from, -12);
+    return { from, to: last.value.to };
   }
 
   private namedAt(at: number): PeriodMention | undefined {
     const { message, today } = this;
-    const first = this.dayAt(at) ?? this.calendar.at(at);
-    if (!first) return undefined;
-    const isYears = first.to === at + 1 && message.numberAt(at) !== undefined;
-    if (isYears && this.isQuantity(first)) return undefined;
+    const first = this.calendar.at(at);
+    const isYears = first && lengthOf(first) === 1 && message.numberAt(at) !== undefined;
+    if (!first || (isYears && this.isQuantity(at))) return undefined;
 
     const opening = message.before(first, OPENINGS, ARTICLE);
-    const link =
-      message.after(first, THROUGH) ?? (opening?.value === 'range' ? message.after(first, AND) : undefined);
-    const isComparison = /\bcompar/i.test(message.text) && opening?.value !== 'range';
-    const last = link && !isComparison ? this.calendar.at(link.to) : undefined;
+    const isRange = opening?.value === 'range';
+    const link = message.after(first, THROUGH) ?? (isRange ? message.after(first, AND) : undefined);
+    const last = link && (isRange || !message.includes(COMPARING)) ? this.calendar.at(link.to) : undefined;
     const open = last ? undefined : message.after(first, UNTIL_NOW);
-    let { from, to } = first.value;
-    if (last) {
-      to = last.value.to;
-      // "November to February" began the year before, and "March to May 2025" in 2025.
-      while (!isYears && from > to) from = addMonths(from, -12);
-    } else if (opening?.value === 'since' || (open && !/ytd|far/.test(message.word(open.to - 1)))) to = today;
-    else if (opening?.value === 'after') [from, to] = [addDays(to, 1), today];
-    else if (opening?.value === 'before') [from, to] = [EARLIEST_DAY, addDays(from, -1)];
-    const period = { from, to: to > today ? today : to };
-    return period.from > period.to ? undefined : { ...cover(first, opening, last, open), period, isYears };
+    const { from, to } = last
+      ? this.joined(first, last)
+      : this.opened(first.value, open ? 'since' : opening?.value);
+    if (from > today || from > to) return undefined;
+    return { ...cover(first, opening, last, open), period: { from, to: to > today ? today : to }, isYears };
   }
 
   at(from: number): PeriodMention | undefined {
-    const rolling = this.rollingAt(from);
-    return rolling
-      ? { from: rolling.from, to: rolling.to, period: rolling.value, isYears: false }
-      : this.namedAt(from);
+    const mention = this.rollingAt(from) ?? this.namedAt(from);
+    const built = mention && this.message.before(mention, BUILT);
+    return built ? { ...mention, ...cover(mention, built), isOfBuilding: true } : mention;
   }
 }
-
-const ARTICLE = wordSet('the');
 
 /** Where a period is expected, a bare "6 months" is the last six. */
 export function readPeriods(message: Message, today: Day, expectsPeriod: boolean): PeriodMention[] {
   const reader = new PeriodReader(message, today, expectsPeriod);
-  const periods = message.scan((at) => reader.at(at));
-  message.claim(...periods);
-  return periods;
+  return message.read((at) => reader.at(at));
 }

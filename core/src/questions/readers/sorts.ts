@@ -1,37 +1,40 @@
 import type { Sort } from '../../contracts';
-import { cover, type Message, spanAt } from '../text/message';
+import { cover, type Message, type Span, spanAt } from '../text/message';
 import { keyed, phrases, table, wordSet } from '../text/phrases';
 import { DOM, PRICE_PER_SQFT, SQFT, UNITS } from './units';
 
 type SortField = Sort['field'];
 
-const up = (field: SortField, words: string) => [{ field, descending: false }, words] as const;
-const down = (field: SortField, words: string) => [{ field, descending: true }, words] as const;
+interface Order {
+  descending: boolean;
+  /** What it sorts by unless a field is named: "cheapest", but "cheapest per sq ft". */
+  field?: SortField;
+  /** It is an order only beside a field: "most bedrooms". */
+  needsField?: true;
+}
 
-/** Words that give a direction, and a field unless another is named: "cheapest", "cheapest per sq ft". */
-const SUPERLATIVES = table<Sort>([
-  up('price', 'cheapest | least expensive | most affordable | lowest priced | cheap to expensive'),
-  down('price', 'most expensive | priciest | highest priced | top priced'),
+const up = (field: SortField | undefined, words: string) => [{ field, descending: false }, words] as const;
+const down = (field: SortField | undefined, words: string) => [{ field, descending: true }, words] as const;
+
+const ORDERS = table<Order>([
+  up(
+    'price',
+    'cheapest | least expensive | most affordable | lowest priced | {any,anything,something} cheaper',
+  ),
+  down('price', 'most expensive | priciest | highest priced | top priced | expensive {,ones} 1st'),
   up('sqft', 'smallest | tiniest'),
   down('sqft', 'biggest | largest | most {space,spacious,room} | roomiest'),
-  up('dom', 'newest | freshest | latest | most recent{,ly} | just listed | newly listed | recent 1st'),
-  down('dom', 'longest | stalest'),
+  up('dom', 'newest | freshest | latest | most recent{,ly} | recent 1st'),
+  down('dom', 'longest | stalest | oldest listing{,s}'),
   up('yearBuilt', 'oldest'),
+  up(undefined, 'lowest | ascending | asc | {low,lowest,small} to {high,highest,large,big} | low 1st'),
+  down(undefined, 'highest | descending | desc | {high,highest,big,large} to {low,lowest,small} | high 1st'),
+  [{ descending: false, needsField: true }, 'least | fewest | shortest | best'],
+  [{ descending: true, needsField: true }, 'most | top'],
 ]);
 
-const DIRECTIONS = table([
-  [
-    false,
-    'lowest | least | fewest | shortest | ascending | asc | {low,lowest,small,smallest} to {high,highest,large,largest,big,biggest} | low 1st | best',
-  ],
-  [
-    true,
-    'highest | most | top | descending | desc | {high,highest,big,biggest,large,largest} to {low,lowest,small,smallest} | high 1st',
-  ],
-]);
-
-const SORT_FIELDS = keyed<SortField>({
-  price: '{,list,sale,sold,asking,close} price{,s} | sale{,s}',
+const FIELD_NAMES = keyed<SortField>({
+  price: '{,list,sale,sold,asking,close} price{,s}',
   pricePerSqft: PRICE_PER_SQFT,
   sqft: `${SQFT} | size | living {area,space} | footage`,
   lotSqft: 'lot{,s} {,size} | acreage | land | yard{,s} | acres',
@@ -46,12 +49,14 @@ const SORT_FIELDS = keyed<SortField>({
 });
 
 const BY = phrases(
-  '{sort,sorted,order,ordered,rank,ranked,arrange} {,it,them,those,these,that} {by,on} | by',
+  '{sort,sorted,order,ordered,rank,ranked,arrange} {,it,them,those,these,that} {,by,on} | by',
 );
+const REVERSE = phrases('reverse {,it,that,the order} | flip {it,that,the order} | other way');
 const SORT_WORDS = phrases(
   'sort{,ed} | order{,ed} | 1st | on top | at the top | to {smallest,largest,oldest,newest,most expensive,cheapest,lowest,highest}',
 );
 const BRIDGE = wordSet('the on by in of');
+const POSSESSIVES = wordSet('their his her our');
 /** Fields of which more comes first, unless the agent says otherwise. */
 const MOST_FIRST = new Set<SortField>([
   'sqft',
@@ -64,76 +69,55 @@ const MOST_FIRST = new Set<SortField>([
   'listDate',
 ]);
 const DATES = new Set<SortField>(['yearBuilt', 'closeDate', 'listDate']);
-const MOST_RESULTS = 50;
 
 /** The order asked for. `earlier` supplies the field in "highest first". */
 export function readSort(message: Message, earlier: Sort | undefined): Sort | undefined {
-  const led = message.find(BY).flatMap((by) => {
-    const field = message.after(by, SORT_FIELDS, BRIDGE);
+  if (earlier && message.take(REVERSE).length > 0) return { ...earlier, descending: !earlier.descending };
+  const fieldAfter = (span: Span) => message.after(span, FIELD_NAMES, BRIDGE);
+  const [led] = message.find(BY).flatMap((by) => {
+    const field = fieldAfter(by);
     return field ? [{ ...cover(by, field), value: field.value }] : [];
-  })[0];
-  const directions = message.find(DIRECTIONS);
-  const isRun = ({ from, to }: { from: number; to: number }) =>
-    to - from > 1 || /^(asc|desc)/.test(message.word(from)) || message.word(to) === '1st';
-  const superlative = message
-    .find(SUPERLATIVES)
+  });
+  const order = message
+    .find(ORDERS)
     .find(
-      ({ from, to }) =>
-        !directions.some((run) => run.from === from && run.to > to) &&
-        !/^(their|my|his|her|our)$/.test(message.word(from - 1)),
+      (each) =>
+        !message.is(each.from - 1, POSSESSIVES) && (!each.value.needsField || (led ?? fieldAfter(each))),
     );
-  const direction = superlative
-    ? undefined
-    : directions.find(
-        (each) =>
-          isRun(each) ||
-          message.after(each, SORT_FIELDS, BRIDGE) ||
-          (led && /est$/.test(message.word(each.from))),
-      );
-  const word = superlative ?? direction;
-  const adjacent =
-    word && (message.after(word, SORT_FIELDS, BRIDGE) ?? (direction && message.before(word, SORT_FIELDS)));
-  const isIdle = superlative?.value.field === 'dom' && adjacent?.value === 'price';
-  const named = led ?? (isIdle ? undefined : adjacent);
-  if (!word && !led) return undefined;
-  message.claim(
-    word,
-    named?.value === 'price' && /^sales?$/.test(message.word(named.from)) && named.to === named.from + 1
-      ? undefined
-      : named,
-  );
-  message.take(SORT_WORDS);
+  if (!order && !led) return undefined;
 
-  const isOldestListing =
-    superlative?.value.field === 'yearBuilt' &&
-    (named?.value === 'dom' || /^listings?$/.test(message.word(superlative.to)));
-  if (isOldestListing) return { field: 'dom', descending: true };
-  const field = named?.value ?? superlative?.value.field ?? earlier?.field ?? 'price';
-  // The newest listing has the fewest days, but the latest date.
-  if (superlative?.value.field === 'dom' && DATES.has(field))
-    return { field, descending: !superlative.value.descending };
-  return { field, descending: superlative?.value.descending ?? direction?.value ?? MOST_FIRST.has(field) };
+  const beside =
+    order && (fieldAfter(order) ?? (order.value.field ? undefined : message.before(order, FIELD_NAMES)));
+  const named = led ?? beside;
+  message.claim(order, named);
+  message.take(SORT_WORDS);
+  const field = named?.value ?? order?.value.field ?? earlier?.field ?? 'price';
+  const descending = order?.value.descending ?? MOST_FIRST.has(field);
+  // The newest listing has the fewest days but the latest date, and the oldest the most days.
+  const isMirrored =
+    (order?.value.field === 'dom' && DATES.has(field)) ||
+    (order?.value.field === 'yearBuilt' && field === 'dom');
+  return { field, descending: descending !== isMirrored };
 }
 
+const MOST_RESULTS = 50;
 const LIMIT_LEAD = phrases('top | best | 1st | {give,show} me {,the} | just the | limit {,it} to');
 const LIMIT_TRAIL = phrases(
   'cheapest | most | least | biggest | largest | smallest | newest | latest | oldest | highest | lowest | top | best | busiest',
 );
+const GOES_ON = wordSet('/ + - to or x by plus s');
 
 /** "Top 5", "the 3 cheapest". */
 export function readLimit(message: Message) {
-  const [limit] = message.scan((at) => {
+  const [limit] = message.read((at) => {
+    const span = spanAt(at);
     const figure = message.numberAt(at);
-    if (!figure?.plain || figure.value < 1 || figure.value > MOST_RESULTS || message.word(at) === '1')
+    if (!figure?.plain || figure.value < 2 || figure.value > MOST_RESULTS || message.at(UNITS, at + 1))
       return undefined;
     const isMeasure =
-      message.at(UNITS, at + 1) ??
-      ((/^(\/|\+|-|to|or|x|by|plus|s)$/.test(message.word(at + 1)) && message.word(at - 1) !== 'top') ||
-        message.numberAt(at + 1));
-    const isLimit =
-      !isMeasure && (message.before(spanAt(at), LIMIT_LEAD) ?? message.after(spanAt(at), LIMIT_TRAIL));
-    return isLimit ? { ...spanAt(at), value: figure.value } : undefined;
+      message.word(at - 1) !== 'top' && (message.is(at + 1, GOES_ON) || message.numberAt(at + 1));
+    const isLimit = !isMeasure && (message.before(span, LIMIT_LEAD) ?? message.after(span, LIMIT_TRAIL));
+    return isLimit ? { ...span, value: figure.value } : undefined;
   });
-  message.claim(limit);
   return limit?.value;
 }

@@ -8,8 +8,8 @@ export interface Unit {
   /** `age` is years since it was built, and `other` is nothing that the MLS records. */
   field: RangeField | 'age' | 'other';
   factor?: number;
-  /** It means its field only beside that field's label, as "a month" does beside "HOA". */
-  needsLabel?: true;
+  /** It means its field only where that field is spoken of, as "a month" does with "HOA". */
+  isVague?: true;
 }
 
 export const SQFT = '{sf,sqft,sq ft,sq feet,sq foot,sqf,square feet,square foot,square ft,square footage}';
@@ -38,8 +38,8 @@ export const UNITS = table<Unit>([
   [{ field: 'stories' }, 'story | stories | storey{,s} | sty | level{,s} | floor{,s}'],
   [{ field: 'pricePerSqft' }, PER_SQFT],
   [{ field: 'hoaFee' }, `{,${MONTHLY}} {,in,for,on} {${HOA},dues} {,fee,fees,dues}`],
-  [{ field: 'hoaFee', needsLabel: true }, MONTHLY],
-  [{ field: 'hoaFee', factor: 1 / 12, needsLabel: true }, '{a,per,/} {year,yr} | annually'],
+  [{ field: 'hoaFee', isVague: true }, MONTHLY],
+  [{ field: 'hoaFee', factor: 1 / 12, isVague: true }, '{a,per,/} {year,yr} | annually'],
   [{ field: 'dom' }, `${DOM} | {day,days} {,old,ago,${ON_MARKET}}`],
   [{ field: 'dom', factor: 7 }, `{week,weeks} {,old,ago,${ON_MARKET}}`],
   [{ field: 'dom', factor: 30 }, `{month,months} {,ago,${ON_MARKET}}`],

@@ -20,6 +20,10 @@ const MOST_SKIPPED = 8;
 
 export const spanAt = (at: number): Span => ({ from: at, to: at + 1 });
 
+export const lengthOf = ({ from, to }: Span) => to - from;
+
+export const inOrder = (a: Span, b: Span) => a.from - b.from;
+
 /** The span that covers all those given. */
 export function cover(first: Span, ...others: (Span | undefined)[]): Span {
   const spans = [first, ...others.filter((span) => span !== undefined)];
@@ -44,6 +48,23 @@ export class Message {
 
   word(at: number) {
     return this.tokens[at]?.word ?? '';
+  }
+
+  is(at: number, words: Words) {
+    return words.has(this.word(at));
+  }
+
+  tokensOf({ from, to }: Span) {
+    return this.tokens.slice(from, to);
+  }
+
+  /** Whether any of the words occurs in a span, claimed or not. */
+  includes(words: Words, span: Span = { from: 0, to: this.tokens.length }) {
+    return this.tokensOf(span).some(({ word }) => words.has(word));
+  }
+
+  endsClause({ to }: Span) {
+    return !this.sameClause(to - 1, to);
   }
 
   isFree(at: number) {
@@ -112,11 +133,18 @@ export class Message {
     return this.find(phrases).length > 0;
   }
 
+  /** Scans and claims. Each find is claimed at once, so that the next cannot reach back into it. */
+  read<Found extends Span>(read: (at: number) => Found | undefined) {
+    return this.scan((at) => {
+      const found = read(at);
+      this.claim(found);
+      return found;
+    });
+  }
+
   /** Finds and claims. */
   take<Value>(phrases: Phrases<Value>) {
-    const matches = this.find(phrases);
-    this.claim(...matches);
-    return matches;
+    return this.read((at) => this.at(phrases, at));
   }
 
   /** The phrase that follows a span in its clause, past any words to skip. */
@@ -138,6 +166,13 @@ export class Message {
       if (!skip?.has(this.word(to - 1))) break;
     }
     return undefined;
+  }
+
+  /** The free words that lead up to a position in its clause, back to the first at which to stop. */
+  runTo(to: number, stopsAt: (at: number) => boolean): Span {
+    let from = to;
+    while (this.isFree(from - 1) && this.sameClause(to, from - 1) && !stopsAt(from - 1)) from--;
+    return { from, to };
   }
 
   /** The free words from a position to the end of its clause, or to the first at which to stop. */

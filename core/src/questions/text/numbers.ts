@@ -26,6 +26,14 @@ const DIVISIBLE = /^(acres?|ac|miles?|mi|m|mil|mill|million)$/;
 /** In "four fifty three bedrooms" the last digit starts a number of its own. */
 const COUNTED = /^(bed|bd|br$|bath|ba$|car$|stor(y|ey|ies))/;
 
+/** "A" is 1 before these, and before a length of time where a bound leads it: "over a month". */
+const SINGLE = /^(hundred|thousand|mil|million|acre|mile)$/;
+const TIME = /^(week|month|year)$/;
+const BOUND = /^(than|over|under|within|least)$/;
+const STREET = /^(rd|road|street|ave|avenue|blvd|creek)$/;
+const MILLION = 1e6;
+const LEAST_PRICE = 10_000;
+
 /** A number that ends before token `to`. */
 interface Part {
   value: number;
@@ -88,6 +96,8 @@ class NumberReader {
 
   private decimals(whole: Part): Part {
     const half = this.skip(whole.to, 'and', 'a');
+    const isSlashed = [0, 1, 2].map((step) => this.word(whole.to + step)).join('') === '1/2';
+    if (isSlashed && whole.value < 10) return { value: whole.value + 0.5, to: whole.to + 3 };
     if (
       this.word(half) === '½' ||
       (half > whole.to && this.word(half) === 'half' && this.word(half + 1) !== 'acre')
@@ -116,8 +126,9 @@ class NumberReader {
 
   private unscaled(at: number): Part | undefined {
     const written = this.word(at) === '' ? undefined : this.tokens[at]?.number;
-    const isArticle =
-      /^an?$/.test(this.word(at)) && /^(hundred|thousand|mil|million|acre|mile)$/.test(this.word(at + 1));
+    const isSingle =
+      SINGLE.test(this.word(at + 1)) || (TIME.test(this.word(at + 1)) && BOUND.test(this.word(at - 1)));
+    const isArticle = isSingle && /^an?$/.test(this.word(at));
     const count = (written ?? isArticle) ? { value: written?.value ?? 1, to: at + 1 } : this.groups(at);
     return this.fraction(at) ?? (count && this.decimals(this.hundreds(count)));
   }
@@ -125,7 +136,8 @@ class NumberReader {
   /** What follows a scale: "two thousand ten", "a million two", "a million and a half". */
   private remainder(at: number, scale: number): Part | undefined {
     const next = this.skip(at, 'and', 'a');
-    if (scale === 1e6 && next > at && this.word(next) === 'half') return { value: scale / 2, to: next + 1 };
+    if (scale === MILLION && next > at && this.word(next) === 'half')
+      return { value: scale / 2, to: next + 1 };
     const rest = CARDINALS.has(this.word(next)) ? this.unscaled(next) : undefined;
     if (!rest || COUNTED.test(this.word(rest.to)) || !/^(thousand|million|mil)$/.test(this.word(at - 1)))
       return undefined;
@@ -144,32 +156,25 @@ class NumberReader {
     return value === undefined ? undefined : { value: value + (tens >= 20 ? tens : 0), to };
   }
 
+  /** What "k" or "million" multiplies a count by. In "1507 Mill Rd" it is the street. */
+  private scaleOf({ value, to }: Part) {
+    const scale = SCALES.get(this.word(to)) ?? 1;
+    return (scale === MILLION && value >= 100) || STREET.test(this.word(to + 1)) ? 1 : scale;
+  }
+
   read(at: number): (Figure & Part) | undefined {
-    const written = this.tokens[at]?.number;
-    const count = this.unscaled(at);
     const ordinal = this.fraction(at) ? undefined : this.ordinal(at);
     if (ordinal) return { ...ordinal, money: false, scale: 1, plain: false, ordinal: true };
+    const count = this.unscaled(at);
     if (!count) return undefined;
-    const scale = SCALES.get(this.word(count.to)) ?? 1;
-    // "1507 Mill Rd" is no sum of money.
-    if (
-      scale === 1 ||
-      (scale === 1e6 && count.value >= 100) ||
-      (/^(rd|road|st|street|ave|avenue|creek)$/.test(this.word(count.to + 1)) && count.value % 5 !== 0)
-    ) {
-      const plain = (written?.plain ?? true) && Number.isInteger(count.value);
-      return { ...count, money: written?.money ?? false, scale: 1, plain, ordinal: false };
-    }
-    const rest = written ? undefined : this.remainder(count.to + 1, scale);
-    const value = Math.round(count.value * scale) + (rest?.value ?? 0);
-    return {
-      value,
-      to: rest?.to ?? count.to + 1,
-      money: written?.money === true || value >= 1e4,
-      scale,
-      plain: value < 1e4 && !written,
-      ordinal: false,
-    };
+
+    const written = this.tokens[at]?.number;
+    const scale = this.scaleOf(count);
+    const rest = scale === 1 || written ? undefined : this.remainder(count.to + 1, scale);
+    const value = scale === 1 ? count.value : Math.round(count.value * scale) + (rest?.value ?? 0);
+    const money = written?.money === true || (scale > 1 && value >= LEAST_PRICE);
+    const plain = !money && Number.isInteger(value) && (!written || (written.plain && scale === 1));
+    return { value, to: rest?.to ?? count.to + Number(scale > 1), money, scale, plain, ordinal: false };
   }
 }
 
@@ -195,7 +200,7 @@ export function foldNumbers(tokens: Token[], text: string): Token[] {
     const end = tokens[to - 1]?.end ?? token.end;
     const digits = token.number && to === at + 1 ? token.word : String(number.value);
     const word = number.ordinal ? numberToWords.toOrdinal(Math.min(number.value, 1e6)) : digits;
-    folded.push({ ...token, word, raw: text.slice(token.start, end), end, number });
+    folded.push({ ...token, word, typed: word, raw: text.slice(token.start, end), end, number });
     next = to;
   }
   return folded;

@@ -1,7 +1,9 @@
 export interface Token {
   /** Lower case, without accents or apostrophes. A number is its digits, however it was written. */
   word: string;
-  /** As typed. */
+  /** The same, before any typo was corrected. */
+  typed: string;
+  /** As written. */
   raw: string;
   start: number;
   end: number;
@@ -66,8 +68,10 @@ export function splitTokens(text: string): Token[] {
     const previous = tokens.at(-1);
     const pause = previous && breakIn(text.slice(previous.end, start), previous.word);
     const number = figureOf(raw);
+    const word = number && !number.plain ? String(number.value) : normalize(raw);
     tokens.push({
-      word: number && !number.plain ? String(number.value) : normalize(raw),
+      word,
+      typed: word,
       raw,
       start,
       end: start + raw.length,
