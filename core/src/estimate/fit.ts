@@ -15,7 +15,7 @@ export const MODEL_FORMAT = 1;
 
 /** Only the newest sales are used, which bounds a refit's time and a model's size. */
 export const MOST_SALES = 60_000;
-const LEAST_SALES = 200;
+export const LEAST_SALES = 200;
 
 const LIKELY_SHARE = 0.8;
 
@@ -34,7 +34,9 @@ export interface PriceModel extends Market, Calibration {
   sales: Evidence[];
 }
 
-const TESTED = { days: 60, least: 400, most: 2000, largestShare: 0.25 };
+/** Accuracy is measured on the sales of the last this many days. */
+export const TESTED_DAYS = 60;
+const TESTED = { least: 400, most: 2000, largestShare: 0.25 };
 const TUNING_NEIGHBORHOODS = 60;
 const TREE_ROWS = { trial: 6000, final: 18_000 };
 
@@ -96,7 +98,7 @@ function fitMarket(sites: SoldSite[], treeRows: number, tuned?: Kernel) {
 
 /** Fits to the older sales alone, and prices the newest ones as of the day before the first of them. */
 function trial(sites: SoldSite[]) {
-  const since = (sites.at(-1)?.day ?? 0) - TESTED.days;
+  const since = (sites.at(-1)?.day ?? 0) - TESTED_DAYS;
   const recent = Math.max(TESTED.least, sites.filter(({ day }) => day > since).length);
   const heldBack = Math.min(recent, Math.floor(TESTED.largestShare * sites.length));
   const fitted = fitMarket(sites.slice(0, -heldBack), TREE_ROWS.trial);

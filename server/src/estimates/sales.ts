@@ -1,6 +1,6 @@
 import { type Day, DWELLING_TYPES } from '@mls/core/contracts';
 import { MOST_SALES, type RecordedSale } from '@mls/core/estimate';
-import { desc, eq, gt, gte, inArray, lt } from 'drizzle-orm';
+import { and, desc, eq, gt, gte, inArray, lt } from 'drizzle-orm';
 import type { Mls } from '../listings/mls';
 import { listings } from '../listings/schema';
 
@@ -39,16 +39,18 @@ const SALE = {
   conditionScore: listings.conditionScore,
 } satisfies Record<keyof RecordedSale, unknown>;
 
+/** A closed sale of a dwelling, with a price and a size. */
+export const IS_SALE = and(
+  eq(listings.status, 'closed'),
+  inArray(listings.propertyType, [...DWELLING_TYPES]),
+  gt(listings.closePrice, 0),
+  gt(listings.livingSqft, 0),
+);
+
 /** The newest sales of dwellings that closed before a day, as pages of JSON, which pass cheaply to a worker. */
 export async function salePagesBefore(mls: Mls, day: Day) {
-  const { listingKey, status, propertyType, closePrice, closeDate, livingSqft } = listings;
-  const sold = [
-    eq(status, 'closed'),
-    inArray(propertyType, [...DWELLING_TYPES]),
-    gt(closePrice, 0),
-    gt(livingSqft, 0),
-    lt(closeDate, day),
-  ];
+  const { listingKey, closeDate } = listings;
+  const sold = [IS_SALE, lt(closeDate, day)];
   const [oldest] = await mls
     .select({ closeDate }, ...sold)
     .orderBy(desc(closeDate))
