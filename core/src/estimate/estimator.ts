@@ -3,6 +3,7 @@ import type { Day, EstimateResult, NoEstimateReason } from '../contracts';
 import { adjustmentLines, type Side } from './adjustments';
 import { type Home, readFacts } from './facts';
 import type { PriceModel } from './fit';
+import { gapCauses } from './gap';
 import { krige } from './kriging';
 import { CLOSE_NEIGHBORS, type FindNeighbors, LEAST_NEIGHBORS, neighborFinder } from './neighbors';
 import { isDwelling, type Sale } from './sales';
