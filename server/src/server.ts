@@ -1,5 +1,6 @@
 import { buildApp, type Extras } from './app';
 import { refitJob, requestRefit } from './estimates';
+import { syncFeedsJob } from './feeds/reso/job';
 import { housekeepingJob, vacuumJob } from './housekeeping';
 import { queuePhotosJob, scorePhotosJob } from './photos/jobs';
 import { AppError, codeOf } from './platform/errors';
@@ -9,6 +10,7 @@ import { exportJob } from './reports/job';
 
 const JOBS: Job[] = [
   // One job a line.
+  syncFeedsJob,
   housekeepingJob,
   vacuumJob,
   refitJob,

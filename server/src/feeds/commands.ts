@@ -5,10 +5,16 @@ import { gt } from 'drizzle-orm';
 import { withServices } from '../cli/support';
 import { STORED_LISTING } from '../listings/columns';
 import { Mls } from '../listings/mls';
-import { listings } from '../listings/schema';
+import { listings, mlses } from '../listings/schema';
+import type { Database } from '../platform/database';
 import { addImportCommand } from './files/commands';
+import { addSyncCommand } from './reso/commands';
+import { addSettingsCommands } from './settings-commands';
+import { describeMls } from './status';
 
 const PAGE = 1000;
+
+const allMlses = (db: Database) => db.select().from(mlses).orderBy(mlses.id);
 
 async function printListings(mls: Mls) {
   for (let after: string | undefined = ''; after !== undefined;) {
@@ -24,7 +30,29 @@ async function printListings(mls: Mls) {
 
 export function addMlsCommands(program: Command) {
   const mls = program.command('mls').description('add MLSs and load their data');
+  addSettingsCommands(mls);
   addImportCommand(mls);
+  addSyncCommand(mls);
+
+  mls
+    .command('list')
+    .description('print the id and name of each MLS')
+    .action(() =>
+      withServices(async ({ db }) => {
+        for (const { id, name } of await allMlses(db)) console.log(`${id}\t${name}`);
+      }),
+    );
+
+  mls
+    .command('status')
+    .description('say how current the data is, with the settings and the last error')
+    .argument('[mlsId]', 'every MLS if left out')
+    .action((mlsId: string | undefined) =>
+      withServices(async ({ db, settings }) => {
+        for (const { id } of mlsId ? [{ id: mlsId }] : await allMlses(db))
+          console.log(await describeMls(await Mls.open(db, id, settings.AS_OF_DATE)));
+      }),
+    );
 
   mls
     .command('listings')

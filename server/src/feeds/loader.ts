@@ -1,4 +1,4 @@
-import { eq, isNotNull, ne, sql } from 'drizzle-orm';
+import { eq, inArray, isNotNull, ne, sql } from 'drizzle-orm';
 import type { Condition, Mls } from '../listings/mls';
 import { listings } from '../listings/schema';
 import { type ListingUpdate, storeListings } from '../listings/store';
@@ -12,9 +12,6 @@ const placeKey = (place: string, name: string) => `${place} ${name.toLowerCase()
 
 /** Fits listings from a file or a feed to what an MLS already has, and stores them. */
 export class Loader {
-  /** How many listings were added, altered or removed. */
-  changed = 0;
-
   private constructor(
     private readonly mls: Mls,
     private readonly directory: Directory,
@@ -43,18 +40,23 @@ export class Loader {
     });
   }
 
-  /** Returns the keys under which they are stored. */
+  /** Returns the keys under which they are stored, and how many were new or different. */
   async store(batch: ReadListing[]) {
     const rows = batch.map((each) => this.fit(each));
     if (this.keyedBy.feed) await this.adoptFeedKeys(rows);
     await this.directory.save();
-    this.changed += await storeListings(this.mls.db, this.mls.id, rows);
+    const changed = await storeListings(this.mls.db, this.mls.id, rows);
     if (this.keyedBy.number) await this.dropNumberedCopies(rows);
-    return rows.map(({ listingKey }) => listingKey);
+    return { keys: rows.map(({ listingKey }) => listingKey), changed };
   }
 
   async remove(keys: string[]) {
-    if (keys.length > 0) await this.delete(isAmong(listings.listingKey, keys));
+    return keys.length > 0 ? this.delete(isAmong(listings.listingKey, keys)) : 0;
+  }
+
+  onMarket() {
+    const { listingKey: key, mlsNumber: number, status } = listings;
+    return this.mls.select({ key, number }, inArray(status, ['active', 'pending']));
   }
 
   /** Searches match place names exactly, so the first spelling of each is kept. */
@@ -92,6 +94,6 @@ export class Loader {
 
   private async delete(...conditions: Condition[]) {
     const { rowCount } = await this.mls.db.delete(listings).where(this.mls.owns(listings, ...conditions));
-    this.changed += rowCount ?? 0;
+    return rowCount ?? 0;
   }
 }

@@ -31,16 +31,24 @@ function columnPairs(pair: string, earlier?: Mapping['columns']) {
   return columns;
 }
 
-interface Options {
-  column?: Mapping['columns'];
+export interface MeaningOptions {
   status?: Mapping['statuses'];
   type?: Mapping['types'];
-  complete?: boolean;
 }
 
+type Options = MeaningOptions & { column?: Mapping['columns']; complete?: boolean };
+
+export const withMeaningOptions = (command: Command) =>
+  command
+    .option(
+      '--status <code=meaning>',
+      `${StatusMeaning.options.join(', ')}; remembered`,
+      pairsOf(StatusMeaning),
+    )
+    .option('--type <value=meaning>', `${TypeMeaning.options.join(', ')}; remembered`, pairsOf(TypeMeaning));
+
 export function addImportCommand(mls: Command) {
-  mls
-    .command('import')
+  withMeaningOptions(mls.command('import'))
     .description('load an export (CSV, tab or pipe text, xlsx or RESO JSON); creates the MLS if it is new')
     .argument('<mlsId>', 'a short id for the MLS, such as crmls', parsedBy(MlsId))
     .argument('<path>', 'a file, or a folder with Property.csv, Member.csv, Office.csv and Media.csv')
@@ -49,12 +57,6 @@ export function addImportCommand(mls: Command) {
       'read a column as a RESO field, or "ignore" it; remembered',
       columnPairs,
     )
-    .option(
-      '--status <code=meaning>',
-      `${StatusMeaning.options.join(', ')}; remembered`,
-      pairsOf(StatusMeaning),
-    )
-    .option('--type <value=meaning>', `${TypeMeaning.options.join(', ')}; remembered`, pairsOf(TypeMeaning))
     .option('--complete', 'the file has every active and pending listing: remove those that it lacks')
     .action((mlsId: string, path: string, { column, status, type, complete }: Options) =>
       withServices(async (services) => {

@@ -1,6 +1,6 @@
 import { addDays } from '@mls/core/calendar';
 import type { Day } from '@mls/core/contracts';
-import { formatNumber } from '@mls/core/format';
+import { countOf, formatNumber } from '@mls/core/format';
 import type { Mls } from '../../listings/mls';
 import type { ListingUpdate } from '../../listings/store';
 import { Loader } from '../loader';
@@ -12,11 +12,21 @@ const BATCH = 1000;
 const PROGRESS_EVERY = 25_000;
 const LONGEST_LISTING_DAYS = 3650;
 
-/** The days on which a listing shows that its file was still current. */
-function daysShown(
-  { status, listDate, daysOnMarket, contractDate, closeDate, modifiedAt }: ListingUpdate,
-  today: Day,
-) {
+interface Options {
+  /** Photo addresses by listing key or MLS number. */
+  photos: Map<unknown, string[]> | undefined;
+  complete: boolean | undefined;
+  say: Say;
+}
+
+/** What reading a file has shown, apart from its listings. */
+interface Findings {
+  skipped: { key: string | undefined; unwanted: boolean }[];
+  /** The last day on which the file shows that it was current. */
+  latestDay?: Day;
+}
+
+function daysShown({ status, listDate, daysOnMarket, contractDate, closeDate, modifiedAt }: ListingUpdate) {
   const isAging = status === 'active' && listDate && daysOnMarket && daysOnMarket < LONGEST_LISTING_DAYS;
   return [
     listDate,
@@ -24,59 +34,67 @@ function daysShown(
     closeDate,
     modifiedAt?.slice(0, 10),
     isAging && addDays(listDate, daysOnMarket),
-  ].filter((day): day is Day => typeof day === 'string' && day <= today);
+  ];
 }
 
-/** Streams a file into an MLS. The next batch is read while the database stores the last. */
-export async function importListings(
-  mls: Mls,
-  file: ListingFile,
-  photos: Map<unknown, string[]> | undefined,
-  say: Say,
-) {
-  const loader = await Loader.open(mls);
-  const keys = new Set<string>();
-  const unwanted: string[] = [];
-  const outcome = { skipped: 0, latestDay: '' };
+async function* batchesOf(file: ListingFile, findings: Findings, today: Day, { photos, say }: Options) {
   let batch: ReadListing[] = [];
-  let storing = Promise.resolve();
   let count = 0;
-
-  async function store(listings: ReadListing[]) {
-    for (const key of await loader.store(listings)) {
-      if (keys.has(key)) file.warnings.add('a listing has several rows, and the last is kept', quoted(key));
-      keys.add(key);
-    }
-  }
-
   for await (const rows of file.table.rows()) {
     for (const row of rows) {
+      if (++count % PROGRESS_EVERY === 0)
+        say(`Read ${formatNumber(count)} of ${formatNumber(file.survey.rowCount)} rows.`);
       const { key, result } = file.read(row);
       if ('reason' in result) {
         say(`Skipped row ${row.number}${key ? ` (${quoted(key)})` : ''}: ${result.reason}.`);
-        outcome.skipped++;
-        if (key && result.unwanted) unwanted.push(key);
-        else if (key) file.skippedKeys.add(key);
-      } else {
-        const { listing } = result;
-        listing.photoUrls =
-          photos?.get(listing.listingKey) ?? photos?.get(listing.mlsNumber) ?? listing.photoUrls;
-        for (const day of daysShown(listing, mls.today)) if (day > outcome.latestDay) outcome.latestDay = day;
-        batch.push(result);
+        findings.skipped.push({ key, unwanted: result.unwanted });
+        continue;
       }
-      if (++count % PROGRESS_EVERY === 0)
-        say(`Read ${formatNumber(count)} of ${formatNumber(file.survey.rowCount)} rows.`);
-      if (batch.length < BATCH) continue;
-      await storing;
-      storing = store(batch);
-      // Its failure is met at the next await, and must not end the process before then.
-      storing.catch(() => undefined);
+      const { listing } = result;
+      listing.photoUrls =
+        photos?.get(listing.listingKey) ?? photos?.get(listing.mlsNumber) ?? listing.photoUrls;
+      for (const day of daysShown(listing))
+        if (day && day <= today && day > (findings.latestDay ?? '')) findings.latestDay = day;
+      if (batch.push(result) < BATCH) continue;
+      yield batch;
       batch = [];
     }
   }
-  await storing;
-  await store(batch);
-  await loader.remove(unwanted.filter((key) => !keys.has(key)));
-  file.warnings.tell(say);
-  return { ...outcome, keys, loader };
+  yield batch;
+}
+
+/** Streams a file into an MLS, and returns a line that sums it up. */
+export async function importListings(mls: Mls, file: ListingFile, options: Options) {
+  const loader = await Loader.open(mls);
+  const findings: Findings = { skipped: [] };
+  const stored = new Set<string | undefined>();
+  let changed = 0;
+
+  async function store(batch: ReadListing[]) {
+    const outcome = await loader.store(batch);
+    changed += outcome.changed;
+    for (const key of outcome.keys) {
+      if (stored.has(key)) file.warnings.add('a listing has several rows, and the last is kept', quoted(key));
+      stored.add(key);
+    }
+  }
+
+  // The next batch is read while the database stores the last.
+  const batches = batchesOf(file, findings, mls.today, options);
+  for (let next = await batches.next(); !next.done;)
+    [, next] = await Promise.all([store(next.value), batches.next()]);
+
+  const { skipped, latestDay } = findings;
+  const gone = skipped.flatMap(({ key, unwanted }) => (key && unwanted && !stored.has(key) ? key : []));
+  if (options.complete) {
+    const named = new Set([...stored, ...skipped.map(({ key, unwanted }) => (unwanted ? undefined : key))]);
+    for (const { key, number } of await loader.onMarket())
+      if (!named.has(key) && !named.has(number)) gone.push(key);
+  }
+  const removed = await loader.remove(gone);
+  file.warnings.tell(options.say);
+  const note = file.noteOnAgents();
+  if (note) options.say(note);
+  const counts = `${countOf(stored.size, 'listing')} (${formatNumber(changed)} new or changed), ${countOf(skipped.length, 'row')} skipped`;
+  return { latestDay, line: `${counts}${removed > 0 ? `, ${formatNumber(removed)} removed` : ''}.` };
 }

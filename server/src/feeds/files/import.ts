@@ -2,10 +2,10 @@ import { readdir, stat } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { dayIn } from '@mls/core/calendar';
 import { countOf, formatNumber } from '@mls/core/format';
-import { eq, inArray, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { afterDataLoad } from '../../listings/after-load';
 import { Mls } from '../../listings/mls';
-import { listings, mlses } from '../../listings/schema';
+import { mlses } from '../../listings/schema';
 import type { Services } from '../../platform/services';
 import type { Say } from '../notes';
 import type { RosterMember } from '../records/roster';
@@ -67,16 +67,9 @@ export async function importPath(
   if (offices.length > 0) summary.push(`${countOf(offices.length, 'office')}.`);
   if (file) {
     const mls = await Mls.open(db, mlsId);
-    const { keys, skipped, latestDay, loader } = await importListings(mls, file, photos, say);
-    const changed = loader.changed;
-    if (options.complete) await loader.remove(await goneFromMarket(mls, keys, file));
-    await advanceDataDate(mls, latestDay || dayIn(mls.row.timeZone, (await stat(path)).mtime));
-    summary.unshift(
-      `${countOf(keys.size, 'listing')} (${formatNumber(changed)} new or changed), ${countOf(skipped, 'row')} skipped` +
-        (options.complete ? `, ${formatNumber(loader.changed - changed)} removed.` : '.'),
-    );
-    const note = file.noteOnAgents();
-    if (note) say(note);
+    const { latestDay, line } = await importListings(mls, file, { photos, complete: options.complete, say });
+    await advanceDataDate(mls, latestDay ?? dayIn(mls.row.timeZone, (await stat(path)).mtime));
+    summary.unshift(line);
   }
   await afterDataLoad(services, mlsId);
   return `Imported into ${mlsId}: ${summary.join(' ')}`;
@@ -92,19 +85,6 @@ async function replaceRoster(mls: Mls, members: RosterMember[]) {
   );
   await confirmRoster(mls);
   return `${countOf(listed.size, 'member')}${left > 0 ? `; ${formatNumber(left)} no longer on the roster` : ''}.`;
-}
-
-/** A listing whose row was skipped is still in the file. */
-async function goneFromMarket(mls: Mls, stored: Set<string>, file: ListingFile) {
-  const onMarket = await mls.select(
-    { key: listings.listingKey, number: listings.mlsNumber },
-    inArray(listings.status, ['active', 'pending']),
-  );
-  return onMarket
-    .filter(
-      ({ key, number }) => !stored.has(key) && !file.skippedKeys.has(key) && !file.skippedKeys.has(number),
-    )
-    .map(({ key }) => key);
 }
 
 /** A file of last year's sales does not make newer data older. */

@@ -19,7 +19,6 @@ const NEEDED: [what: string, fields: ListingField[]][] = [
 /** An export of listings that has been read through once and found readable. */
 export class ListingFile {
   warnings = new Warnings();
-  readonly skippedKeys = new Set<string>();
 
   private constructor(
     readonly table: Table,

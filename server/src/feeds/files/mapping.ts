@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Database } from '../../platform/database';
+import { squash } from '../records/header-names';
 import { LISTING_HEADERS, type ListingField } from '../records/headers';
 import type { StatusMeaning, TypeMeaning } from '../records/spellings';
 import { importMappings } from '../schema';
@@ -15,6 +16,14 @@ export interface Mapping {
 }
 
 export const NO_MAPPING: Mapping = { columns: {}, statuses: {}, types: {} };
+
+const bySpelling = <Meaning>(told: Record<string, Meaning>) =>
+  new Map(Object.entries(told).map(([text, meaning]) => [squash(text), meaning]));
+
+export const toldMeanings = ({ statuses, types }: Mapping) => ({
+  statuses: bySpelling(statuses),
+  types: bySpelling(types),
+});
 
 /** The remembered mapping, with what is said now on top of it. */
 export async function recallMapping(db: Database, mlsId: string, given: Partial<Mapping>): Promise<Mapping> {

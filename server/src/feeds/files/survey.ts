@@ -1,6 +1,6 @@
 import { median } from 'simple-statistics';
 import { quoted } from '../notes';
-import { squash } from '../records/header-names';
+
 import type { ListingField } from '../records/headers';
 import type { Dialect } from '../records/record';
 import {
@@ -12,7 +12,7 @@ import {
   parseNumber,
 } from '../records/values';
 import type { Column, Columns } from './columns';
-import type { Mapping } from './mapping';
+import { type Mapping, toldMeanings } from './mapping';
 import { type Table, unreadable } from './table';
 
 const DATES: ListingField[] = [
@@ -116,8 +116,6 @@ export async function surveyTable(
         'a date',
       );
   }
-  const bySpelling = <Meaning>(told: Record<string, Meaning>) =>
-    new Map(Object.entries(told).map(([text, meaning]) => [squash(text), meaning]));
   const dialect = {
     dayFirst,
     priceIsAsking,
@@ -125,8 +123,7 @@ export async function surveyTable(
       (text) => /\d/.test(text) && !Number.isInteger(Number(text)),
     ),
     lotUnit: lotUnitOf(figuresOf('LotSizeArea')),
-    statuses: bySpelling(mapping.statuses),
-    types: bySpelling(mapping.types),
+    ...toldMeanings(mapping),
   };
   return { rowCount: shape.count, dialect, decimalCommas, isPadded: shape.isPadded };
 }

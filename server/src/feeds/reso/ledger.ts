@@ -1,0 +1,73 @@
+import { eq, gt, sql } from 'drizzle-orm';
+import { chunk, uniqBy } from 'es-toolkit';
+import type { Condition, Mls } from '../../listings/mls';
+import { isAmong } from '../roster';
+import { feedRecords, type ResourceName } from '../schema';
+
+const BATCH = 1000;
+const PAGE = 10_000;
+
+export type Entry = Omit<typeof feedRecords.$inferSelect, 'mlsId' | 'resource'>;
+
+/** What one resource of a feed has sent so far. */
+export class Ledger {
+  constructor(
+    private readonly mls: Mls,
+    private readonly resource: ResourceName,
+  ) {}
+
+  async write(entries: Entry[]) {
+    for (const batch of chunk(
+      uniqBy(entries, ({ key }) => key),
+      BATCH,
+    )) {
+      await this.mls.db
+        .insert(feedRecords)
+        .values(batch.map((entry) => ({ ...entry, mlsId: this.mls.id, resource: this.resource })))
+        .onConflictDoUpdate({
+          target: [feedRecords.mlsId, feedRecords.resource, feedRecords.key],
+          set: {
+            publicId: sql`excluded.public_id`,
+            version: sql`excluded.version`,
+            photoCopies: sql`excluded.photo_copies`,
+          },
+        });
+    }
+  }
+
+  async hasAny() {
+    return !(await this.entries().next()).done;
+  }
+
+  async photoCopies(keys: string[]) {
+    const { key, photoCopies } = feedRecords;
+    const rows = await this.mls.db
+      .select({ key, photoCopies })
+      .from(feedRecords)
+      .where(this.where(isAmong(key, keys)));
+    return new Map(rows.map((row) => [row.key, row.photoCopies]));
+  }
+
+  async *entries() {
+    const { key, publicId, version } = feedRecords;
+    for (let after: string | undefined = ''; after !== undefined;) {
+      const page: Omit<Entry, 'photoCopies'>[] = await this.mls.db
+        .select({ key, publicId, version })
+        .from(feedRecords)
+        .where(this.where(gt(key, after)))
+        .orderBy(key)
+        .limit(PAGE);
+      yield* page;
+      after = page.at(-1)?.key;
+    }
+  }
+
+  async erase(keys: string[]) {
+    if (keys.length > 0)
+      await this.mls.db.delete(feedRecords).where(this.where(isAmong(feedRecords.key, keys)));
+  }
+
+  private where(condition: Condition) {
+    return this.mls.owns(feedRecords, eq(feedRecords.resource, this.resource), condition);
+  }
+}

@@ -1,0 +1,163 @@
+import { dayIn } from '@mls/core/calendar';
+import { countOf, formatNumber } from '@mls/core/format';
+import { eq } from 'drizzle-orm';
+import { sumBy } from 'es-toolkit';
+import { afterDataLoad } from '../../listings/after-load';
+import { Mls } from '../../listings/mls';
+import { mlses } from '../../listings/schema';
+import { NOW } from '../../platform/database/columns';
+import { AppError } from '../../platform/errors';
+import type { Services } from '../../platform/services';
+import { recallMapping, toldMeanings } from '../files/mapping';
+import { type Say, Warnings } from '../notes';
+import { RESO_DIALECT } from '../records/record';
+import { confirmRoster } from '../roster';
+import type { ResourceName } from '../schema';
+import { FeedClient, Refusal } from './client';
+import type { Lease } from './lease';
+import { Ledger } from './ledger';
+import { Mirror } from './mirror';
+import { FeedPhotos } from './photos';
+import { settingsOf } from './presets';
+import { Resource } from './resource';
+import { listingTarget, memberTarget, officeTarget } from './targets';
+
+/** Feeds cache, and commit changes out of order, so each run looks back past its bookmark. */
+const OVERLAP_MS = 20 * 60_000;
+const COMPARE_KEYS_EVERY_MS = 24 * 3_600_000;
+const NOT_LICENSED = [403, 404];
+
+const TARGETS = { Office: officeTarget, Member: memberTarget, Property: listingTarget };
+
+export interface SyncOptions {
+  signal: AbortSignal;
+  say: Say;
+  progress?: Say;
+  /** Compare every key now, and not only once a day. */
+  compareKeys?: boolean;
+  allowRemovals?: boolean;
+}
+
+/** Brings an MLS up to date with its feed, gives up the lease, and returns a summary. */
+export async function syncFeed(services: Services, lease: Lease, options: SyncOptions) {
+  const run = new Run(services, lease, options);
+  try {
+    await lease.save({ unsettled: true });
+    await run.copyAll().finally(() => run.settle());
+    await lease.release({ syncedAt: NOW, lastError: null });
+    return run.summary();
+  } catch (error) {
+    const lastError = error instanceof AppError ? error.message : 'An unexpected failure; see the log.';
+    await lease.release(options.signal.aborted ? {} : { lastError });
+    throw error;
+  }
+}
+
+class Run {
+  private readonly mlsId: string;
+  private readonly mirrors: Mirror[] = [];
+  private readonly warnings = new Warnings();
+  private readonly comparesKeys: boolean;
+
+  constructor(
+    private readonly services: Services,
+    private readonly lease: Lease,
+    private readonly options: SyncOptions,
+  ) {
+    const { mlsId, keysComparedAt } = lease.feed;
+    const isDue = !keysComparedAt || Date.now() - Date.parse(keysComparedAt) >= COMPARE_KEYS_EVERY_MS;
+    this.mlsId = mlsId;
+    this.comparesKeys = isDue || Boolean(options.compareKeys) || Boolean(options.allowRemovals);
+  }
+
+  async copyAll() {
+    const { db } = this.services;
+    const startedAt = new Date();
+    const client = new FeedClient(this.mlsId, settingsOf(this.lease.feed.choices), this.options.signal);
+    const mls = await Mls.open(db, this.mlsId);
+    await this.copyIfLicensed('Office', client);
+    const hasRoster = await this.copyIfLicensed('Member', client);
+    if (hasRoster && (await new Ledger(mls, 'Member').hasAny())) await confirmRoster(mls);
+    await this.copy('Property', client);
+    if (this.comparesKeys) await this.lease.save({ keysComparedAt: NOW });
+    await db
+      .update(mlses)
+      .set({ dataDate: dayIn(mls.row.timeZone, startedAt) })
+      .where(eq(mlses.id, mls.id));
+  }
+
+  /** What a failed run did store is in use too. */
+  async settle() {
+    this.warnings.tell(this.options.say);
+    if (this.options.signal.aborted) return;
+    if (this.lease.feed.unsettled || this.mirrors.some(({ changed }) => changed > 0))
+      await afterDataLoad(this.services, this.mlsId);
+    await this.lease.save({ unsettled: false });
+  }
+
+  summary() {
+    const received = countOf(
+      sumBy(this.mirrors, (mirror) => mirror.received),
+      'record',
+    );
+    return `Synced ${this.mlsId}: ${received} received, ${countOf(
+      sumBy(this.mirrors, (mirror) => mirror.changed),
+      'change',
+    )}.`;
+  }
+
+  /** A license may cover listings alone. */
+  private async copyIfLicensed(name: ResourceName, client: FeedClient) {
+    try {
+      await this.copy(name, client);
+      return true;
+    } catch (error) {
+      if (!(error instanceof Refusal && NOT_LICENSED.includes(error.status))) throw error;
+      this.options.say(`Warning: the feed does not offer ${name} (${error.message}).`);
+      return false;
+    }
+  }
+
+  private async copy(name: ResourceName, client: FeedClient) {
+    const resource = new Resource(name, client);
+    const mirror = await this.openMirror(resource, client);
+    const { bookmarks } = this.lease.feed;
+    let newest = bookmarks[name];
+    const saveBookmark = () => this.lease.save({ bookmarks: Object.assign(bookmarks, { [name]: newest }) });
+
+    for await (const records of resource.changes(
+      newest && new Date(Date.parse(newest) - OVERLAP_MS).toISOString(),
+    )) {
+      await mirror.take(records);
+      newest = resource.newestOf(records, newest);
+      if (client.settings.order !== 'none') await saveBookmark();
+      this.options.progress?.(`${name}: ${formatNumber(mirror.received)} received.`);
+    }
+    await saveBookmark();
+    if (this.comparesKeys) await mirror.compareKeys(this.options.allowRemovals ?? false);
+  }
+
+  private async openMirror(resource: Resource, client: FeedClient) {
+    const { services, lease, warnings } = this;
+    const mls = await Mls.open(services.db, this.mlsId);
+    const dialect = { ...RESO_DIALECT, ...toldMeanings(await recallMapping(services.db, mls.id, {})) };
+    const target = await TARGETS[resource.name]({
+      mls,
+      dialect,
+      warnings,
+      prefixesIds: client.settings.prefixesIds ?? false,
+    });
+    const photos =
+      resource.name === 'Property' ? new FeedPhotos(services.photos, client, warnings) : undefined;
+    const mirror = new Mirror({
+      resource,
+      target,
+      ledger: new Ledger(mls, resource.name),
+      lease,
+      warnings,
+      photos,
+    });
+    this.mirrors.push(mirror);
+    return mirror;
+  }
+}

@@ -1,0 +1,83 @@
+import { countOf, formatNumber } from '@mls/core/format';
+import { count, eq } from 'drizzle-orm';
+import { sumBy } from 'es-toolkit';
+import { hasCurrentRoster } from '../accounts/membership';
+import type { Mls } from '../listings/mls';
+import { listings, members } from '../listings/schema';
+import { recallMapping } from './files/mapping';
+import { secretNames } from './reso/credentials';
+import { optionFor } from './reso/presets';
+import { feeds } from './schema';
+
+type Line = [label: string, text: string | null | false];
+
+const LABEL_WIDTH = 16;
+
+const moment = (instant: string | null) =>
+  instant ? `${instant.slice(0, 16).replace('T', ' ')} UTC` : 'never';
+
+async function dataLines(mls: Mls): Promise<Line[]> {
+  const { dataDate, rosterLoadedAt } = mls.row;
+  const counts = await mls
+    .select({ status: listings.status, count: count() })
+    .groupBy(listings.status)
+    .orderBy(listings.status);
+  const byStatus = counts.map((each) => `${formatNumber(each.count)} ${each.status}`).join(', ');
+  const active = await mls.db.$count(members, mls.owns(members, eq(members.active, true)));
+  const roster = `${countOf(active, 'active member')}, confirmed ${moment(rosterLoadedAt)}`;
+  return [
+    [
+      'Listings',
+      counts.length > 0 ? `${formatNumber(sumBy(counts, (each) => each.count))} (${byStatus})` : 'none',
+    ],
+    ['Current as of', dataDate && `${dataDate}${mls.info.stale ? ' (stale: agents see a warning)' : ''}`],
+    [
+      'Roster',
+      rosterLoadedAt
+        ? `${roster}${hasCurrentRoster(mls) ? '' : ' (too old to verify members)'}`
+        : 'none: you approve each member',
+    ],
+  ];
+}
+
+async function feedLines(mls: Mls): Promise<Line[]> {
+  const [feed] = await mls.db.select().from(feeds).where(mls.owns(feeds));
+  if (!feed) return [['Feed', 'none']];
+  const isRunning = feed.leaseHolder !== null && Date.parse(feed.leaseEndsAt ?? '') > Date.now();
+  return [
+    [
+      'Feed',
+      Object.entries(feed.choices)
+        .map(([name, value]) => `${optionFor(name)} ${JSON.stringify(value)}`)
+        .join(' '),
+    ],
+    [
+      'Secrets',
+      secretNames(mls.id, feed.choices)
+        .map((name) => `${name} (${process.env[name] ? 'set' : 'not set'} here)`)
+        .join(', '),
+    ],
+    ['Last full sync', moment(feed.syncedAt)],
+    ['Last attempt', `${moment(feed.attemptedAt)}${isRunning ? ' (running)' : ''}`],
+    ['Last error', feed.lastError ?? 'none'],
+  ];
+}
+
+/** What the operator needs to know about one MLS. */
+export async function describeMls(mls: Mls) {
+  const { name, timeZone, disclaimer, placeholderIds } = mls.row;
+  const { columns, statuses, types } = await recallMapping(mls.db, mls.id, {});
+  const told = Object.entries({ column: columns, status: statuses, type: types }).flatMap(([option, pairs]) =>
+    Object.entries(pairs).map((pair) => `--${option} ${JSON.stringify(pair.join('='))}`),
+  );
+  const lines: Line[] = [
+    ...(await dataLines(mls)),
+    ...(await feedLines(mls)),
+    ['Time zone', timeZone],
+    ['Disclaimer', disclaimer],
+    ['Placeholders', placeholderIds.join(', ')],
+    ['Mapping', told.join(' ')],
+  ];
+  const shown = lines.flatMap(([label, text]) => (text ? `  ${label.padEnd(LABEL_WIDTH)}${text}` : []));
+  return [`${mls.id}: ${name}`, ...shown].join('\n');
+}
