@@ -56,8 +56,8 @@ describe.each(VENDOR_NAMES)('a %s feed', (vendor) => {
 
     feed.remove('Member', 'M1');
     await sync({ compareKeys: true });
-    await expect(leaver.get('/conversations')).rejects.toThrow(/403|locked/);
-    await stayer.get('/conversations');
+    expect((await leaver.get('/conversations')).body.code).toBe('locked');
+    expect((await stayer.get('/conversations')).status).toBe(200);
   });
 });
 

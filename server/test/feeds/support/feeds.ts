@@ -1,7 +1,10 @@
-import { afterEach, vi } from 'vitest';
+import { sql } from 'drizzle-orm';
+import { afterEach, beforeAll, vi } from 'vitest';
 import { changeFeed } from '../../../src/feeds/mls-settings';
+import { syncFeedsJob } from '../../../src/feeds/reso/job';
 import { Lease } from '../../../src/feeds/reso/lease';
 import { syncFeed } from '../../../src/feeds/reso/sync';
+import { feeds } from '../../../src/feeds/schema';
 import { STORED_LISTING } from '../../../src/listings/columns';
 import { Mls } from '../../../src/listings/mls';
 import { listings } from '../../../src/listings/schema';
@@ -26,7 +29,13 @@ export const storedIn = async (server: TestServer, mlsId: string) =>
 /** Gives a function that makes a new MLS with a local feed of its own. */
 export function useFeeds(server: TestServer) {
   const running: FeedServer[] = [];
-  afterEach(() => {
+  // The server's own schedule would take a test's lease on the quarter hour.
+  beforeAll(async () => {
+    await server.db.execute(sql`delete from pgboss.schedule where name = ${syncFeedsJob.name}`);
+    await server.db.execute(sql`delete from pgboss.job where name in (${syncFeedsJob.name}, '__pgboss__send-it')`);
+  });
+  afterEach(async () => {
+    await server.db.delete(feeds);
     for (const feed of running.splice(0)) feed.stop();
     vi.unstubAllEnvs();
   });
