@@ -96,6 +96,29 @@ CREATE TABLE "price_models" (
 	CONSTRAINT "price_models_mls_id_pk" PRIMARY KEY("mls_id")
 );
 --> statement-breakpoint
+CREATE TABLE "feed_records" (
+	"mls_id" text NOT NULL,
+	"resource" text NOT NULL,
+	"key" text NOT NULL,
+	"public_id" text NOT NULL,
+	"version" text,
+	"photo_copies" jsonb,
+	CONSTRAINT "feed_records_mls_id_resource_key_pk" PRIMARY KEY("mls_id","resource","key")
+);
+--> statement-breakpoint
+CREATE TABLE "feeds" (
+	"mls_id" text PRIMARY KEY NOT NULL,
+	"choices" jsonb NOT NULL,
+	"bookmarks" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"keys_compared_at" timestamp (3) with time zone,
+	"unsettled" boolean DEFAULT false NOT NULL,
+	"lease_holder" uuid,
+	"lease_ends_at" timestamp (3) with time zone,
+	"attempted_at" timestamp (3) with time zone,
+	"synced_at" timestamp (3) with time zone,
+	"last_error" text
+);
+--> statement-breakpoint
 CREATE TABLE "import_mappings" (
 	"mls_id" text PRIMARY KEY NOT NULL,
 	"mapping" jsonb NOT NULL
@@ -293,6 +316,8 @@ ALTER TABLE "conversations" ADD CONSTRAINT "conversations_folder_id_folders_id_f
 ALTER TABLE "folders" ADD CONSTRAINT "folders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "price_models" ADD CONSTRAINT "price_models_mls_id_mlses_id_fk" FOREIGN KEY ("mls_id") REFERENCES "public"."mlses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feed_records" ADD CONSTRAINT "feed_records_mls_id_mlses_id_fk" FOREIGN KEY ("mls_id") REFERENCES "public"."mlses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feeds" ADD CONSTRAINT "feeds_mls_id_mlses_id_fk" FOREIGN KEY ("mls_id") REFERENCES "public"."mlses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "import_mappings" ADD CONSTRAINT "import_mappings_mls_id_mlses_id_fk" FOREIGN KEY ("mls_id") REFERENCES "public"."mlses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "directories" ADD CONSTRAINT "directories_mls_id_mlses_id_fk" FOREIGN KEY ("mls_id") REFERENCES "public"."mlses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_mls_id_mlses_id_fk" FOREIGN KEY ("mls_id") REFERENCES "public"."mlses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
