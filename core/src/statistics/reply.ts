@@ -66,7 +66,8 @@ export const statsHeadline = (data: StatsCard['data']) =>
   leadSentence(data, { ...TO_CLIENT, figure: formatFigure });
 
 /** The reply's words for a client's PDF, which sets the figures apart. */
-export const clientStory = (card: StatsCard) => paragraphs(story(card, TO_CLIENT));
+export const clientStory = (card: StatsCard) =>
+  paragraphs(story(card, { ...TO_CLIENT, figure: formatFigure }));
 
 export const clientMarketSentence = (data: StatsCard['data']) => marketSentence(data, TO_CLIENT);
 

@@ -7,14 +7,14 @@ const IDLE_MS = 5 * 60_000;
  * Runs the default export of `<name>.worker.ts` off the event loop.
  * Threads start on first use, leave when idle, and never keep the process alive.
  */
-export function inWorker<Task, Result>(name: string, threads = 1) {
+export function inWorker<Task, Result>(name: string, { threads = 1, idleMs = IDLE_MS } = {}) {
   let pool: Piscina<Task, Result> | undefined;
   return (task: Task, signal?: AbortSignal): Promise<Result> => {
     pool ??= new Piscina({
       filename: workerPath(name),
       minThreads: 0,
       maxThreads: threads,
-      idleTimeout: IDLE_MS,
+      idleTimeout: idleMs,
     });
     return pool.run(task, { signal });
   };

@@ -8,8 +8,10 @@ import { loadPictures } from './pictures';
 import { pdfExports } from './schema';
 
 const RENDER_TIMEOUT_MS = 60_000;
+/** A new thread takes three times as long over its first report. */
+const KEEP_WARM_MS = 24 * 3600_000;
 
-const renderPdf = inWorker<PdfTask, Uint8Array>('pdf');
+const renderPdf = inWorker<PdfTask, Uint8Array>('pdf', { idleMs: KEEP_WARM_MS });
 
 /** Ends the queued exports that match: ready with a file, or failed without one. */
 export async function settle(db: Database, which: SQL | undefined, file: Buffer | null) {

@@ -1,10 +1,10 @@
 import type { Point } from '@mls/core/contracts';
 import { milesBetween } from '@mls/core/geo';
 
-export const MAP = { width: 516, height: 220 };
+export const MAP = { width: 516, height: 190 };
 export const PIN_RADIUS = 7.5;
 
-const MARGIN = 26;
+const MARGIN = 22;
 /** Homes in one building would otherwise fill the map with a few yards. */
 const LEAST_HEIGHT_MILES = 0.25;
 const PIN_SPACING = 2 * PIN_RADIUS + 2;

@@ -13,11 +13,14 @@ const FACES = [
   { family: 'NotoSansKR', module: 'noto-sans-kr', weights: [400] },
 ] as const;
 
-/** A word longer than this, such as a web address, may break anywhere. No word is hyphenated. */
-const LONGEST_WORD = 16;
-const PIECE = /\P{M}\p{M}*/gu;
+/** A word may break after a hyphen or slash, and before an ideograph. None is hyphenated. */
+const WORD_BREAK = /(?<=[-/])(?=\p{L})|(?=\p{Ideographic})/u;
+/** One that is still this long, such as a web address, may break anywhere. */
+const LONG_WORD = /\S{19}/u;
+const LETTER_BREAK = /(?=\P{M})/u;
 
 const UNPRINTABLE = '?';
+const BEYOND_ASCII = /[^ -~]/gu;
 const INVISIBLE = /(?!\n)[\p{Cc}\p{Default_Ignorable_Code_Point}]/gu;
 const EMOJI = /\p{Extended_Pictographic}|\p{Emoji_Modifier}|\p{Regional_Indicator}/u;
 
@@ -32,10 +35,10 @@ for (const { family, module, weights } of FACES) {
 }
 
 Font.registerHyphenationCallback((word) =>
-  (word.length > LONGEST_WORD ? (word.match(PIECE) ?? [word]) : [word]).map((string) => ({
-    string,
-    hyphen: null,
-  })),
+  word
+    .split(WORD_BREAK)
+    .flatMap((part) => (LONG_WORD.test(part) ? part.split(LETTER_BREAK) : part))
+    .map((string) => ({ string, hyphen: null })),
 );
 
 async function familyWith(character: string) {
@@ -47,31 +50,29 @@ async function familyWith(character: string) {
   return null;
 }
 
-function mapStrings<Value>(value: Value, change: (text: string) => string) {
-  return JSON.parse(JSON.stringify(value), (_key, each: unknown) =>
-    typeof each === 'string' ? change(each) : each,
-  ) as Value;
-}
+const plain = (text: string) =>
+  text
+    .normalize()
+    .replaceAll(/[^\S\n]/g, ' ')
+    .replaceAll(INVISIBLE, '');
 
 /**
  * Finds the font families for all the text in `content`. A character that none has would print as
  * overlapping garbage, so it becomes a question mark, or nothing if it is an emoji.
  */
 export async function typeset<Content>(content: Content) {
-  const plain = mapStrings(content, (text) =>
-    text.normalize().replaceAll('\t', ' ').replaceAll(INVISIBLE, ''),
+  const json = JSON.stringify(content, (_key, value: unknown) =>
+    typeof value === 'string' ? plain(value) : value,
   );
   const needed = new Set<string>([TYPEFACE]);
   const substitutes = new Map<string, string>();
-  for (const character of new Set(JSON.stringify(plain))) {
+  for (const character of new Set(json.match(BEYOND_ASCII))) {
     const family = await familyWith(character);
     if (family) needed.add(family);
     else substitutes.set(character, EMOJI.test(character) ? '' : UNPRINTABLE);
   }
   return {
-    content: mapStrings(plain, (text) =>
-      text.replaceAll(/[^ -~]/gu, (each) => substitutes.get(each) ?? each),
-    ),
+    content: JSON.parse(json.replaceAll(BEYOND_ASCII, (each) => substitutes.get(each) ?? each)) as Content,
     fontFamily: FACES.map(({ family }) => family).filter((family) => needed.has(family)),
   };
 }

@@ -25,16 +25,18 @@ export function Report({ title, letterhead, children }: Props & { title: string 
 }
 
 function Footer({ letterhead, folio }: { letterhead: Letterhead; folio: string }) {
-  const { brokerageName, mlsName, dataDate, disclaimer, invented } = letterhead;
+  const { brokerageName, dataDate, disclaimer, invented } = letterhead;
   return (
-    <Inline gap={18} style={{ ...ruled.above, marginTop: 14, paddingTop: 8 }}>
+    <Inline gap={18} style={{ ...ruled.above, marginTop: 12, paddingTop: 7 }}>
       <View style={{ flex: 1, gap: 2 }}>
         <Text style={type.label}>{oneLine(brokerageName)}</Text>
         <Text style={type.fine}>{oneLine(disclaimer)}</Text>
-        {invented && (
-          <Text style={[type.fine, { color: color.accentText, fontWeight: 500 }]}>{INVENTED}</Text>
-        )}
-        <Text style={type.fine}>{dotted(`${mlsName} data as of ${formatDay(dataDate)}`, folio)}</Text>
+        <Inline gap={12} style={{ justifyContent: 'space-between' }}>
+          <Text style={type.fine}>{`${folio} · Data as of ${formatDay(dataDate)}`}</Text>
+          {invented && (
+            <Text style={[type.fine, { color: color.accentText, fontWeight: 500 }]}>{INVENTED}</Text>
+          )}
+        </Inline>
       </View>
       <EqualHousingLogo />
     </Inline>
@@ -58,7 +60,7 @@ export function Pages({ letterhead, children }: Props) {
     <Page
       size="LETTER"
       layout={layout}
-      style={{ fontFamily, padding: page.margin, paddingTop: 42, paddingBottom: 28 }}
+      style={{ fontFamily, padding: page.margin, paddingTop: 40, paddingBottom: 28 }}
     >
       {children}
     </Page>

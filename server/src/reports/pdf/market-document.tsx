@@ -7,7 +7,7 @@ import { chunk, uniq } from 'es-toolkit';
 import type { MarketContent } from '../content';
 import { Masthead, Pages, Report } from './frame';
 import { MarketFigures } from './market-figures';
-import { oneLine } from './parts';
+import { dotted, oneLine } from './parts';
 import { Table } from './table';
 import { type } from './theme';
 import { TrendChart } from './trend-chart';
@@ -26,8 +26,8 @@ const HEADLINES: Metric[] = [
 const TABLE_FIGURES: Metric[] = ['medianPrice', 'closedCount', 'medianDom', 'inventory', 'monthsOfSupply'];
 
 /** What fits on the one page. */
-const MOST_ROWS = 8;
-const CHART_HEIGHT = { alone: 200, withTable: 110 };
+const MOST_ROWS = 10;
+const CHART_HEIGHT = { alone: 235, withTable: 125 };
 const LONG_TITLE = 40;
 
 /** The groups of a breakdown, or else the periods compared. */
@@ -78,7 +78,7 @@ export function MarketDocument({ report: { letterhead, market, story } }: { repo
       <Pages letterhead={letterhead}>
         <Masthead letterhead={letterhead} kind="Market report" />
         <Text style={[title.length > LONG_TITLE ? type.heading : type.title, { marginTop: 6 }]}>{title}</Text>
-        <Text style={type.caption}>{formatPeriod(market.period)}</Text>
+        <Text style={type.caption}>{dotted(letterhead.mlsName, formatPeriod(market.period))}</Text>
         <Text style={[breakdown ? type.body : type.lead, { marginTop: 8 }]}>{oneLine(story)}</Text>
         <View style={{ marginTop: 14, gap: 14 }}>
           {chunk(metrics, FIGURES_ACROSS).map((row) => (

@@ -8,8 +8,8 @@ export type Style = Styles[string];
 
 export const UNKNOWN = '–';
 
-/** Points of a section that must follow its heading on the same page. */
-const LEAST_RUN = 130;
+export const SECTION_GAP = 24;
+const HEADING_GAP = 12;
 
 export const oneLine = (text: string) => text.replaceAll(/\s+/g, ' ').trim();
 
@@ -32,21 +32,34 @@ export function Inline({ gap, style, children }: { gap?: number; style?: Style; 
 interface SectionProps {
   title: string;
   lead?: string;
-  /** What stays on the heading's page. */
-  children?: ReactNode;
-  /** What may run on to later pages. */
-  more?: ReactNode;
+  /** Lets the section run on to later pages, once this many points of it stand under its heading. */
+  splitAfter?: number;
+  children: ReactNode;
 }
 
-export function Section({ title, lead, children, more }: SectionProps) {
+export function Section({ title, lead, splitAfter, children }: SectionProps) {
+  const heading = (
+    <View
+      wrap={false}
+      minPresenceAhead={splitAfter}
+      style={{ marginBottom: splitAfter ? HEADING_GAP - SECTION_GAP : HEADING_GAP }}
+    >
+      <Text style={type.heading}>{title}</Text>
+      {lead !== undefined && <Text style={[type.lead, { marginTop: 3 }]}>{lead}</Text>}
+    </View>
+  );
+  // `minPresenceAhead` works only among siblings that have a break before them, so these get no wrapper.
+  if (splitAfter)
+    return (
+      <>
+        {heading}
+        <View>{children}</View>
+      </>
+    );
   return (
-    <View>
-      <View wrap={false} minPresenceAhead={more ? LEAST_RUN : 0}>
-        <Text style={type.heading}>{title}</Text>
-        {lead !== undefined && <Text style={[type.lead, { marginTop: 3 }]}>{lead}</Text>}
-        <View style={{ marginTop: 12 }}>{children}</View>
-      </View>
-      {more}
+    <View wrap={false}>
+      {heading}
+      {children}
     </View>
   );
 }
@@ -75,6 +88,11 @@ export function Figures({ items, rule = color.outline }: { items: FigureProps[];
 export function usePicture(url: string | null | undefined) {
   const bytes = useContext(Materials).pictures.get(url ?? '');
   return bytes && Buffer.from(bytes);
+}
+
+export function useHasPictures(homes: { photoUrl: string | null }[]) {
+  const { pictures } = useContext(Materials);
+  return homes.some(({ photoUrl }) => pictures.has(photoUrl ?? ''));
 }
 
 /** A photo cropped to its box, or a drawn house where there is none. */

@@ -13,15 +13,21 @@ import {
 import { Text, View } from '@react-pdf/renderer';
 import type { SearchContent } from '../content';
 import { Masthead, Pages, Report } from './frame';
-import { dotted, Inline, Photo } from './parts';
+import { dotted, Inline, Photo, useHasPictures } from './parts';
 import { color, ruled, type } from './theme';
 
-function ListingRow({ listing }: { listing: SearchContent['listings'][number] }) {
+function ListingRow({
+  listing,
+  withPhoto,
+}: {
+  listing: SearchContent['listings'][number];
+  withPhoto: boolean;
+}) {
   const { status, closeDate, daysOnMarket, livingSqft, yearBuilt, listOfficeName } = listing;
   const price = priceOf(listing);
   return (
     <Inline gap={16} style={{ ...ruled.above, paddingVertical: 9, alignItems: 'center' }}>
-      <Photo url={listing.photoUrl} width={123} />
+      {withPhoto && <Photo url={listing.photoUrl} width={123} />}
       <View style={{ flex: 1, gap: 1 }}>
         <Text style={[type.strong, { fontSize: 12 }]}>{formatStreet(listing)}</Text>
         <Text style={type.body}>{[listing.city, listing.zip].filter(Boolean).join(' ')}</Text>
@@ -54,6 +60,7 @@ function ListingRow({ listing }: { listing: SearchContent['listings'][number] })
 
 export function SearchDocument({ search }: { search: SearchContent }) {
   const { letterhead, criteria, listings, total } = search;
+  const withPhoto = useHasPictures(listings);
   const matches = countOf(total, 'matching listing');
   return (
     <Report title="Search results" letterhead={letterhead}>
@@ -66,7 +73,7 @@ export function SearchDocument({ search }: { search: SearchContent }) {
           {criteria.length > 0 && <Text style={type.lead}>{dotted(...criteria)}</Text>}
         </View>
         {listings.map((listing) => (
-          <ListingRow key={listing.listingKey} listing={listing} />
+          <ListingRow key={listing.listingKey} listing={listing} withPhoto={withPhoto} />
         ))}
       </Pages>
     </Report>

@@ -20,7 +20,7 @@ export interface Row {
 const boxOf = ({ width }: Column): Style =>
   width === undefined ? { flex: 1 } : { width, textAlign: 'right' };
 
-const ROW: Style = { paddingHorizontal: 5, paddingVertical: 4, alignItems: 'center' };
+const ROW: Style = { paddingHorizontal: 5, paddingVertical: 2.5, alignItems: 'center' };
 
 function Cell({ column, cell, style }: { column: Column; cell: Row['cells'][number]; style: Style }) {
   if (typeof cell === 'string') return <Text style={[style, boxOf(column)]}>{cell}</Text>;
@@ -33,7 +33,17 @@ function Cell({ column, cell, style }: { column: Column; cell: Row['cells'][numb
   );
 }
 
-export function Table({ columns, rows, text = type.cell }: { columns: Column[]; rows: Row[]; text?: Style }) {
+export function Table({
+  columns,
+  rows,
+  text = type.cell,
+  roomy = false,
+}: {
+  columns: Column[];
+  rows: Row[];
+  text?: Style;
+  roomy?: boolean;
+}) {
   return (
     <View>
       <View fixed>
@@ -52,7 +62,12 @@ export function Table({ columns, rows, text = type.cell }: { columns: Column[]; 
         <Inline
           key={row}
           gap={4}
-          style={{ ...ROW, ...ruled.below, ...(marked && { backgroundColor: color.accentSoft }) }}
+          style={{
+            ...ROW,
+            ...(roomy && { paddingVertical: 4 }),
+            ...ruled.below,
+            ...(marked && { backgroundColor: color.accentSoft }),
+          }}
         >
           {columns.map((column, index) => (
             <Cell

@@ -1,13 +1,13 @@
+import { formatRange } from '@mls/core/comps';
 import type { Comp, HomeFacts } from '@mls/core/contracts';
 import { countOf, formatDay, formatMiles, formatMoney, formatNumber, formatStreet } from '@mls/core/format';
-import { pointOf } from '@mls/core/geo';
-import { Text, View } from '@react-pdf/renderer';
 import type { Numbered } from '../../content';
 import { Badge, dotted, oneLine, orUnknown, Section, UNKNOWN } from '../parts';
 import { type Column, type Row, Table } from '../table';
-import { type } from '../theme';
-import { CompMap } from './map';
-import type { ReportProps } from './wording';
+import { bedsAndBaths, type ReportProps } from './wording';
+
+/** With one-line addresses, which keeps the usual grid on one page. */
+const ROW_HEIGHT = 24;
 
 const COLUMNS: Column[] = [
   { title: '', width: 15 },
@@ -22,12 +22,12 @@ const COLUMNS: Column[] = [
   { title: 'Adjusted\nprice', width: 52, strong: true },
 ];
 
-export const homeCells = ({ beds, bathsTotal, livingSqft, yearBuilt }: HomeFacts): Row['cells'] => [
-  `${orUnknown(beds, formatNumber)} / ${orUnknown(bathsTotal, formatNumber)}`,
-  [orUnknown(livingSqft, formatNumber), orUnknown(yearBuilt, String)],
+const homeCells = (home: HomeFacts): Row['cells'] => [
+  bedsAndBaths(home),
+  [orUnknown(home.livingSqft, formatNumber), orUnknown(home.yearBuilt, String)],
 ];
 
-export const addressCell = (home: Pick<Comp, 'address' | 'mlsNumber' | 'distanceMi'>): [string, string] => [
+const addressCell = (home: Comp): [string, string] => [
   oneLine(formatStreet(home)),
   dotted(`MLS# ${home.mlsNumber}`, home.distanceMi !== null && formatMiles(home.distanceMi)),
 ];
@@ -46,37 +46,28 @@ const rowOf = (comp: Numbered<Comp>): Row => ({
   ],
 });
 
-function footnoteOf({ report: { compSet, withheld } }: ReportProps) {
-  const exact = (price: number | null) => orUnknown(price, formatMoney);
+function leadOf({ report: { compSet, withheld } }: ReportProps) {
   return [
-    `The median adjusted price is ${exact(compSet.suggestedPrice)}. Before rounding, the suggested range is ${exact(compSet.suggestedLow)} to ${exact(compSet.suggestedHigh)}.`,
+    `The median adjusted price is ${orUnknown(compSet.suggestedPrice, formatMoney)}, which gives a range of ${formatRange(compSet) ?? UNKNOWN} before rounding.`,
     withheld > 0 && `It also counts ${countOf(withheld, 'sale')} that the MLS does not allow us to show.`,
-    `A dash (${UNKNOWN}) is a figure that the MLS does not record.`,
+    'A match of 100 would be a home just like yours, next door, sold today.',
   ]
     .filter(Boolean)
     .join(' ');
 }
 
 export function CompGrid({ report }: ReportProps) {
-  const { compSet, comps, neighbors } = report;
-  const subject = pointOf(compSet.subject);
   const rows = [
-    { cells: ['', 'Your home', '', ...homeCells(compSet.subject)], marked: true },
-    ...comps.map(rowOf),
+    { cells: ['', 'Your home', '', ...homeCells(report.compSet.subject)], marked: true },
+    ...report.comps.map(rowOf),
   ];
-  const grid = (
-    <View>
-      <Table columns={COLUMNS} rows={rows} />
-      <Text style={[type.caption, { marginTop: 6 }]}>{footnoteOf({ report })}</Text>
-    </View>
-  );
   return (
     <Section
       title="The sales, side by side"
-      lead="A match of 100 would be a home just like yours, next door, sold today."
-      more={grid}
+      lead={leadOf({ report })}
+      splitAfter={ROW_HEIGHT * (rows.length + 1)}
     >
-      {subject && neighbors && <CompMap report={report} subject={subject} />}
+      <Table columns={COLUMNS} rows={rows} />
     </Section>
   );
 }

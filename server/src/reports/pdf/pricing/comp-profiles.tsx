@@ -9,9 +9,14 @@ import {
 } from '@mls/core/format';
 import { Text, View } from '@react-pdf/renderer';
 import type { Numbered } from '../../content';
-import { Badge, dotted, Inline, oneLine, Photo, Section, type Style } from '../parts';
+import { Badge, dotted, Inline, oneLine, Photo, Section, type Style, useHasPictures } from '../parts';
 import { color, ruled, type } from '../theme';
 import type { ReportProps } from './wording';
+
+const LEAST_PROFILE_HEIGHT = 50;
+
+/** Keeps a short phrase on one line. */
+const unbroken = (phrase: string) => phrase.replaceAll(' ', '\u00a0');
 
 function Entry({ label, amount, style }: { label: string; amount: string; style: Style }) {
   return (
@@ -23,18 +28,25 @@ function Entry({ label, amount, style }: { label: string; amount: string; style:
 }
 
 function describeLines({ lines, adjustedPrice }: AdjustedSale) {
-  const changes = lines.map(
-    ({ kind, amount }) => `${ADJUSTMENT_LABELS[kind].toLowerCase()}\u00a0${formatSignedMoney(amount)}`,
+  const changes = lines.map(({ kind, amount }) =>
+    unbroken(`${ADJUSTMENT_LABELS[kind].toLowerCase()} ${formatSignedMoney(amount)}`),
   );
-  return `In the cross-check it counts as ${formatMoney(adjustedPrice)}${changes.length > 0 ? `: ${changes.join(', ')}` : ''}.`;
+  return `In the cross-check it counts as ${formatMoney(adjustedPrice)}${changes.length > 0 ? `: ${changes.join('; ')}` : ''}.`;
 }
 
-function Profile({ comp, checked }: { comp: Numbered<Comp>; checked: AdjustedSale | undefined }) {
+interface ProfileProps {
+  comp: Numbered<Comp>;
+  /** The same sale as the estimate adjusts it. */
+  checked: AdjustedSale | undefined;
+  withPhoto: boolean;
+}
+
+function Profile({ comp, checked, withPhoto }: ProfileProps) {
   const { closePrice, adjustedPrice, conditionScore, differences } = comp;
   return (
-    <Inline gap={14} style={{ ...ruled.above, paddingVertical: 9 }}>
-      <Photo url={comp.photoUrl} width={126} />
-      <View style={{ flex: 1, gap: 4 }}>
+    <Inline gap={14} style={{ ...ruled.above, paddingVertical: 8 }}>
+      {withPhoto && <Photo url={comp.photoUrl} width={108} />}
+      <View style={{ flex: 1, gap: 2 }}>
         <Inline gap={14}>
           <View style={{ flex: 1 }}>
             <Inline gap={6} style={{ marginBottom: 1 }}>
@@ -60,7 +72,9 @@ function Profile({ comp, checked }: { comp: Numbered<Comp>; checked: AdjustedSal
             </View>
           </View>
         </Inline>
-        {differences.length > 0 && <Text style={type.cell}>{dotted(...differences)}</Text>}
+        {differences.length > 0 && (
+          <Text style={[type.cell, { fontWeight: 300 }]}>{differences.map(unbroken).join(' · ')}</Text>
+        )}
         {checked && <Text style={type.fine}>{describeLines(checked)}</Text>}
       </View>
     </Inline>
@@ -68,16 +82,17 @@ function Profile({ comp, checked }: { comp: Numbered<Comp>; checked: AdjustedSal
 }
 
 export function CompProfiles({ report: { comps, estimate } }: ReportProps) {
-  const [first, ...rest] = comps.map((comp) => (
-    <Profile
-      key={comp.number}
-      comp={comp}
-      checked={estimate?.comps.find(({ listingKey }) => listingKey === comp.listingKey)}
-    />
-  ));
+  const withPhoto = useHasPictures(comps);
   return (
-    <Section title="Each sale against your home" more={rest.length > 0 && rest}>
-      {first}
+    <Section title="Each sale against your home" splitAfter={LEAST_PROFILE_HEIGHT}>
+      {comps.map((comp) => (
+        <Profile
+          key={comp.number}
+          comp={comp}
+          withPhoto={withPhoto}
+          checked={estimate?.comps.find(({ listingKey }) => listingKey === comp.listingKey)}
+        />
+      ))}
     </Section>
   );
 }

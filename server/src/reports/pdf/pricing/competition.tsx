@@ -1,18 +1,21 @@
 import type { Competitor } from '@mls/core/contracts';
-import { formatMoney, formatNumber, formatSignedMoney, STATUS_LABELS } from '@mls/core/format';
-import { orUnknown, Section, UNKNOWN } from '../parts';
+import { formatMoney, formatNumber, formatMiles, formatStreet, STATUS_LABELS } from '@mls/core/format';
+import { oneLine, orUnknown, Section, UNKNOWN } from '../parts';
 import { type Column, type Row, Table } from '../table';
-import { addressCell, homeCells } from './comp-grid';
-import type { ReportProps } from './wording';
+import { bedsAndBaths, type ReportProps } from './wording';
+
+const ROW_HEIGHT = 15;
 
 const COLUMNS: Column[] = [
   { title: 'Home' },
-  { title: 'Status', width: 62 },
-  { title: 'Beds /\nbaths', width: 40 },
-  { title: 'Sq ft\nBuilt', width: 40 },
-  { title: 'Days\nlisted', width: 34 },
-  { title: 'Asking price\nPer sq ft', width: 62, strong: true },
-  { title: 'Against your\nlist price', width: 62 },
+  { title: 'Status', width: 58 },
+  { title: 'Distance', width: 34 },
+  { title: 'Beds / baths', width: 42 },
+  { title: 'Sq ft', width: 28 },
+  { title: 'Built', width: 24 },
+  { title: 'Days listed', width: 38 },
+  { title: 'Per sq ft', width: 34 },
+  { title: 'Asking price', width: 56, strong: true },
 ];
 
 const MEANINGS: Partial<Record<Competitor['status'], string>> = {
@@ -21,30 +24,31 @@ const MEANINGS: Partial<Record<Competitor['status'], string>> = {
   expired: 'Did not sell',
 };
 
-function rowOf(home: Competitor, price: number): Row {
+function rowOf(home: Competitor): Row {
   const { status, listPrice, livingSqft } = home;
   return {
     cells: [
-      addressCell(home),
+      oneLine(formatStreet(home)),
       MEANINGS[status] ?? STATUS_LABELS[status],
-      ...homeCells(home),
+      orUnknown(home.distanceMi, formatMiles),
+      bedsAndBaths(home),
+      orUnknown(livingSqft, formatNumber),
+      orUnknown(home.yearBuilt, String),
       orUnknown(home.daysOnMarket, formatNumber),
-      [
-        orUnknown(listPrice, formatMoney),
-        listPrice && livingSqft ? formatMoney(listPrice / livingSqft) : UNKNOWN,
-      ],
-      orUnknown(listPrice, (asking) => formatSignedMoney(asking - price)),
+      listPrice && livingSqft ? formatMoney(listPrice / livingSqft) : UNKNOWN,
+      orUnknown(listPrice, formatMoney),
     ],
   };
 }
 
-export function Competition({ report: { competition, recommendation } }: ReportProps) {
+export function Competition({ report: { competition } }: ReportProps) {
   return (
     <Section
       title="The competition"
-      lead="Buyers will weigh your home against these. Their prices are only asked, so they do not enter the range."
+      splitAfter={ROW_HEIGHT * (competition.length + 1)}
+      lead="Buyers will weigh your home against these. Asking prices are not sales, so they do not enter the range."
     >
-      <Table columns={COLUMNS} rows={competition.map((home) => rowOf(home, recommendation.price))} />
+      <Table columns={COLUMNS} rows={competition.map(rowOf)} />
     </Section>
   );
 }

@@ -76,7 +76,7 @@ function Advice({ report }: ReportProps) {
     <Inline gap={16} style={{ marginTop: 16, marginBottom: 16, alignItems: 'flex-end' }}>
       <View style={{ flexGrow: 1, flexBasis: 0 }}>
         <Text style={[type.strong, { color: color.accentText }]}>Recommended list price</Text>
-        <Text style={type.price}>{formatMoney(price)}</Text>
+        <Text style={[type.price, { marginBottom: 5 }]}>{formatMoney(price)}</Text>
         <Text style={type.body}>{oneLine(priceBasis(report))}</Text>
       </View>
       <View style={{ minWidth: (page.column - 16) / 2 }}>

@@ -2,17 +2,17 @@ import { hasCosts } from '@mls/core/report';
 import { View } from '@react-pdf/renderer';
 import type { PricingContent } from '../../content';
 import { Pages, Report } from '../frame';
+import { SECTION_GAP } from '../parts';
 import { CompGrid } from './comp-grid';
 import { CompProfiles } from './comp-profiles';
 import { Competition } from './competition';
 import { Cover } from './cover';
 import { Evidence, Note } from './evidence';
 import { LocalMarket } from './local-market';
+import { CompMap } from './map';
 import { Method } from './method';
 import { NetSheet } from './net-sheet';
 import { SubjectHome } from './subject';
-
-const SECTION_GAP = 24;
 
 export function PricingDocument({ report }: { report: PricingContent }) {
   const { letterhead, compSet, options, comps, competition, market } = report;
@@ -20,6 +20,7 @@ export function PricingDocument({ report }: { report: PricingContent }) {
     options.note ? Note : null,
     Evidence,
     options.omit?.includes('subject') ? null : SubjectHome,
+    CompMap,
     CompGrid,
     comps.length > 0 ? CompProfiles : null,
     competition.length > 0 ? Competition : null,

@@ -52,12 +52,9 @@ export function Evidence({ report }: ReportProps) {
       ? `We scaled the one sale to your home’s ${size}. The suggested range runs ${BAND_PERCENT}% either side of the result.`
       : `We scaled each sale to your home’s ${size}. The suggested range runs ${BAND_PERCENT}% either side of the middle result, so one unusual sale cannot pull it far.`;
   return (
-    <Section
-      title="How the sales point to this price"
-      lead={lead}
-      more={estimate && <CrossCheck report={report} estimate={estimate} />}
-    >
+    <Section title="How the sales point to this price" lead={lead}>
       {comps.length > 0 && <PriceChart report={report} />}
+      {estimate && <CrossCheck report={report} estimate={estimate} />}
     </Section>
   );
 }

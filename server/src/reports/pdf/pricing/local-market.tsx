@@ -5,7 +5,7 @@ import { oneLine, Section } from '../parts';
 import { TrendChart } from '../trend-chart';
 import type { ReportProps } from './wording';
 
-const CHART_HEIGHT = 125;
+const CHART_HEIGHT = 140;
 
 export function LocalMarket({ report: { market } }: ReportProps) {
   if (!market) return null;

@@ -1,8 +1,7 @@
-import type { Point } from '@mls/core/contracts';
 import { countOf } from '@mls/core/format';
 import { pointOf } from '@mls/core/geo';
-import { Circle, G, Line, Path, Rect, Svg, View } from '@react-pdf/renderer';
-import { ChartText, Legend } from '../parts';
+import { Circle, G, Line, Path, Rect, Svg } from '@react-pdf/renderer';
+import { ChartText, Legend, Section } from '../parts';
 import { color, page } from '../theme';
 import { frameMap, freeSpot, isOnMap, MAP, PIN_RADIUS, type Spot } from '../../map-layout';
 import type { ReportProps } from './wording';
@@ -47,7 +46,9 @@ function Home({ x, y }: Spot) {
 }
 
 /** The subject among its comps. It uses no map tiles: the homes on record trace the streets. */
-export function CompMap({ report: { comps, neighbors }, subject }: ReportProps & { subject: Point }) {
+export function CompMap({ report: { compSet, comps, neighbors } }: ReportProps) {
+  const subject = pointOf(compSet.subject);
+  if (!subject || !neighbors) return null;
   const placed = comps.flatMap(({ number, ...comp }) => {
     const point = pointOf(comp);
     return point ? [{ number, point }] : [];
@@ -61,7 +62,7 @@ export function CompMap({ report: { comps, neighbors }, subject }: ReportProps &
     taken.push(pin);
     return { number, at, pin };
   });
-  const homes = (neighbors ?? [])
+  const homes = neighbors
     .map((point) => view.spotOf(point))
     .filter((spot) => isOnMap(spot, 2 * HOME_SIDE))
     .map(
@@ -70,7 +71,7 @@ export function CompMap({ report: { comps, neighbors }, subject }: ReportProps &
     );
 
   return (
-    <View style={{ marginBottom: 10 }}>
+    <Section title="Where they sold">
       <Svg {...MAP}>
         <Rect {...MAP} rx={page.radius} fill={color.panel} />
         {homes.length > 0 && <Path d={homes.join('')} fill={color.mapHome} />}
@@ -92,6 +93,6 @@ export function CompMap({ report: { comps, neighbors }, subject }: ReportProps &
         ))}
       </Svg>
       <Legend keys={KEYS} />
-    </View>
+    </Section>
   );
 }

@@ -3,8 +3,8 @@ import { formatPercent, formatDay, formatNumber, TYPE_LABELS } from '@mls/core/f
 import { EVIDENCE_RULE } from '@mls/core/report';
 import { Text, View } from '@react-pdf/renderer';
 import type { PricingContent } from '../../content';
-import { Inline, oneLine, Section } from '../parts';
-import { type } from '../theme';
+import { dotted, Inline, oneLine, Section } from '../parts';
+import { color, type } from '../theme';
 import { authorOf, type ReportProps } from './wording';
 
 type Sentence = string | false | null | undefined;
@@ -82,6 +82,9 @@ export function Method({ report }: ReportProps) {
             ))}
           </Inline>
         ))}
+        <Text style={[type.label, { color: color.accentText }]}>
+          {dotted(`Questions? Ask ${authorOf(report)}`, report.letterhead.phone, report.letterhead.email)}
+        </Text>
       </View>
     </Section>
   );

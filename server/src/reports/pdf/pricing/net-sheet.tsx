@@ -29,7 +29,7 @@ export function NetSheet({ report: { recommendation, options } }: ReportProps) {
   ];
   return (
     <Section title="What you could take home">
-      <Table columns={COLUMNS} rows={rows} text={type.body} />
+      <Table columns={COLUMNS} rows={rows} text={type.body} roomy />
       <Text style={[type.caption, { marginTop: 6 }]}>
         {sheets.some(({ net }) => net < 0)
           ? 'A negative result is money that you would bring to closing. '

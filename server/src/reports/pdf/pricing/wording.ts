@@ -1,4 +1,4 @@
-import type { Comp } from '@mls/core/contracts';
+import type { Comp, HomeFacts } from '@mls/core/contracts';
 import {
   countOf,
   formatMoney,
@@ -9,7 +9,7 @@ import {
 } from '@mls/core/format';
 import { min, median } from 'simple-statistics';
 import type { PricingContent } from '../../content';
-import type { FigureProps } from '../parts';
+import { type FigureProps, orUnknown } from '../parts';
 
 const MOST_REASONS = 4;
 
@@ -18,6 +18,9 @@ export interface ReportProps {
 }
 
 export const roundMoney = (dollars: number) => formatMoney(roundToThousand(dollars));
+
+export const bedsAndBaths = ({ beds, bathsTotal }: HomeFacts) =>
+  `${orUnknown(beds, formatNumber)} / ${orUnknown(bathsTotal, formatNumber)}`;
 
 export const authorOf = ({ letterhead }: PricingContent) => letterhead.agentName || letterhead.brokerageName;
 
@@ -48,7 +51,7 @@ function recentSales(report: PricingContent): FigureProps {
   const when = `${count === 1 && first ? 'in' : 'since'} ${formatMonth(first ?? compSet.search.from)}`;
   return {
     figure: countOf(count, 'sale'),
-    text: `${count === 1 ? 'One similar home' : 'Similar homes'} sold ${where} ${when}. The range rests on what buyers paid.`,
+    text: `${count === 1 ? 'One similar home' : 'Similar homes'} sold ${where} ${when}. ${count === 1 ? 'It sets' : 'They set'} the range.`,
   };
 }
 
@@ -85,7 +88,7 @@ function rivals({ competition, recommendation: { price } }: PricingContent) {
     return { figure: '1 for sale', text: `The most similar home on the market now asks ${lowest}.` };
   return {
     figure: `${cheaper} of ${asking.length}`,
-    text: `Of the most similar homes for sale now, ${cheaper || 'none'} ${cheaper > 1 ? 'ask' : 'asks'} less than this price.`,
+    text: `Of the most similar homes for sale now, ${cheaper === asking.length ? 'all' : cheaper || 'none'} ${cheaper > 1 ? 'ask' : 'asks'} less than this price.`,
   };
 }
 
