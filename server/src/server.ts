@@ -2,6 +2,7 @@ import { buildApp, type Extras } from './app';
 import { refitJob, requestRefit } from './estimates';
 import { syncFeedsJob } from './feeds/reso/job';
 import { housekeepingJob, vacuumJob } from './housekeeping';
+import { keepLedgersCurrent } from './market';
 import { queuePhotosJob, scorePhotosJob } from './photos/jobs';
 import { AppError, codeOf } from './platform/errors';
 import type { Job } from './platform/jobs';
@@ -28,5 +29,6 @@ export async function startServer(services: Services, extras?: Extras) {
   const url = await http.listen({ host: HOST, port: PORT }).catch((error: unknown) => {
     throw new AppError('conflict', `Cannot listen on HOST ${HOST} and PORT ${PORT}: ${codeOf(error)}`);
   });
+  http.server.once('close', keepLedgersCurrent(services));
   return { url, stop: () => http.close() };
 }

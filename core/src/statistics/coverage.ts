@@ -3,11 +3,12 @@ import type { Day, Period } from '../contracts';
 import type { DayNumber, MarketRecord } from './records';
 
 /** A silence in which this many sales were due means that the data has ended, not that the market was quiet. */
-const RUN_OF_SALES = 30;
+const MISSED_SALES = 10;
 /** A long weekend passes without a closing in any market. */
 const LEAST_MARGIN_DAYS = 4;
-/** A market's pace is never judged on fewer days. */
-const LEAST_PACE_DAYS = 45;
+/** Fewer sales than this show no pace, so the year around them is taken as quiet. */
+const RUN_OF_SALES = 30;
+const QUIET_YEAR_DAYS = 365;
 /** Sales at either end that come this many times slower than usual are strays. */
 const STRAY_SLOWNESS = 3;
 
@@ -29,9 +30,14 @@ const toDay = (day: DayNumber) => addDays('1970-01-01', day);
 
 function salesSpan(days: DayNumber[]) {
   const at = (index: number) => days[Math.min(Math.max(Math.floor(index), 0), days.length - 1)] ?? 0;
-  const middleHalf = Math.max(at(0.75 * days.length) - at(0.25 * days.length), LEAST_PACE_DAYS);
-  const margin = Math.max(Math.round((RUN_OF_SALES * middleHalf) / (days.length / 2)), LEAST_MARGIN_DAYS);
-  const isBusy = (from: number) => at(from + RUN_OF_SALES) - at(from) <= STRAY_SLOWNESS * margin;
+  const daysPerSale = (at(0.75 * days.length) - at(0.25 * days.length)) / (days.length / 2);
+  const daysFor = (sales: number) =>
+    days.length < RUN_OF_SALES
+      ? QUIET_YEAR_DAYS
+      : Math.max(Math.round(sales * daysPerSale), LEAST_MARGIN_DAYS);
+  const margin = daysFor(MISSED_SALES);
+  const isBusy = (from: number) =>
+    at(from + RUN_OF_SALES) - at(from) <= STRAY_SLOWNESS * daysFor(RUN_OF_SALES);
   const first = days.find((_, index) => isBusy(index)) ?? at(0);
   const last = days.findLast((_, index) => isBusy(index - RUN_OF_SALES)) ?? at(days.length);
   return {
@@ -42,17 +48,23 @@ function salesSpan(days: DayNumber[]) {
 
 /** `records` are all of an MLS's, in order of closing. */
 export function surveyRecords(records: readonly MarketRecord[]): Omit<Coverage, 'asOf'> {
-  const sales = records.filter(({ closeDay }) => closeDay !== null);
-  const mostSalesHave = (field: keyof MarketRecord) =>
-    2 * sales.filter((sale) => sale[field] !== null).length > sales.length;
+  const closeDays: DayNumber[] = [];
+  let [actives, expirations, listed, contracted] = [0, 0, 0, 0];
+  for (const { type, active, expiredDay, closeDay, listDay, contractDay } of records) {
+    if (type === 'lease') continue;
+    if (active) actives++;
+    if (expiredDay !== null) expirations++;
+    if (closeDay === null) continue;
+    closeDays.push(closeDay);
+    if (listDay !== null) listed++;
+    if (contractDay !== null) contracted++;
+  }
   return {
-    ...(sales.length > 0
-      ? salesSpan(sales.map(({ closeDay }) => closeDay ?? 0))
-      : { sales: null, span: null }),
-    hasActives: records.some(({ active }) => active),
-    hasListDates: mostSalesHave('listDay'),
-    hasContractDates: mostSalesHave('contractDay'),
-    hasExpirations: records.some(({ expiredDay }) => expiredDay !== null),
+    ...(closeDays.length > 0 ? salesSpan(closeDays) : { sales: null, span: null }),
+    hasActives: actives > 0,
+    hasListDates: listed > closeDays.length / 2,
+    hasContractDates: contracted > closeDays.length / 2,
+    hasExpirations: expirations > 0,
   };
 }
 

@@ -26,7 +26,12 @@ export function trendMonths(coverage: Coverage, query: StatsQuery, period: Perio
   for (let start = last; start >= wanted && start >= earliest; start = addMonths(start, -1)) {
     const whole = { from: addMonths(start, 1 - window), to: endOfMonth(start) };
     const part = coveredPart(coverage, whole);
-    if (!part || months.length === MOST_TREND_MONTHS || (window > 1 && part.from !== whole.from)) break;
+    if (
+      !part ||
+      months.length === MOST_TREND_MONTHS ||
+      (window > 1 && (part.from !== whole.from || whole.from < earliest))
+    )
+      break;
     const partial = !covers(coverage, whole);
     // A rolling window keeps its length, or its counts would sag at the end.
     const from = window > 1 && partial ? addMonths(addDays(part.to, 1), -window) : whole.from;

@@ -13,7 +13,7 @@ export function daysOnMarket(today: Day) {
   end`;
 }
 
-const { price, houseNumber, streetKey, unit, ...stored } = getTableColumns(listings);
+const { price, changedAt, houseNumber, streetKey, unit, ...stored } = getTableColumns(listings);
 
 /** Selects a `Listing` as it was imported. */
 export const STORED_LISTING = stored;

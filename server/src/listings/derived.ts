@@ -4,13 +4,13 @@ import type { Mls } from './mls';
 const MOST_KEPT = 50;
 
 /** Keeps something that is slow to derive from an MLS's data until that data is next loaded. */
-export function perDataLoad<Value>(derive: (mls: Mls) => Promise<Value>) {
+export function perDataLoad<Value>(derive: (mls: Mls, previous?: Promise<Value>) => Promise<Value>) {
   const kept = new LRUCache<string, { version: string; value: Promise<Value> }>({ max: MOST_KEPT });
   return (mls: Mls) => {
     const version = mls.row.dataVersion;
     const entry = kept.get(mls.id);
     if (entry?.version === version) return entry.value;
-    const value = derive(mls);
+    const value = derive(mls, entry?.value);
     kept.set(mls.id, { version, value });
     value.catch(() => kept.delete(mls.id));
     return value;

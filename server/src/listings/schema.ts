@@ -119,6 +119,8 @@ export const listings = pgTable(
     accessibilityFeatures: text(),
     modifiedAt: instant(),
     fetchedAt: createdAt(),
+    /** When a load last added or altered the row, so that a copy in memory can catch up. */
+    changedAt: createdAt(),
     remarks: text(),
     photoUrls: text().array().notNull().default([]),
   },
@@ -138,6 +140,7 @@ export const listings = pgTable(
       table.lat,
       table.lng,
     ),
+    index('listings_by_change').on(table.mlsId, table.changedAt),
     index('listings_by_number').on(table.mlsId, sql`upper(${table.mlsNumber})`),
   ],
 );

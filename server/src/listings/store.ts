@@ -67,7 +67,7 @@ function upsert(mlsId: string, fields: Field[], rows: Row[]) {
     select ${mlsId}, ${commas(selected)}${type?.[1]}
     from rows from (${commas(values)}) as incoming (${commas(fields.map(column))})
     on conflict (mls_id, listing_key) do update
-    set (${commas([...changes.keys()].map(column))}) = (${commas([...changes.values()])})
+    set (${commas([...changes.keys()].map(column))}) = (${commas([...changes.values()])}), changed_at = now()
       ${fields.includes('daysOnMarket') ? sql`, fetched_at = now()` : undefined}
     where (${commas([...changes.keys()].map(stored))}) is distinct from (${commas([...changes.values()])})`;
 }

@@ -1,3 +1,4 @@
 export { answerProduction } from './production';
 export { marketRoutes } from './routes';
 export { answerStats, marketStats } from './stats';
+export { keepLedgersCurrent } from './upkeep';

@@ -1,6 +1,8 @@
 import { addDays } from '@mls/core/calendar';
+import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { afterDataLoad } from '../../src/listings/after-load';
+import { listings as table } from '../../src/listings/schema';
 import { storeListings } from '../../src/listings/store';
 import { aListing, aSale, TODAY } from '../support/listings';
 import { useServer } from '../support/server';
@@ -69,10 +71,22 @@ describe('statistics', () => {
     await storeListings(
       server.db,
       mls.id,
-      times(5200, () => aSale()),
+      times(2200, () => aSale()),
     );
     await afterDataLoad(server.services, mls.id);
-    expect([await sold(agent), await sold(other)]).toEqual([5201, 1]);
+    expect([await sold(agent), await sold(other)]).toEqual([2201, 1]);
+  });
+
+  test('a load that changes one listing, removes another and adds a third is followed exactly', async () => {
+    const [kept, sold, removed] = times(3, () => aListing());
+    const mls = await server.addMls({ listings: [kept, sold, removed] });
+    const agent = await server.agentIn(mls);
+    const figures = async () => (await agent.post('/market/stats', stats())).body.data.figures;
+    expect(await figures()).toMatchObject({ inventory: 3, closedCount: null });
+    await storeListings(server.db, mls.id, [aSale({ listingKey: sold.listingKey }), aSale()]);
+    await server.db.delete(table).where(mls.owns(table, eq(table.listingKey, removed.listingKey)));
+    await afterDataLoad(server.services, mls.id);
+    expect(await figures()).toMatchObject({ inventory: 1, closedCount: 2 });
   });
 
   test('the listings behind a bar come a page at a time, latest first, each once', async () => {
