@@ -196,6 +196,7 @@ CREATE TABLE "listings" (
 	"accessibility_features" text,
 	"modified_at" timestamp (3) with time zone,
 	"fetched_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"changed_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"remarks" text,
 	"photo_urls" text[] DEFAULT '{}' NOT NULL,
 	CONSTRAINT "listings_mls_id_listing_key_pk" PRIMARY KEY("mls_id","listing_key")
@@ -338,6 +339,7 @@ CREATE INDEX "listings_by_status" ON "listings" USING btree ("mls_id","status","
 CREATE INDEX "listings_by_address" ON "listings" USING btree ("mls_id","street_key","house_number");--> statement-breakpoint
 CREATE INDEX "listings_by_parcel" ON "listings" USING btree ("mls_id","parcel_number") WHERE "listings"."parcel_number" is not null;--> statement-breakpoint
 CREATE INDEX "listings_by_cell" ON "listings" USING btree ("mls_id","status",((floor("lat" * 50) * 20000 + floor("lng" * 50))::integer),"property_type","close_date","lat","lng");--> statement-breakpoint
+CREATE INDEX "listings_by_change" ON "listings" USING btree ("mls_id","changed_at");--> statement-breakpoint
 CREATE INDEX "listings_by_number" ON "listings" USING btree ("mls_id",upper("mls_number"));--> statement-breakpoint
 CREATE INDEX "listing_photos_queue" ON "listing_photos" USING btree ("priority") WHERE "listing_photos"."due_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "subject_photos_by_subject" ON "subject_photos" USING btree ("conversation_id","subject_key","digest");--> statement-breakpoint
