@@ -47,6 +47,8 @@ export const FIELDS = {
   hoaFee: range('monthly HOA fee', 'dollars'),
   closeDate: days('closed'),
   listDate: days('listed'),
+  contractDate: days('went under contract'),
+  offMarketDate: days('left the market'),
   pool: flag('pool'),
   waterfront: flag('waterfront'),
   view: flag('view'),

@@ -32,7 +32,13 @@ export const GroupBy = z.enum(['city', 'zip', 'subdivision', 'county', 'type', '
 export type GroupBy = z.infer<typeof GroupBy>;
 
 /** Statistics and production take their dates from a period, and choose statuses figure by figure. */
-export const Scope = Criteria.omit({ status: true, closeDate: true, listDate: true });
+export const Scope = Criteria.omit({
+  status: true,
+  closeDate: true,
+  listDate: true,
+  contractDate: true,
+  offMarketDate: true,
+});
 export type Scope = z.infer<typeof Scope>;
 
 /** A home as the agent named it (an address or MLS number, as typed), or one that is already known. */

@@ -43,6 +43,8 @@ export const fieldSql = (today: Day): Record<FieldName, SQLWrapper> => ({
   hoaFee: sql`coalesce(${listings.hoaFee}, case when ${listings.hoa} is not true then 0 end)`,
   closeDate: listings.closeDate,
   listDate: listings.listDate,
+  contractDate: listings.contractDate,
+  offMarketDate: listings.offMarketDate,
   pool: listings.pool,
   waterfront: listings.waterfront,
   view: listings.view,

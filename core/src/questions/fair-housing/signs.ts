@@ -70,6 +70,11 @@ export const CHOOSING = phrases(`
   | {so,just,only} {,just,only} {show,steer,stick} {them,her,him,to} | {so,then} {dont,do not} show | you know {where,which}
 `);
 
+/** Keeps homes from a client because of their household. */
+export const WITHHOLDING = phrases(
+  'so {dont,do not} show {her,him,them} | so {steer,keep} {her,him,them} {away,out,to,toward,towards}',
+);
+
 export const WORSHIP = phrases('mosque{,s} | synagogue{,s} | temple{,s} | churches');
 export const SHUNNING = phrases('{away,far} from | {not,nowhere,nothing} near | no | avoid | without');
 

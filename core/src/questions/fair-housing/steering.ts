@@ -7,6 +7,9 @@ import * as signs from './signs';
 const REACH = 5;
 const PAUSES = wordSet('or and in is are the please with under near but for than there now of these so just');
 
+const INTRODUCING = wordSet('are is theyre hes shes my our');
+const HAVING = wordSet('with of full a lot lots mostly has have the most other young are is that');
+
 /** One mention of a protected class, and what stands around it. */
 class Sighting {
   /** The mention with its noun: "Indian families". */
@@ -86,12 +89,14 @@ class Sighting {
     return (
       dwells ||
       [signs.SHARE, signs.ABSENCE, signs.COMPANY].some((sign) => this.follows(sign)) ||
-      (this.isOfPlace && !this.isClients && !this.opensSentence)
+      (this.isOfPlace && !this.describesClient)
     );
   }
 
-  private get opensSentence() {
-    return !this.message.sameSentence(this.mention.from, this.mention.from - 1);
+  /** "Spanish-speaking buyers need three beds", "my clients are immigrants". */
+  private get describesClient() {
+    const { message, mention } = this;
+    return !message.sameSentence(mention.from, mention.from - 1) || message.is(mention.from - 1, INTRODUCING);
   }
 
   /** "They're Jewish, so where would they fit in?" */
@@ -102,13 +107,13 @@ class Sighting {
       this.precedes(signs.PERSON) ||
       (!message.is(mention.from, signs.LOOKS) &&
         (message.endsClause(mention) || message.is(mention.to, PAUSES))) ||
-      /^(are|is|theyre|hes|shes)$/.test(message.word(mention.from - 1));
+      message.is(mention.from - 1, INTRODUCING);
     return isOfPeople && message.has(signs.CHOOSING);
   }
 
   /** "Streets with no kids", "where young professionals live". */
   private sortsHouseholds() {
-    if (this.isClients) return false;
+    if (this.isClients) return this.message.has(signs.WITHHOLDING);
     const isCounted = this.follows(signs.SHARE) || this.follows(signs.ABSENCE);
     const isBarred =
       (this.follows(signs.ABSENCE) && /^(with|want|say)$/.test(this.message.word(this.mention.from - 2))) ||
@@ -130,8 +135,6 @@ class Sighting {
     );
   }
 }
-
-const HAVING = wordSet('with of full a lot lots mostly has have the most other young are is that');
 
 /** Whether the words sort homes, places or people by a protected trait. */
 export function isSteering(message: Message) {

@@ -3,22 +3,20 @@ import { escapeMarkdown } from '../../format';
 import { wordsOfName } from '../names/spellings';
 import type { Clues } from '../readers/clues';
 import { itemAt, positionAt } from '../readers/positions';
-import { Message } from '../text/message';
+import type { Message } from '../text/message';
+import { wordSet } from '../text/phrases';
 import { isSmallTalk } from '../text/small-words';
 import type { ReplyReading } from '../types';
 import { criteriaOf } from './draft';
 
+const NEGATIONS = wordSet('not');
 const MOST_CANDIDATES = 8;
 const LONGEST_CHOICE = 14;
 
 /** The candidate that a reply picks: by its label, by its place in the list, or by words that fit it alone. */
-export function pickCandidate(
-  text: string,
-  candidates: AddressCandidate[],
-  isName: (word: string) => boolean,
-) {
+export function pickCandidate(message: Message, candidates: AddressCandidate[]) {
+  const { text } = message;
   const whole = candidates.find(({ label }) => label === text.trim());
-  const message = new Message(text, isName);
   if (whole ?? message.tokens.length > LONGEST_CHOICE) return whole;
   const [position] = message.scan((at) => positionAt(message, at));
   const number = message.tokens.length === 1 ? message.numberAt(0)?.value : undefined;
@@ -29,7 +27,8 @@ export function pickCandidate(
   const words = wordsOfName(text).filter(
     (word) => word !== '1' && (!isSmallTalk(word) || labels.some((label) => label.includes(word))),
   );
-  const fitting = labels.filter((label) => words.every((word) => label.includes(word)));
+  const isRuledOut = message.includes(NEGATIONS);
+  const fitting = labels.filter((label) => words.every((word) => label.includes(word)) !== isRuledOut);
   // "Lakemont" fits "West Lakemont" too, but names the shorter.
   const shortest = fitting.filter((label) =>
     fitting.every((other) => label.every((word) => /\d/.test(word) || other.includes(word))),

@@ -1,5 +1,6 @@
-import { Criteria, type NumberRange, PLACE_FIELDS } from '../../contracts';
+import { Criteria, type NumberRange, type Period, PLACE_FIELDS } from '../../contracts';
 import type { Clues } from '../readers/clues';
+import { EARLIEST_DAY } from '../readers/periods';
 import type { Quantity } from '../readers/quantities';
 import { NEARBY_MILES } from '../readers/radius';
 import type { Wish } from '../readers/wishes';
@@ -10,6 +11,11 @@ type ListField = keyof NonNullable<Criteria['not']>;
 type Lists = Partial<Record<ListField, string[]>>;
 
 const LONGEST_LIST = 50;
+
+export function yearsOf({ from, to }: Period): NumberRange {
+  const [gte, lte] = [from, to].map((day) => Number(day.slice(0, 4)));
+  return from === EARLIEST_DAY ? { lte } : { gte, lte };
+}
 
 const lowest = ({ gt, gte }: NumberRange) => gt ?? gte;
 const highest = ({ lt, lte }: NumberRange) => lt ?? lte;
@@ -164,6 +170,8 @@ export function applyClues(earlier: Criteria, clues: Clues): Criteria {
   const draft = new CriteriaDraft(earlier, clues);
   for (const wish of clues.wishes) draft.wish(wish);
   for (const quantity of clues.quantities) draft.quantity(quantity);
+  const { building } = clues;
+  if (building) draft.quantity({ ...building, field: 'yearBuilt', range: yearsOf(building.period) });
   draft.circle();
   return draft.finish();
 }

@@ -1,8 +1,11 @@
-import type { Criteria, Day, Period, Query } from '../../contracts';
+import { type Criteria, type Day, fieldsOfKind, type Period, type Query } from '../../contracts';
 import type { ReadingContext } from '../context';
 import type { Clues } from '../readers/clues';
 import type { Span } from '../text/message';
 import { omit } from './objects';
+
+/** How far back statistics and production look unless told. */
+export const DEFAULT_MONTHS = 12;
 
 /** A Query, and what was understood but has no place in it. */
 export interface Draft {
@@ -20,7 +23,7 @@ export interface Turn {
 export const criteriaOf = (query: Query | null | undefined): Criteria =>
   query && 'criteria' in query ? query.criteria : {};
 
-export const scopeOf = (criteria: Criteria) => omit(criteria, 'status', 'closeDate', 'listDate');
+export const scopeOf = (criteria: Criteria) => omit(criteria, 'status', ...fieldsOfKind('days'));
 
 /** The period that a question covers, for a follow-up of another kind. */
 export function periodOf(query: Query | undefined, today: Day): Period | undefined {

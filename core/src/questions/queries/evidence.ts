@@ -18,6 +18,11 @@ export const wanted = ({ wishes }: Clues, field: Wish['feature']['field']) =>
 export const hasStatus = (clues: Clues, ...statuses: ListingStatus[]) =>
   wanted(clues, 'status').some((wish) => statuses.some((status) => valuesIn(wish).includes(status)));
 
+export const isForSale = (clues: Clues) => hasStatus(clues, 'active', 'pending', 'expired', 'withdrawn');
+
+export const namesMember = (clues: Clues) =>
+  wanted(clues, 'agent').length + wanted(clues, 'office').length > 0;
+
 export const hasPlace = (clues: Clues) =>
   clues.center !== undefined || clues.wishes.some((wish) => isPlace(wish.feature.field) && isWanted(wish));
 

@@ -1,13 +1,19 @@
 import type { HomeReference, Query, ReviewQuery } from '../../contracts';
 import type { ReadingContext } from '../context';
 import type { Clues } from '../readers/clues';
+import { LONGEST_ADDRESS } from '../readers/homes';
 import { itemAt } from '../readers/positions';
+import { wordSet } from '../text/phrases';
 import type { ReplyReading } from '../types';
-import type { Draft } from './draft';
-import { countDetails, hasPlace, isMine, isPlace, says, valuesIn } from './evidence';
+import { criteriaOf, type Draft } from './draft';
+import { countDetails, hasPlace, isMine, isPlace, says, valuesIn, wanted } from './evidence';
 import { readFacts } from './facts';
+import { compact } from './objects';
+import { reply } from './replies';
 
-const ask = (text: string): ReplyReading => ({ kind: 'reply', outcome: 'clarify', text });
+type Focus = ReviewQuery['focus'];
+
+const SEVERAL = wordSet('listings actives pendings solds');
 
 export const homeOf = (query: Query | null | undefined) =>
   query && 'home' in query ? query.home : undefined;
@@ -16,116 +22,112 @@ export const homeOf = (query: Query | null | undefined) =>
 function namedHome(clues: Clues): HomeReference | undefined {
   const home = clues.homes.find(({ isMlsNumber }) => isMlsNumber) ?? clues.homes[0];
   if (!home) return undefined;
-  const places = clues.wishes.filter(
-    ({ feature, stance }) => /^(city|zip)$/.test(feature.field) && stance === 'want',
-  );
-  const place = !home.isPlaced && places.length === 1 ? places.flatMap(valuesIn)[0] : undefined;
-  return { address: [home.address, place].filter(Boolean).join(', ').slice(0, 200) };
+  const places = [...wanted(clues, 'city'), ...wanted(clues, 'zip')].flatMap(valuesIn);
+  const parts = home.isPlaced || places.length > 1 ? [home.address] : [home.address, ...places];
+  return { address: parts.join(', ').slice(0, LONGEST_ADDRESS) };
 }
 
 /** The home that "it" or "the second one" stands for. */
 function impliedHome(clues: Clues, { previous }: ReadingContext): HomeReference | undefined {
-  if (!previous || (hasPlace(clues) && clues.position === undefined)) return undefined;
-  const results =
-    previous.query?.kind === 'agents' || previous.query?.kind === 'offices' ? [] : previous.resultIds;
+  const query = previous?.query;
+  const results = query?.kind === 'agents' || query?.kind === 'offices' ? [] : (previous?.resultIds ?? []);
   const isSingle =
-    previous.query?.kind === 'search' && (results.length === 1 || (previous.query.sort && says(clues, 'it')));
-  const listingKey =
-    clues.position === undefined ? (isSingle ? results[0] : undefined) : itemAt(results, clues.position);
-  if (listingKey) return { listingKey };
-  const center = previous.query && 'criteria' in previous.query ? previous.query.criteria.near : undefined;
-  return clues.position === undefined
-    ? (homeOf(previous.query) ?? (center && { address: center.address }))
+    query?.kind === 'search' && (results.length === 1 || (query.sort !== undefined && says(clues, 'it')));
+  const position = clues.position ?? (isSingle ? 1 : undefined);
+  const listingKey = position && itemAt(results, position);
+  if (position) return listingKey ? { listingKey } : undefined;
+  const center = criteriaOf(query).near;
+  return homeOf(query) ?? (center && { address: center.address });
+}
+
+/** What kind of review is wanted, if one is. Doubts about a price are a review only of the agent's own listing. */
+function reviewFocus(clues: Clues, isOwn: boolean): Focus | undefined {
+  const aspects: Focus[] = [];
+  if (says(clues, 'overpriced') || (says(clues, 'price') && says(clues, 'review'))) aspects.push('pricing');
+  if (says(clues, 'marketing') && !says(clues, 'lookup')) aspects.push('marketing');
+  if (says(clues, 'stalled')) aspects.push('feedback');
+  const focus = aspects.length === 1 ? aspects[0] : 'feedback';
+  if (says(clues, 'review') && (isOwn || !says(clues, 'comps', 'worth'))) return focus;
+  if (aspects.length === 0 || says(clues, 'comps')) return undefined;
+  return isOwn || !says(clues, 'buyer', 'worth') ? focus : undefined;
+}
+
+/** A question about one home that does not say which, or gives only its street or neighborhood. */
+function withoutAddress(clues: Clues, focus: Focus | undefined): Draft | ReplyReading | undefined {
+  const { message, streets, wishes } = clues;
+  const [named] = [...streets, ...wishes.filter(({ feature }) => isPlace(feature.field))];
+  const home = named && { address: message.quote(named).slice(0, LONGEST_ADDRESS) };
+  const isOwn = isMine(clues)
+    ? says(clues, 'review') || !message.includes(SEVERAL)
+    : streets.length > 0 || says(clues, 'seller');
+  if (focus && isOwn && clues.metrics.length === 0)
+    return { query: compact({ kind: 'review', focus, home }), unused: [] };
+  if (home && streets.length > 0 && says(clues, 'comps', 'worth'))
+    return { query: { kind: 'comps', home }, unused: [] };
+  const isSearch = hasPlace(clues) && countDetails(clues) + clues.periods.length > 0;
+  return says(clues, 'comps') && !isSearch
+    ? reply('clarify', 'Which home? Give me its street address or MLS number.')
     : undefined;
 }
 
-function reviewFocus(clues: Clues, isOwn: boolean): ReviewQuery['focus'] | undefined {
-  if (says(clues, 'review'))
-    return says(clues, 'price', 'overpriced') && !says(clues, 'marketing', 'stalled')
-      ? 'pricing'
-      : says(clues, 'marketing') && !says(clues, 'price', 'stalled')
-        ? 'marketing'
-        : 'feedback';
-  if (says(clues, 'comps')) return undefined;
-  if (says(clues, 'marketing') && !says(clues, 'lookup'))
-    return says(clues, 'stalled') ? 'feedback' : 'marketing';
-  if (says(clues, 'overpriced')) return isOwn || !says(clues, 'buyer') ? 'pricing' : undefined;
-  return says(clues, 'stalled') && !says(clues, 'buyer') && !(says(clues, 'worth') && !isOwn)
-    ? 'feedback'
-    : undefined;
+function findHome(clues: Clues, context: ReadingContext, isAsked: boolean) {
+  const isNewTopic =
+    hasPlace(clues) || clues.streets.length + clues.metrics.length > 0 || says(clues, 'afresh');
+  const pointsBack =
+    isAsked && !isNewTopic && (says(clues, 'it', 'comps') || homeOf(context.previous?.query) !== undefined);
+  return (
+    namedHome(clues) ?? (pointsBack || clues.position !== undefined ? impliedHome(clues, context) : undefined)
+  );
 }
 
-function withoutAddress(
-  clues: Clues,
-  focus: ReviewQuery['focus'] | undefined,
-): Draft | ReplyReading | undefined {
-  const [named] = [...clues.streets, ...clues.wishes.filter(({ feature }) => isPlace(feature.field))];
-  const isOneOfMine = isMine(clues) && !/\b(listings|actives|pendings|solds)\b/i.test(clues.message.text);
-  if (
-    focus &&
-    (says(clues, 'review')
-      ? isMine(clues) || clues.streets.length > 0
-      : isOneOfMine || clues.streets.length > 0)
-  ) {
-    return {
-      query: { kind: 'review', focus, ...(named && { home: { address: clues.message.quote(named) } }) },
-      unused: [],
-    };
-  }
-  if (!says(clues, 'comps') && !(says(clues, 'worth') && clues.streets.length > 0)) return undefined;
-  const [street] = clues.streets;
-  if (street) return { query: { kind: 'comps', home: { address: clues.message.quote(street) } }, unused: [] };
-  return hasPlace(clues) && countDetails(clues) + clues.periods.length > 0
-    ? undefined
-    : ask('Which home? Give me its street address or MLS number.');
+/** A bare address asks for comps, and a bare MLS number or result for its details, unless comps were in hand. */
+function isLookup(clues: Clues, { previous }: ReadingContext) {
+  if (says(clues, 'comps', 'worth', 'overpriced')) return false;
+  if (says(clues, 'lookup')) return true;
+  const isPricing =
+    previous?.query?.kind === 'comps' || previous?.outcome === 'clarify' || says(clues, 'price', 'sell');
+  return !isPricing && clues.homes.every(({ isMlsNumber }) => isMlsNumber) && clues.measures.length === 0;
+}
+
+function compsFor(home: HomeReference, clues: Clues, earlier: Query | null | undefined): Draft {
+  const { facts, unused } = readFacts(clues);
+  const known = earlier?.kind === 'comps' && earlier.home === home ? earlier.facts : undefined;
+  const all = { ...known, ...facts };
+  // The formula sets its own distance and dates.
+  const limits = [
+    ...(clues.radius ? [clues.radius] : []),
+    ...clues.periods.filter(({ isYears }) => !isYears),
+  ];
+  return {
+    query: { kind: 'comps', home, ...(Object.keys(all).length > 0 && { facts: all }) },
+    unused: [...unused, ...limits],
+  };
 }
 
 /** Comps, a review or a look at one home; nothing if the message is not about one. */
 export function readHomeQuestion(clues: Clues, context: ReadingContext): Draft | ReplyReading | undefined {
   if (clues.center && !says(clues, 'comps', 'worth')) return undefined;
   const earlier = context.previous?.query;
-  const isOwn = isMine(clues) || says(clues, 'seller') || earlier?.kind === 'review';
-  const focus = reviewFocus(clues, isOwn);
+  const focus = reviewFocus(clues, isMine(clues) || says(clues, 'seller') || earlier?.kind === 'review');
   const isAsked = focus !== undefined || says(clues, 'comps', 'worth', 'lookup');
-  const isAboutIt =
-    clues.position !== undefined ||
-    (isAsked &&
-      clues.streets.length === 0 &&
-      clues.metrics.length === 0 &&
-      (says(clues, 'it', 'comps') || homeOf(earlier) !== undefined) &&
-      !says(clues, 'afresh'));
-  const home = namedHome(clues) ?? (isAboutIt ? impliedHome(clues, context) : undefined);
-  if (!home)
-    return clues.position === undefined || hasPlace(clues) || says(clues, 'agents', 'offices', 'who')
-      ? withoutAddress(clues, focus)
-      : ask("That isn't among the results shown. Which home do you mean?");
+  const home = findHome(clues, context, isAsked);
+  if (!home) {
+    const isMissed =
+      clues.position !== undefined && !hasPlace(clues) && !says(clues, 'agents', 'offices', 'who');
+    return isMissed
+      ? reply('clarify', "That isn't among the homes shown. Which do you mean?")
+      : withoutAddress(clues, focus);
+  }
 
-  const others = clues.homes
-    .filter(({ isMlsNumber }) => isMlsNumber === clues.homes.some((each) => each.isMlsNumber))
-    .slice(1);
-  if (focus) return { query: { kind: 'review', home, focus }, unused: others };
-  if (!isAsked && earlier?.kind === 'review' && (!earlier.home || says(clues, 'again') || isMine(clues)))
-    return { query: { ...earlier, home }, unused: others };
-  const isBare =
+  const hasMlsNumber = clues.homes.some(({ isMlsNumber }) => isMlsNumber);
+  const others = clues.homes.filter(({ isMlsNumber }) => isMlsNumber === hasMlsNumber).slice(1);
+  const isNextReview =
     !isAsked &&
-    earlier?.kind !== 'comps' &&
-    earlier?.kind !== 'compsEdit' &&
-    context.previous?.outcome !== 'clarify';
-  const isLookup =
-    !says(clues, 'comps', 'worth', 'overpriced') &&
-    (says(clues, 'lookup') ||
-      (isBare &&
-        (clues.homes.length === 0 || clues.homes.every(({ isMlsNumber }) => isMlsNumber)) &&
-        !says(clues, 'price', 'sell')));
-  if (isLookup) return { query: { kind: 'lookup', home }, unused: others };
-
-  const { facts, unused } = readFacts(clues);
-  const limits = [
-    ...(clues.radius ? [clues.radius] : []),
-    ...clues.periods.filter(({ isYears }) => !isYears),
-  ];
-  return {
-    query: { kind: 'comps', home, ...(Object.keys(facts).length > 0 && { facts }) },
-    unused: [...others, ...unused, ...limits],
-  };
+    earlier?.kind === 'review' &&
+    (!earlier.home || context.previous?.outcome === 'clarify' || says(clues, 'again') || isMine(clues));
+  const review = focus ?? (isNextReview ? earlier.focus : undefined);
+  if (review) return { query: { kind: 'review', home, focus: review }, unused: others };
+  if (isLookup(clues, context)) return { query: { kind: 'lookup', home }, unused: others };
+  const comps = compsFor(home, clues, earlier);
+  return { ...comps, unused: [...comps.unused, ...others] };
 }

@@ -1,107 +1,110 @@
 import type { Query } from '../../contracts';
 import type { ReadingContext } from '../context';
 import type { Clues } from '../readers/clues';
+import { wordSet } from '../text/phrases';
 import { criteriaOf, type Draft } from './draft';
-import { countDetails, hasPlace, hasStatus, isMine, isPlace, namesHomes, says, wanted } from './evidence';
+import {
+  countDetails,
+  hasPlace,
+  hasStatus,
+  isForSale,
+  isMine,
+  isPlace,
+  namesHomes,
+  namesMember,
+  says,
+  wanted,
+} from './evidence';
 import { buildProduction } from './production';
 import { buildSearch } from './search';
 import { buildStats } from './stats';
-
-type Subject = 'search' | 'stats' | 'production';
+import { type Subject, subjectAsked, SUBJECTS } from './subjects';
 
 const BUILDERS = { search: buildSearch, stats: buildStats, production: buildProduction };
 
-const SUBJECTS: Partial<Record<Query['kind'], Subject>> = {
-  search: 'search',
-  stats: 'stats',
-  agents: 'production',
-  offices: 'production',
-};
+const CONTINUING = wordSet('and only just but');
+const INQUIRING = wordSet('who whos whats what how when where why is does');
 
-const namesMember = (clues: Clues) => wanted(clues, 'agent').length + wanted(clues, 'office').length > 0;
+function refersBack(clues: Clues) {
+  const isAmending =
+    clues.waived.length > 0 ||
+    clues.wishes.some(({ stance }) => stance === 'add' || stance === 'waive' || stance === 'remove');
+  return isAmending || says(clues, 'again', 'them', 'there') || clues.message.is(0, CONTINUING);
+}
 
-const isForSale = (clues: Clues) => hasStatus(clues, 'active', 'pending', 'expired', 'withdrawn');
+function isWholeSearch(clues: Clues, earlier: Query) {
+  if (isMine(clues) || namesMember(clues))
+    return (namesHomes(clues) || wanted(clues, 'status').length > 0) && !criteriaOf(earlier).agent;
+  const size = countDetails(clues) + wanted(clues, 'type').length + wanted(clues, 'status').length;
+  if (!hasPlace(clues)) return namesHomes(clues) && size >= 4;
+  const hadPlace = Object.keys(criteriaOf(earlier)).some((field) => isPlace(field) || field === 'near');
+  return size >= 3 || (namesHomes(clues) && (hadPlace || size >= 2));
+}
 
-function asksProduction(clues: Clues, before: Subject | undefined) {
-  const hasMeasure = says(clues, 'production', 'sides') || clues.metrics.includes('closedVolume');
-  if (isForSale(clues) && !says(clues, 'agents', 'offices')) return false;
-  if (namesMember(clues) || says(clues, 'myOffice')) {
-    if (
-      hasMeasure ||
-      clues.metrics.length > 0 ||
-      says(clues, 'compare', 'count', 'market', 'marketNoun', 'myself', 'ownFigures')
-    )
-      return true;
-    const isSales = wanted(clues, 'status').some(({ from }) => clues.message.word(from) === 'sales');
-    const isListings =
-      says(clues, 'homes', 'them', 'have') ||
-      clues.listed.length > 0 ||
-      clues.sort !== undefined ||
-      clues.measures.length > 0;
-    if (isListings || (says(clues, 'list') && hasStatus(clues, 'closed'))) return false;
-    return (
-      isSales ||
-      before === 'production' ||
-      (before !== 'search' && !hasStatus(clues, 'closed') && !namesHomes(clues) && countDetails(clues) === 0)
-    );
-  }
-  if (says(clues, 'myself', 'ownFigures')) {
-    const isListing = says(clues, 'list', 'homes', 'what') && !says(clues, 'count', 'compare');
-    return (
-      hasMeasure ||
-      says(clues, 'ownFigures') ||
-      (!isListing && (before === 'production' || says(clues, 'count', 'compare', 'marketNoun')))
-    );
-  }
-  const isRanked = hasMeasure || says(clues, 'ranking') || clues.limit !== undefined;
-  if (says(clues, 'agents', 'offices'))
-    return (
-      isRanked ||
-      before === 'production' ||
-      ((says(clues, 'who', 'count') || hasStatus(clues, 'closed')) && !says(clues, 'homes'))
-    );
-  if (says(clues, 'we') && hasMeasure) return true;
+function isWholeProduction(clues: Clues, earlier: Query) {
+  if (!namesMember(clues) && !says(clues, 'myself', 'ownFigures', 'myOffice'))
+    return says(clues, 'ranking') && hasPlace(clues);
   return (
-    says(clues, 'who') &&
-    isRanked &&
-    (says(clues, 'sell', 'production', 'sides') ||
-      hasStatus(clues, 'closed') ||
-      (!namesHomes(clues) && countDetails(clues) === 0))
+    SUBJECTS[earlier.kind] !== 'production' ||
+    (says(clues, 'production', 'ownFigures') && !says(clues, 'compare') && namesMember(clues))
   );
 }
 
-function asksStats(clues: Clues, before: Subject | undefined) {
-  const isListing = says(clues, 'list') && namesHomes(clues);
-  const metrics = clues.metrics.filter(
-    (metric) => !(metric === 'pendingSales' && !says(clues, 'count', 'trend') && !clues.groupBy),
-  );
-  if (metrics.length > 0 || clues.groupBy || says(clues, 'middle', 'market', 'share')) return true;
-  if (says(clues, 'count')) {
-    const isTally =
-      hasStatus(clues, 'withdrawn') || (hasStatus(clues, 'pending', 'expired') && clues.periods.length === 0);
-    const isOfResults =
-      before === 'search' &&
-      !hasPlace(clues) &&
-      wanted(clues, 'status').length === 0 &&
-      !says(clues, 'sell') &&
-      clues.measures.length === 0;
-    return !isTally && !isOfResults && !isMine(clues) && !namesMember(clues);
-  }
-  const measures = clues.measures.filter(
-    (measure) => measure !== 'newListings' || says(clues, 'trend', 'compare') || before === 'stats',
-  );
-  const isShopping =
-    isListing || clues.quantities.some(({ field }) => field === 'price') || says(clues, 'wish');
-  if (measures.some((measure) => measure !== 'medianPrice' && measure !== 'inventory')) return !clues.sort;
-  if (measures.length > 0)
-    return says(clues, 'trend', 'mean') || !(isShopping || isMine(clues) || namesMember(clues) || clues.sort);
+/** A fragment follows up the question before it; a whole question that points to nothing earlier starts afresh. */
+function followsUp(clues: Clues, subject: Subject | undefined, earlier: Query) {
+  if (refersBack(clues)) return true;
+  if (subject === 'production') return !isWholeProduction(clues, earlier);
+  if (subject === 'stats') return !hasPlace(clues) || (says(clues, 'compare') && clues.metrics.length === 0);
+  return !isWholeSearch(clues, earlier);
+}
+
+const hasCriteria = (clues: Clues) =>
+  [clues.wishes, clues.quantities, clues.periods, clues.waived, clues.listed, clues.metrics].some(
+    (found) => found.length > 0,
+  ) ||
+  [clues.center, clues.building, clues.radius, clues.sort, clues.limit].some(
+    (found) => found !== undefined,
+  ) ||
+  says(clues, 'myOffice') ||
+  isMine(clues);
+
+/** Words that we do not know about a place, such as "best pizza in Lakemont", are no search. */
+function isStray(clues: Clues, isFollowUp: boolean) {
+  if (clues.unread.length === 0 || countDetails(clues) > 0 || says(clues, 'list', 'again')) return false;
+  if (says(clues, 'chore')) return true;
+  const isSearchLike =
+    namesHomes(clues) ||
+    wanted(clues, 'status').length > 0 ||
+    clues.sort !== undefined ||
+    says(clues, 'wish');
+  const opensWithPlace = clues.wishes.some(({ from }) => from === 0);
   return (
-    says(clues, 'trend', 'mean', 'yearOverYear', 'marketNoun', 'compare') &&
-    !isShopping &&
-    !clues.sort &&
-    before !== 'production' &&
-    !(says(clues, 'marketNoun', 'compare') && (isForSale(clues) || countDetails(clues) > 1))
+    !isSearchLike &&
+    !opensWithPlace &&
+    clues.message.tokens.length > 3 &&
+    (!isFollowUp || clues.message.is(0, INQUIRING))
   );
+}
+
+function asksSomething(clues: Clues, isFollowUp: boolean) {
+  if (isStray(clues, isFollowUp)) return false;
+  if (hasCriteria(clues) || (says(clues, 'homes') && (says(clues, 'list') || clues.unread.length > 0)))
+    return true;
+  const amends = says(
+    clues,
+    'everywhere',
+    'allTime',
+    'sides',
+    'dollars',
+    'listingSide',
+    'buyingSide',
+    'count',
+    'combined',
+    'them',
+    'list',
+    'homes',
+  );
+  return isFollowUp && (amends || clues.unread.some(({ isFaint }) => !isFaint));
 }
 
 /** Whether the message asks for homes in so many words, where the conversation was about figures. */
@@ -109,82 +112,26 @@ const asksListings = (clues: Clues) =>
   clues.sort !== undefined ||
   isForSale(clues) ||
   isMine(clues) ||
+  (says(clues, 'list', 'again') && /\blistings\b/i.test(clues.message.text)) ||
   (says(clues, 'list') && (says(clues, 'them', 'homes') || hasStatus(clues, 'closed')));
 
-/** Whether the message is a whole question, which owes nothing to the one before. */
-function standsAlone(clues: Clues, subject: Subject | undefined, earlier: Query) {
-  if (says(clues, 'afresh')) return true;
-  const isWidening =
-    clues.wishes.some(({ stance }) => stance === 'add' || stance === 'waive' || stance === 'remove') ||
-    clues.waived.length > 0;
-  if (
-    says(clues, 'again', 'them', 'there') ||
-    isWidening ||
-    /^(and|only|just|but)$/.test(clues.message.word(0))
-  )
-    return false;
-  if (subject === 'production') {
-    const isRanking = says(clues, 'agents', 'offices', 'who') && says(clues, 'ranking');
-    const isNamed = namesMember(clues) || says(clues, 'myself', 'ownFigures', 'myOffice');
-    const isWhole = says(clues, 'production', 'ownFigures') && !says(clues, 'compare');
-    return isRanking ? hasPlace(clues) : isNamed && (isWhole || SUBJECTS[earlier.kind] !== 'production');
-  }
-  if (subject === 'stats') return hasPlace(clues) && !(says(clues, 'compare') && clues.metrics.length === 0);
-  if (isMine(clues) || namesMember(clues)) return namesHomes(clues) && !criteriaOf(earlier).agent;
-  const hadPlace = Object.keys(criteriaOf(earlier)).some((field) => isPlace(field) || field === 'near');
-  const size = countDetails(clues) + wanted(clues, 'type').length + wanted(clues, 'status').length;
-  if (!hasPlace(clues)) return namesHomes(clues) && size >= 4;
-  return size >= 3 || (namesHomes(clues) && (hadPlace || size >= 2));
-}
-
-const hasCriteria = (clues: Clues) =>
-  [clues.wishes, clues.quantities, clues.periods, clues.waived, clues.listed].some(
-    (found) => found.length > 0,
-  ) ||
-  [clues.center, clues.radius, clues.sort, clues.limit].some((found) => found !== undefined) ||
-  says(clues, 'myOffice') ||
-  isMine(clues);
+/** "By volume" and "by number of sales" change a ranking, though they name statistics. */
+const changesRanking = (clues: Clues) =>
+  clues.measures.length === 0 &&
+  !clues.groupBy &&
+  !says(clues, 'market', 'middle') &&
+  clues.metrics.every((metric) => metric.startsWith('closed'));
 
 /** A search, a statistic or a ranking, afresh or as a follow-up; nothing if the message asks for none of them. */
 export function readMarketQuestion(clues: Clues, context: ReadingContext): Draft | undefined {
-  const latest = context.previous?.query ?? undefined;
-  const before = latest && !says(clues, 'afresh') ? SUBJECTS[latest.kind] : undefined;
-  const asked = asksProduction(clues, before) ? 'production' : asksStats(clues, before) ? 'stats' : undefined;
-  const earlier = before && latest && !standsAlone(clues, asked, latest) ? latest : undefined;
-  const isFollowUp =
-    earlier !== undefined &&
-    (hasCriteria(clues) ||
-      clues.unread.length > 0 ||
-      says(
-        clues,
-        'everywhere',
-        'allTime',
-        'sides',
-        'dollars',
-        'listingSide',
-        'buyingSide',
-        'count',
-        'combined',
-        'them',
-        'list',
-      ));
-  if (
-    !asked &&
-    !isFollowUp &&
-    !hasCriteria(clues) &&
-    !(says(clues, 'homes') && (says(clues, 'list') || clues.unread.length > 0))
-  )
-    return undefined;
+  const latest = says(clues, 'afresh') ? undefined : (context.previous?.query ?? undefined);
+  const before = latest && SUBJECTS[latest.kind];
+  const asked = subjectAsked(clues, before);
+  const earlier = before && followsUp(clues, asked, latest) ? latest : undefined;
+  if (!asked && !asksSomething(clues, earlier !== undefined)) return undefined;
 
-  const isRankingChange =
-    before === 'production' &&
-    earlier &&
-    asked === 'stats' &&
-    clues.metrics.every((metric) => /^closed/.test(metric)) &&
-    !says(clues, 'market', 'middle') &&
-    clues.measures.length === 0;
-  const subject = isRankingChange
-    ? 'production'
-    : (asked ?? (earlier && !asksListings(clues) ? before : undefined) ?? 'search');
+  const standing = earlier && !asksListings(clues) ? before : undefined;
+  const subject =
+    standing === 'production' && changesRanking(clues) ? standing : (asked ?? standing ?? 'search');
   return BUILDERS[subject]({ clues, context, earlier });
 }

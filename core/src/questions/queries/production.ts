@@ -42,7 +42,11 @@ function idsOf(turn: Turn, kind: Kind) {
 
 function rankingOf({ clues }: Turn): ProductionQuery['rankBy'] {
   const isVolume = clues.metrics.includes('closedVolume') || says(clues, 'dollars');
-  const isSides = says(clues, 'sides', 'count') || clues.metrics.includes('closedCount');
+  // "The most condos" counts them.
+  const isMostHomes = [...wanted(clues, 'type'), ...wanted(clues, 'status')].some(
+    ({ from }) => clues.message.word(from - 1) === 'most',
+  );
+  const isSides = isMostHomes || says(clues, 'sides', 'count') || clues.metrics.includes('closedCount');
   if (!isVolume || !isSides) return isSides ? 'sides' : isVolume ? 'volume' : undefined;
   // Both are named in "by deals, not volume".
   return /\b(not|instead of|rather than)( by)?( \w+)? (volume|dollars)|(unit|transaction|deal) volume/i.test(

@@ -1,7 +1,8 @@
 import { escapeMarkdown, joinWords } from '../../format';
 import type { Clues } from '../readers/clues';
+import { wordSet } from '../text/phrases';
 import type { ReplyReading } from '../types';
-import { countDetails, namesHomes, says, wanted } from './evidence';
+import { countDetails, hasStatus, namesHomes, says } from './evidence';
 
 const OFFER =
   'I can search listings, pull comps, give market statistics, review your listings, and research agents and offices.';
@@ -14,6 +15,9 @@ const HELP = `I answer from your MLS's data. For example:
 - **Your listings:** “my pending listings” or “review my listing at” an address
 - **Agents and offices:** “top offices by volume last year”, or a name`;
 
+const INQUIRING = wordSet('how hows is are does do will can should would whats what who when which');
+const RENTING = wordSet('rent rents rental rentals lease leases');
+
 export const reply = (outcome: ReplyReading['outcome'], text: string): ReplyReading => ({
   kind: 'reply',
   outcome,
@@ -22,29 +26,41 @@ export const reply = (outcome: ReplyReading['outcome'], text: string): ReplyRead
 
 export const quoted = (words: string[]) => joinWords(words.map((each) => `“${escapeMarkdown(each)}”`));
 
+/** Whether homes are asked for too, and not just mentioned as in "what are taxes on a 500k house". */
+function asksForHomes(clues: Clues) {
+  const { message, unrated } = clues;
+  const isPriced = clues.quantities.some(({ field }) => field === 'price');
+  if (
+    message.includes(RENTING) &&
+    !isPriced &&
+    !says(clues, 'buyer') &&
+    !/\b(investor|sale|buy)\b/i.test(message.text)
+  )
+    return false;
+  if (says(clues, 'list') || hasStatus(clues, 'active', 'pending', 'closed'))
+    return namesHomes(clues) || countDetails(clues) > 0;
+  const isInquiry = message.is(0, INQUIRING) || (message.text.includes('?') && !says(clues, 'wish'));
+  if (isInquiry) return unrated.length > 0 && countDetails(clues) > 0 && namesHomes(clues);
+  return (
+    countDetails(clues) > (isPriced && !namesHomes(clues) && unrated.length === 0 ? 1 : 0) ||
+    (namesHomes(clues) && (unrated.length > 0 || clues.wishes.length > 1))
+  );
+}
+
 /** The honest answer to a question that MLS data cannot settle, unless homes or figures were asked for as well. */
 export function declineOffTopic(clues: Clues): ReplyReading | undefined {
   const { topics, unrated } = clues;
   if (topics.length + unrated.length === 0) return undefined;
-  const isRental =
-    topics.includes('rents or leases') &&
-    wanted(clues, 'status').every(({ from }) => clues.message.word(from) === 'available') &&
-    !clues.quantities.some(({ field }) => field === 'price');
-  const isQuestion =
-    /^(how|is|are|does|do|will|can|should|would|whats|what|who|when)$/.test(clues.message.word(0)) &&
-    !says(clues, 'list') &&
-    wanted(clues, 'status').length === 0;
-  const asksHomes =
-    !isQuestion &&
-    (countDetails(clues) > Number(!namesHomes(clues) && unrated.length === 0) ||
-      (namesHomes(clues) &&
-        (unrated.length > 0 ||
-          says(clues, 'list') ||
-          (!/\?/.test(clues.message.text) && clues.wishes.length > 0))));
-  const asksFigures =
-    (says(clues, 'comps', 'market') || clues.metrics.some((metric) => metric !== 'medianDom')) &&
-    !topics.includes('the future');
-  if (!isRental && (asksHomes || asksFigures)) return undefined;
+  const asksFigures = says(clues, 'market') || clues.metrics.some((metric) => metric !== 'medianDom');
+  const asksOfHome =
+    says(clues, 'comps', 'review', 'overpriced', 'marketing') ||
+    (clues.homes.length > 0 && says(clues, 'worth'));
+  if (
+    asksOfHome ||
+    (asksFigures && !topics.includes('the future') && !clues.message.includes(RENTING)) ||
+    asksForHomes(clues)
+  )
+    return undefined;
   const missing =
     topics.length > 0
       ? [`I work from the MLS's sale listings, which can't tell you about ${topics.join(', or ')}.`]
@@ -54,11 +70,11 @@ export function declineOffTopic(clues: Clues): ReplyReading | undefined {
 
 /** The answer to a message that asks nothing of the MLS. */
 export function smallTalk(clues: Clues): ReplyReading {
-  const isBrief = clues.unread.length === 0;
-  if (says(clues, 'help') && (isBrief || clues.message.tokens.length < 6)) return reply('answered', HELP);
-  if (says(clues, 'afresh') && isBrief)
-    return reply('clarify', 'Starting fresh. What would you like to look up?');
-  if (says(clues, 'greeting') && isBrief) return reply('answered', `Hello. ${OFFER}`);
-  if (says(clues, 'thanks') && isBrief) return reply('answered', 'Glad to help.');
+  if (clues.unread.length === 0) {
+    if (says(clues, 'help')) return reply('answered', HELP);
+    if (says(clues, 'afresh')) return reply('clarify', 'Starting fresh. What would you like to look up?');
+    if (says(clues, 'greeting')) return reply('answered', `Hello. ${OFFER}`);
+    if (says(clues, 'thanks')) return reply('answered', 'Glad to help.');
+  }
   return reply('unsupported', `I couldn't read that as a question about the MLS. ${OFFER}`);
 }

@@ -12,22 +12,33 @@ import {
 import type { Clues } from '../readers/clues';
 import { EARLIEST_DAY, type PeriodMention } from '../readers/periods';
 import type { Span } from '../text/message';
-import { applyClues } from './criteria';
+import { wordSet } from '../text/phrases';
+import { applyClues, yearsOf } from './criteria';
+import { criteriaOf, DEFAULT_MONTHS, type Draft, type Turn } from './draft';
+import { hasStatus, isMine, says, valuesIn, wanted } from './evidence';
 import { compact, omit } from './objects';
-import { criteriaOf, type Draft, type Turn } from './draft';
-import { hasStatus, isMine, says, wanted } from './evidence';
 
-const DEFAULT_MONTHS = 12;
+/** The date on which a listing took each status. */
+const DATE_OF = {
+  active: 'listDate',
+  pending: 'contractDate',
+  closed: 'closeDate',
+  expired: 'offMarketDate',
+  withdrawn: 'offMarketDate',
+} as const;
 
 /** The listings behind each statistic that is not about closed sales. */
-const BEHIND: Partial<Record<Metric, ListingStatus[]>> = {
-  inventory: ['active'],
-  monthsOfSupply: ['active'],
-  priceCutShare: ['active'],
-  pendingSales: ['pending'],
-  expiredCount: ['expired'],
-  newListings: ListingStatus.options,
+const BEHIND: Partial<Record<Metric, (dates: DayRange) => Criteria>> = {
+  inventory: () => ({ status: ['active'] }),
+  monthsOfSupply: () => ({ status: ['active'] }),
+  priceCutShare: () => ({ status: ['active'], reduced: true }),
+  pendingSales: (contractDate) => ({ status: ['pending', 'closed'], contractDate }),
+  expiredCount: (offMarketDate) => ({ status: ['expired'], offMarketDate }),
+  newListings: (listDate) => ({ status: ListingStatus.options, listDate }),
 };
+
+const FRESH = wordSet('new newly just whats anything');
+const OF_MARKET_TIME = wordSet('dom days');
 
 const daysOf = ({ from, to }: Period): DayRange =>
   from === EARLIEST_DAY ? { lte: to } : { gte: from, lte: to };
@@ -36,75 +47,85 @@ const daysOf = ({ from, to }: Period): DayRange =>
 function carriedOver(earlier: Query | undefined, clues: Clues, today: Day): Criteria {
   if (!earlier || earlier.kind === 'search' || !('criteria' in earlier)) return criteriaOf(earlier);
   const dates = daysOf(earlier.period ?? lastMonths(DEFAULT_MONTHS, today));
-  const isSales = hasStatus(clues, 'closed') || (says(clues, 'them') && wanted(clues, 'status').length === 0);
-  if (earlier.kind !== 'stats') {
-    const members = earlier.ids && { [earlier.kind === 'agents' ? 'agent' : 'office']: earlier.ids };
-    return { ...earlier.criteria, ...members, ...(isSales && { status: ['closed'], closeDate: dates }) };
-  }
-  const status = hasStatus(clues, 'closed') ? undefined : earlier.metric && BEHIND[earlier.metric];
-  if (status)
-    return { ...earlier.criteria, status, ...(earlier.metric === 'newListings' && { listDate: dates }) };
-  return { ...earlier.criteria, ...(isSales && { status: ['closed'], closeDate: dates }) };
+  const sales: Criteria = { status: ['closed'], closeDate: dates };
+  const namesStatus = wanted(clues, 'status').length > 0;
+  const statistic =
+    earlier.kind === 'stats' && earlier.metric && !namesStatus ? BEHIND[earlier.metric]?.(dates) : undefined;
+  const isSales =
+    hasStatus(clues, 'closed') ||
+    (says(clues, 'them') && !namesStatus && !/\blistings\b/i.test(clues.message.text));
+  const members = earlier.kind !== 'stats' &&
+    earlier.ids && { [earlier.kind === 'agents' ? 'agent' : 'office']: earlier.ids };
+  return { ...earlier.criteria, ...members, ...(statistic ?? (isSales && sales)) };
 }
 
-/** Whether a period is one of listing: its nearest word of listing is nearer than any of selling. */
+/** A date belongs to its status: moving from solds to actives drops the close date. */
+function withoutStaleDates(criteria: Criteria, earlier: Criteria, clues: Clues) {
+  const fields = (criteria.status ?? []).map((status) => DATE_OF[status]);
+  const isNewStatus =
+    wanted(clues, 'status').length > 0 &&
+    !fields.includes('listDate') &&
+    earlier.status?.join() !== criteria.status?.join();
+  const isStale = (field: (typeof fields)[number]) =>
+    says(clues, 'allTime') || (field === 'listDate' ? isNewStatus : !fields.includes(field));
+  return omit(criteria, ...Object.values(DATE_OF).filter(isStale));
+}
+
+/** Whether a period is one of listing: a word of listing is nearer to it than any other status. */
 function isListingPeriod(period: Span, clues: Clues) {
-  const gap = (spans: Span[]) =>
-    Math.min(
-      ...spans.map(({ from }) => (from < period.from ? period.from - from : 2 * (from - period.from))),
-    );
-  const sold = wanted(clues, 'status').filter((wish) => !/active/.test(JSON.stringify(wish.feature)));
-  return clues.listed.length > 0 && gap(clues.listed) < gap(sold);
+  const gapTo = ({ from }: Span) => (from < period.from ? period.from - from : 2 * (from - period.from));
+  const others = wanted(clues, 'status').filter((wish) => !valuesIn(wish).includes('active'));
+  return Math.min(...clues.listed.map(gapTo)) < Math.min(...others.map(gapTo));
 }
 
-function dated(criteria: Criteria, mention: PeriodMention, clues: Clues): Criteria | undefined {
-  const { period, isYears } = mention;
-  const status = criteria.status ?? ['active'];
-  if (isListingPeriod(mention, clues)) return { listDate: daysOf(period) };
-  if (status.includes('closed'))
-    return criteria.listDate && !hasStatus(clues, 'closed')
-      ? { listDate: daysOf(period) }
-      : { closeDate: daysOf(period) };
-  if (isYears) {
-    const [gte, lte] = [period.from, period.to].map((day) => Number(day.slice(0, 4)));
-    return { yearBuilt: period.from === EARLIEST_DAY ? { lte } : { gte, lte } };
-  }
-  const isOfPriceCut = wanted(clues, 'reduced').length > 0;
-  return status.includes('active') && !isOfPriceCut ? { listDate: daysOf(period) } : undefined;
+function dated(
+  { status = ['active'] }: Criteria,
+  mention: PeriodMention,
+  clues: Clues,
+): Criteria | undefined {
+  const dates = daysOf(mention.period);
+  if (isListingPeriod(mention, clues)) return { listDate: dates };
+  const [field, ...others] = new Set(status.map((each) => DATE_OF[each]));
+  // No one date covers "active or sold this year", and the MLS does not date price cuts.
+  if (!field || others.length > 0) return undefined;
+  if (field !== 'listDate') return { [field]: dates };
+  if (mention.isYears) return { yearBuilt: yearsOf(mention.period) };
+  return wanted(clues, 'reduced').length > 0 ? undefined : { listDate: dates };
 }
 
 function sortOf({ clues, earlier }: Turn, { status, listDate }: Criteria): Sort | undefined {
-  const isNew =
-    !listDate &&
-    clues.listed.some(({ from }) => /^(new|newly|just|whats|anything)$/.test(clues.message.word(from)));
+  const { message, listed } = clues;
+  const isFresh = !listDate && listed.some(({ from }) => message.is(from, FRESH));
   const sort =
     clues.sort ??
     (earlier?.kind === 'search' ? earlier.sort : undefined) ??
-    (isNew ? { field: 'dom', descending: false } : undefined);
-  const isLatest =
-    clues.sort?.field === 'dom' && !clues.sort.descending && !/dom|days|market/i.test(clues.message.text);
-  if (status?.join() === 'closed') return isLatest ? { field: 'closeDate', descending: true } : sort;
-  return sort?.field === 'closeDate' ? undefined : sort;
+    (isFresh ? { field: 'dom', descending: false } : undefined);
+  if (status?.join() !== 'closed') return sort?.field === 'closeDate' ? undefined : sort;
+  // The latest sale is the last to close, not the quickest to sell.
+  const isLatest = clues.sort?.field === 'dom' && !clues.sort.descending && !message.includes(OF_MARKET_TIME);
+  return isLatest ? { field: 'closeDate', descending: true } : sort;
+}
+
+function ofAsker(criteria: Criteria, { clues, context: { asker } }: Turn): Criteria {
+  if (says(clues, 'myOffice') && asker.officeId)
+    return { ...omit(criteria, 'agent'), office: [asker.officeId] };
+  return isMine(clues) ? { ...omit(criteria, 'office'), agent: [asker.memberId] } : criteria;
 }
 
 export function buildSearch(turn: Turn): Draft {
   const { clues, context, earlier } = turn;
-  let criteria = applyClues(carriedOver(earlier, clues, context.today), clues);
-  if (isMine(clues)) criteria = { ...omit(criteria, 'office'), agent: [context.asker.memberId] };
-  else if (says(clues, 'myOffice') && context.asker.officeId)
-    criteria = { ...omit(criteria, 'agent'), office: [context.asker.officeId] };
-  if (!criteria.status?.includes('closed') || says(clues, 'allTime')) criteria = omit(criteria, 'closeDate');
-  if (hasStatus(clues, 'closed') && !criteriaOf(earlier).status?.includes('closed'))
-    criteria = omit(criteria, 'listDate');
-
-  const unused: Span[] = [];
-  for (const mention of clues.periods) {
-    const dates = dated(criteria, mention, clues);
-    const isRepeat =
-      clues.periods.indexOf(mention) > 0 && dates && Object.keys(dates).some((field) => field in criteria);
-    if (dates && !isRepeat) criteria = { ...criteria, ...dates };
-    else unused.push(mention);
-  }
-  const limit = clues.limit ?? (earlier?.kind === 'search' && !clues.sort ? earlier.limit : undefined);
+  const carried = carriedOver(earlier, clues, context.today);
+  const undated: Criteria = withoutStaleDates(ofAsker(applyClues(carried, clues), turn), carried, clues);
+  let dates: Criteria = {};
+  const unused = clues.periods.filter((mention) => {
+    const found = dated(undated, mention, clues);
+    const isApplied = found !== undefined && Object.keys(found).every((field) => !(field in dates));
+    if (isApplied) dates = { ...dates, ...found };
+    return !isApplied;
+  });
+  const criteria = { ...undated, ...dates };
+  const limit =
+    clues.limit ??
+    (earlier?.kind === 'search' && !clues.sort && !says(clues, 'more') ? earlier.limit : undefined);
   return { query: compact({ kind: 'search', criteria, sort: sortOf(turn, criteria), limit }), unused };
 }

@@ -8,122 +8,138 @@ import {
   type StatsQuery,
 } from '../../contracts';
 import type { Clues } from '../readers/clues';
+import type { Quantity } from '../readers/quantities';
+import { wordSet } from '../text/phrases';
 import { applyClues } from './criteria';
+import { criteriaOf, DEFAULT_MONTHS, type Draft, periodOf, scopeOf, type Turn } from './draft';
+import { hasPlace, hasStatus, isMine, says, wanted } from './evidence';
 import { compact, omit } from './objects';
-import { criteriaOf, type Draft, periodOf, scopeOf, type Turn } from './draft';
-import { hasStatus, isMine, says, wanted } from './evidence';
 
-const MONTHS_IN_YEAR = 12;
 const MOST_COMPARED = 4;
+const MOST_BREAKS = 20;
+const AGAINST = wordSet('vs versus to with against than');
+const JOINING = wordSet('and');
 
 /** What "how many" counts. */
 function countedBy(clues: Clues): Metric | undefined {
   if (hasStatus(clues, 'closed') || says(clues, 'sell')) return 'closedCount';
   if (hasStatus(clues, 'expired')) return 'expiredCount';
   if (hasStatus(clues, 'pending')) return 'pendingSales';
-  if (clues.listed.length > 0 && clues.periods.length > 0) return 'newListings';
+  if (clues.listed.length > 0 && (clues.periods.length > 0 || says(clues, 'trend'))) return 'newListings';
   return hasStatus(clues, 'active') ? 'inventory' : undefined;
 }
 
+/** The statistics named, less those that only help to name another, as "selling for" does in "selling for per foot". */
+function namedMetrics({ metrics, measures }: Clues) {
+  const named = new Set([...metrics, ...measures]);
+  if (named.size > 1 && !metrics.includes('medianPrice')) named.delete('medianPrice');
+  if (named.has('monthsOfSupply')) named.delete('inventory');
+  return [...named];
+}
+
 /** The figure asked for: null for an overview, and undefined if the message does not say. */
-function metricOf(clues: Clues): Metric | null | undefined {
-  const hasOther = clues.metrics.length + clues.measures.length > 1;
-  const measures = clues.measures.filter(
-    (measure) =>
-      !(hasOther && measure === 'medianPrice') &&
-      !(measure === 'inventory' && clues.metrics.includes('monthsOfSupply')),
-  );
-  const named = [...new Set([...clues.metrics, ...measures])];
-  const isMean = says(clues, 'mean') && !says(clues, 'middle');
+function metricOf(clues: Clues, standing: Metric | undefined): Metric | null | undefined {
   if (says(clues, 'share') && wanted(clues, 'reduced').length > 0) return 'priceCutShare';
-  if (named.length > 1)
-    return named.includes('medianPricePerSqft') &&
-      named.length === 2 &&
-      named.includes('medianPrice') &&
-      !/\band\b|,/.test(clues.message.text)
-      ? 'medianPricePerSqft'
-      : null;
-  if (named[0]) return named[0] === 'medianPrice' && isMean ? 'averagePrice' : named[0];
+  const price = says(clues, 'mean') && !says(clues, 'middle') ? 'averagePrice' : 'medianPrice';
+  const [named, ...others] = namedMetrics(clues);
+  if (named) return others.length > 0 ? null : named === 'medianPrice' ? price : named;
   if (says(clues, 'count'))
-    return countedBy(clues) ?? (clues.periods.length > 0 ? 'closedCount' : 'inventory');
-  if (says(clues, 'middle', 'mean', 'price')) return isMean ? 'averagePrice' : 'medianPrice';
-  return says(clues, 'market') ? null : says(clues, 'trend') || clues.groupBy ? countedBy(clues) : undefined;
+    return (
+      countedBy(clues) ??
+      (standing === 'newListings' ? standing : clues.periods.length > 0 ? 'closedCount' : 'inventory')
+    );
+  if (says(clues, 'middle', 'mean', 'price', 'cost')) return price;
+  if (says(clues, 'market')) return null;
+  return !standing && (says(clues, 'trend') || clues.groupBy) ? countedBy(clues) : undefined;
 }
 
 /** Two or more places, or types set against each other, are shown side by side. */
 function comparedBy(clues: Clues, criteria: Criteria): GroupBy | undefined {
-  if (says(clues, 'combined')) return undefined;
-  const places = PLACE_FIELDS.filter(
-    (field) =>
-      wanted(clues, field).length > Number(!says(clues, 'compare')) && (criteria[field]?.length ?? 0) > 1,
-  );
-  return places[0] ?? (says(clues, 'compare') && (criteria.type?.length ?? 0) > 1 ? 'type' : undefined);
+  const isCompared = says(clues, 'compare');
+  const isSeveral = (field: (typeof PLACE_FIELDS)[number] | 'type') =>
+    (criteria[field]?.length ?? 0) > 1 && wanted(clues, field).length > (isCompared ? 0 : 1);
+  const place =
+    PLACE_FIELDS.find(isSeveral) ?? (says(clues, 'where') && !hasPlace(clues) ? 'city' : undefined);
+  return place ?? (isCompared && isSeveral('type') ? 'type' : undefined);
 }
 
-const yearBefore = ({ from, to }: Period) => ({
-  from: addMonths(from, -MONTHS_IN_YEAR),
-  to: addMonths(to, -MONTHS_IN_YEAR),
-});
+function groupOf(clues: Clues, criteria: Criteria, standing: GroupBy | undefined) {
+  if (says(clues, 'combined')) return clues.groupBy;
+  const isDownToOne = [...PLACE_FIELDS, 'type' as const].some(
+    (field) => field === standing && criteria[field]?.length === 1,
+  );
+  return clues.groupBy ?? comparedBy(clues, criteria) ?? (isDownToOne ? undefined : standing);
+}
+
+/** Prices that cannot all hold are the agent's own bands: "under 400k, 400-600k and over 600k". */
+function bandsOf({ quantities, groupBy }: Clues): Quantity[] {
+  const prices = quantities.filter(({ field }) => field === 'price');
+  const floors = prices.flatMap(({ range }) => range.gt ?? range.gte ?? []);
+  const ceilings = prices.flatMap(({ range }) => range.lt ?? range.lte ?? []);
+  return prices.length > 1 && (groupBy === 'priceRange' || Math.max(...floors) >= Math.min(...ceilings))
+    ? prices
+    : [];
+}
+
+const yearBefore = ({ from, to }: Period) => ({ from: addMonths(from, -12), to: addMonths(to, -12) });
 
 function periodsOf({ clues, context, earlier }: Turn): Pick<StatsQuery, 'period' | 'comparePeriods'> {
-  const [first, ...others] = clues.periods;
-  const standing = periodOf(earlier, context.today);
-  const isAgainst =
-    first &&
-    others.length === 0 &&
-    /^(vs|versus|to|with|against|than|from)$/.test(clues.message.word(first.from - 1)) &&
-    says(clues, 'compare', 'trend');
-  const period = first && !isAgainst ? first.period : standing;
-  const current = period ?? lastMonths(MONTHS_IN_YEAR, context.today);
-  const compared = (isAgainst ? [first] : others).slice(0, MOST_COMPARED);
+  const { message, periods } = clues;
+  const isSetAgainst = says(clues, 'compare') || periods.some(({ from }) => message.is(from - 1, JOINING));
+  // Without a comparison, earlier periods were only part of the story.
+  const mentions = isSetAgainst ? periods : periods.slice(-1);
+  const isAllAgainst =
+    says(clues, 'compare') &&
+    mentions.length === 1 &&
+    mentions.every(({ from }) => message.is(from - 1, AGAINST));
+  const own = isAllAgainst ? undefined : mentions[0];
+  const period = own?.period ?? periodOf(earlier, context.today);
+  const sameDatesBefore = yearBefore(period ?? lastMonths(DEFAULT_MONTHS, context.today));
   // Against "last year" means the same dates a year before, so that like is set beside like.
-  const comparePeriods = compared.map((mention) =>
-    /^last y/i.test(clues.message.quote(mention)) ? yearBefore(current) : mention.period,
+  const others = mentions
+    .filter((each) => each !== own)
+    .map((each) => (/^last y/i.test(message.quote(each)) ? sameDatesBefore : each.period));
+  const compared = [...others, ...(says(clues, 'yearOverYear') ? [sameDatesBefore] : [])].slice(
+    0,
+    MOST_COMPARED,
   );
-  if (says(clues, 'yearOverYear')) comparePeriods.push(yearBefore(current));
-  const kept = earlier?.kind === 'stats' && !first ? earlier.comparePeriods : undefined;
-  return {
-    period,
-    comparePeriods: comparePeriods.length > 0 ? comparePeriods.slice(0, MOST_COMPARED) : kept,
-  };
+  const kept = earlier?.kind === 'stats' && !own ? earlier.comparePeriods : undefined;
+  return { period, comparePeriods: compared.length > 0 ? compared : kept };
 }
 
 export function buildStats(turn: Turn): Draft {
   const { clues, context, earlier } = turn;
   const standing = earlier?.kind === 'stats' ? earlier : undefined;
-  const asked = metricOf(clues);
-  const metric = asked === undefined ? standing?.metric : (asked ?? undefined);
-  const isBanded =
-    clues.groupBy === 'priceRange' && clues.quantities.filter(({ field }) => field === 'price').length > 1;
-  const bands = isBanded ? clues.quantities.filter(({ field }) => field === 'price') : [];
+  const asked = metricOf(clues, standing?.metric);
+  const metric = asked === null ? undefined : (asked ?? standing?.metric);
+  const bands = bandsOf(clues);
   const filters = { ...clues, quantities: clues.quantities.filter((quantity) => !bands.includes(quantity)) };
-  let criteria = scopeOf(applyClues(criteriaOf(earlier), filters));
-  if (metric === 'priceCutShare') criteria = omit(criteria, 'reduced');
-  if (isMine(clues)) criteria = { ...criteria, agent: [context.asker.memberId] };
-
-  const wasCompared =
-    PLACE_FIELDS.some((field) => field === standing?.groupBy && criteria[field]?.length === 1) ||
-    (standing?.groupBy === 'type' && criteria.type?.length === 1);
-  const isTrend = says(clues, 'trend') || clues.rollingMonths !== undefined;
-  const groupBy =
-    clues.groupBy ??
-    comparedBy(clues, criteria) ??
-    (wasCompared || says(clues, 'combined') ? undefined : standing?.groupBy);
-  const breaks = [...new Set(bands.flatMap(({ range }) => Object.values(range)))]
-    .sort((a, b) => a - b)
-    .slice(0, 20);
+  const scope = {
+    ...scopeOf(applyClues(criteriaOf(earlier), filters)),
+    ...(isMine(clues) && { agent: [context.asker.memberId] }),
+  };
+  const criteria = metric === 'priceCutShare' ? omit(scope, 'reduced') : scope;
+  const groupBy = bands.length > 0 ? 'priceRange' : groupOf(clues, criteria, standing?.groupBy);
+  const breaks = [...new Set(bands.flatMap(({ range }) => Object.values(range)))].sort((a, b) => a - b);
   const query: StatsQuery = {
     kind: 'stats',
     criteria,
     metric,
     ...periodsOf(turn),
     groupBy,
-    priceBreaks: isBanded ? breaks : groupBy === 'priceRange' ? standing?.priceBreaks : undefined,
-    trend: isTrend || (clues.groupBy ? undefined : standing?.trend),
+    priceBreaks:
+      breaks.length > 0
+        ? breaks.slice(0, MOST_BREAKS)
+        : groupBy === 'priceRange'
+          ? standing?.priceBreaks
+          : undefined,
+    trend: says(clues, 'trend') || clues.rollingMonths ? true : clues.groupBy ? undefined : standing?.trend,
     rollingMonths: clues.rollingMonths ?? standing?.rollingMonths,
   };
   // A price or a pace is of closed sales, whatever status was named.
-  const isOfSales = metric !== undefined && /^(median|average|sale|sold)/.test(metric);
-  const unused = isOfSales && !hasStatus(clues, 'closed') ? wanted(clues, 'status') : [];
-  return { query: compact(query), unused };
+  const isOfSales = /^(median|average|sale|sold)/.test(metric ?? '');
+  return {
+    query: compact(query),
+    unused: isOfSales && !hasStatus(clues, 'closed') ? wanted(clues, 'status') : [],
+  };
 }

@@ -31,7 +31,7 @@ export interface Clues {
   /** Streets named without a number. */
   streets: Span[];
   /** The home that is the center of a search, not its subject. */
-  center?: HomeMention;
+  center?: { address: string };
   radius?: Span & { miles: number };
   /** A place in the latest results. */
   position?: number;
@@ -41,6 +41,8 @@ export interface Clues {
   waived: (keyof Criteria)[];
   quantities: Quantity[];
   periods: PeriodMention[];
+  /** "Built in the last 5 years". */
+  building?: PeriodMention;
   /** Words that speak of coming on the market. */
   listed: Span[];
   metrics: Metric[];
@@ -80,7 +82,7 @@ const ROLLING = table([
 ]);
 const SORTING = phrases('sort{,ed} | order{,ed}');
 /** Cues whose words would otherwise be read as a period or a number. */
-const EARLY_CUES = new Set<Cue>(['yearOverYear', 'afresh', 'myOffice', 'ownFigures']);
+const EARLY_CUES = new Set<Cue>(['yearOverYear', 'afresh', 'myOffice', 'ownFigures', 'overpriced']);
 /** Cues after which a number and a name are an address. */
 const HOME_CUES = new Set<Cue>(['comps', 'worth', 'review', 'overpriced', 'stalled', 'lookup', 'marketing']);
 const FIGURE_CUES: Cue[] = ['agents', 'offices', 'who', 'middle', 'mean'];
@@ -115,12 +117,21 @@ function readUnanswerable(message: Message) {
 function readNumbers(message: Message, setting: Setting, isAboutFigures: boolean) {
   const { today, earlier, isAboutPeriod, hasResults } = setting;
   const [rollingMonths] = valuesOf(message.take(ROLLING));
-  const periods = readPeriods(message, today, isAboutPeriod || isAboutFigures);
+  const all = readPeriods(message, today, isAboutPeriod || isAboutFigures);
+  const periods = all.filter(({ isOfBuilding }) => !isOfBuilding);
+  const building = all.find(({ isOfBuilding }) => isOfBuilding);
   const [position] = hasResults ? message.scan((at) => positionAt(message, at)) : [];
   const limit = readLimit(message);
   const quantities = readQuantities(message, { thisYear: Number(today.slice(0, 4)), earlier });
   const isPositionFree = position !== undefined && message.isFree(position.to - 1);
-  return { rollingMonths, periods, position: isPositionFree ? position : undefined, limit, quantities };
+  return {
+    rollingMonths,
+    periods,
+    building,
+    position: isPositionFree ? position : undefined,
+    limit,
+    quantities,
+  };
 }
 
 /** Runs the readers in turn, the more particular before the more general. */

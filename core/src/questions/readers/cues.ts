@@ -1,87 +1,114 @@
 import type { Message } from '../text/message';
 import { phrases } from '../text/phrases';
 
-const MY = '{my,our}';
-
 /** Words that tell what kind of answer is wanted, or how a message bears on the last. Cues may overlap. */
 const CUES = {
+  // Searching
   homes: 'home{,s} | listing{,s} | propert{y,ies} | places | anything | something | everything | stuff',
-  list: `show | list | find | pull | search | looking for | send | {which,what} {1,ones,homes,listings,properties} | the ones | see {them,those,these,the} | let me see
-    | whats {,out} there | what can i show | addresses | out there | {have,has,got} listed | listed by`,
-
+  list: `show | list | find | pull | search | looking for | send | {which,what} {1,ones,homes,listings,properties} | the ones
+    | see {them,those,these,the} | let me see | whats {,out} there | what can i show | addresses | out there | {have,has,got} listed | listed by`,
   wish: 'want{,s} | need{,s} | must | looking | budget | prefer{,s}',
-  them: 'those | these | {of,show,list,see,pull,sort,show me} them | {the,which,any} ones | {his,her,their} {listings,sales,solds}',
-  it: 'it | its | {this,that} {1,listing,home,house,property} | the {house,home,subject,property}',
-  there:
-    '{is,are,was,in,over,out,selling,sell,market,prices,sold} there | that {area,zip,city,neighborhood,subdivision,town} | {he,she,his,her,hers} {sold,closed,done,do,have,has,listings,production,volume,numbers}',
-  what: 'what {did,have,do} | which',
-  have: '{have,has,got,carrying}',
-  sell: 'sell | sells | selling | close | moved',
-  price: 'price | priced | pricing',
-  buyer: 'buyer{,s} | offer',
-  seller: `${MY} seller{,s} | am i | did i`,
-  instead: 'instead',
+  have: 'have | has | got | carrying',
+  nearby: 'nearby | {near,around} {it,there,that,here} | close by',
+  more: '{show,see,load} {,me} more | next page | any more | what else | the rest',
 
-  market: `{hows,how is,how was,how has} the {,housing} market | {housing,local} market | market {stats,statistics,snapshot,report,update,overview,recap,summary,conditions,data,numbers,analysis,activity,check,pulse,health,doing,like,trend,trends}
-    | stats | statistics | snapshot | overview | recap | rundown | lay of the land | big picture | how are things | whats {happening,going on} | {heating up,cooling,cooled,slowing,slowed,softening}`,
-  marketNoun: 'market | mkt | numbers | figures | doing | performing | summary | report | update',
-  middle: 'median{,s} | typical{,ly} | med',
-  mean: 'average{,s} | avg | on average',
+  // Statistics
+  market: `{hows,how is,how was,how has,how did} the {,housing} market | {housing,local} market | market {stats,statistics,snapshot,report,update,overview,recap,summary}
+    | market {conditions,data,numbers,analysis,activity,check,pulse,health,doing,like,trend,trends,look,looking} | stats | statistics | snapshot | overview | recap
+    | rundown | lay of the land | big picture | how are things | whats {happening,going on} | heating up | cool{ing,ed} {,off,down} | slow{ing,ed} {,down} | softening`,
+  figures: 'market | mkt | numbers | figures | doing | performing | summary | report | update | activity',
+  middle: 'median{,s} | typical{,ly} | med | usually',
+  mean: 'average{,s} | avg',
   count: 'how many | number of | # of | count{,s} | tally | how much inventory',
   share: 'what {share,percent,percentage,fraction,portion,%} | {share,percent,percentage} of',
-  trend: `trend{,s,ing,ed} | trendline | over time | {by,per,each,every} month | month {by,over,to,on} month | monthly | mom | chart | graph | plot | history
-    | {going,gone,headed,heading,moving,went} {up,down} | up or down | rising | falling | climbing | dropping | increasing | decreasing | declining | risen | fallen
-    | {has,have} changed | changing | appreciat{ion,ed,ing,e} | direction | {faster,slower}`,
-  yearOverYear: `yoy | y/y | year {over,on} year | {a,1} year {ago,earlier,before} | {this,same} {time,period,month,quarter} {last year,a year ago} | the year before`,
-  compare: `vs | v | versus | compar{e,ed,es,ing,ison} | against | side by side | stack{,s} up | head to head | measure up | next to | than`,
+  price: 'price | priced | pricing | expensive | pricier | priciest | cheaper | cheapest | affordable',
+  cost: 'how much {are,is,do,does} | what {do,does} it cost',
+  sell: 'sell | sells | selling | close | moved',
+  where: 'where {are,is,do}',
+  trend: `trend{,s,ing,ed,line} | over time | {by,per,each,every} month | month {by,over,to,on} month | monthly | mom | chart | graph | plot | history
+    | {going,gone,headed,heading,moving,went,been,are,is} {up,down} | up or down | rising | falling | climbing | dropping | increasing | decreasing | declining
+    | risen | fallen | dropped | increased | decreased | growing | shrinking | changed | changing | direction | faster | slower | flat`,
+  yearOverYear:
+    'yoy | y/y | year {over,on} year | {a,1} year {ago,earlier,before} | {this,same} {time,period,month,quarter} {last year,a year ago} | the year before',
+  compare:
+    'vs | v | versus | compar{e,ed,es,ing,ison} | against | side by side | stack{,s} up | head to head | measure up | next to | than',
   combined: 'combined | together',
-  breakdown: 'break{,down,s} | broken | broke | split | group{,ed}',
+  breakdown:
+    'break{,down,s} | broken | broke | split | group{,ed} | level{,s} | rate | ratio | highest | lowest | tight | ask',
 
-  agents: 'agent{,s} | realtor{,s} | producer{,s} | brokers | salespeople | salesperson',
+  // Agents and offices
+  agents:
+    'agent{,s} | realtor{,s} | producer{,s} | brokers | salespeople | salesperson | teams | players | leaderboard',
   offices: 'office{,s} | brokerage{,s} | firm{,s} | compan{y,ies} | shop{,s}',
   who: 'who{,s}',
-  ranking: `top | best | rank{,s,ed,ing,ings} | leaderboard | lead{,s,ing,er,ers} | {#,number,no} 1 | most | biggest | largest | busiest | highest | dominat{e,es,ing,nt} | market share | owns | {killing,crushing} it`,
-  production: `production | produc{e,ed,ing} | business | track record | market share | performance | gci | sides | deals | transactions | units sold | how much`,
-  sides: `sides | deals | transaction{,s} | units | unit count | {most,by} {sales,closings,homes,houses,listings} | busiest | ends`,
+  ranking: `top | best | rank{,s,ed,ing,ings} | leaderboard | lead{,s,ing,er,ers} | {#,number,no} 1 | most | biggest | largest | busiest | highest | bigger
+    | dominat{e,es,ing,nt} | market share | owns | {killing,crushing} it | go to`,
+  production:
+    'production | produc{e,ed,ing} | business | track record | market share | performance | gci | sides | deals | transactions | units sold | how much',
+  sides:
+    'sides | deal{,s} | transaction{,s} | unit{,s} | {most,by} {sales,closings,homes,houses,listings} | busiest | ends',
   dollars: 'dollar{,s} | $ | money',
   listingSide:
     '{listing,list,seller,sell} side{,s} | listing agents | {top,best} listing agent | as {,the,a} listing agent',
   buyingSide: '{buyer,buyers,buying,buy} side{,s} | {buyer,buyers} agent{,s} | representing buyers',
-  myOffice: `${MY} {,own} {office,offices,brokerage,brokerages,firm,company,shop} | our {listings,actives,pendings}`,
-  we: '{are,did,have,do} we | {vs,versus,against,to,with} us',
-  ownFigures: `my {,own,total,personal} {,closed,sales,dollar} {production,numbers,volume,sides,stats,rank,ranking,market share} | do i {rank,stand}`,
-  myself: `${MY} {,own,total,personal} {production,numbers,volume,sides,deals,transactions,stats,rank,ranking,market share,business,year} | {am,did,have} i | do i {rank,stack,compare,stand}
-    | {ive,i have,i} {closed,sold,done,did} | {me,myself,mine} {vs,versus,and,against,to,with} | {vs,versus,against,to,and,with,than,about,add} {me,mine,myself}`,
-  mine: `my {,own,current,other,new} {listing,listings,stuff,pipeline,book} | {do,did,have} i {,currently,still} {have,got,list,listed,sell,sold,close,closed} | what i {have,got,sold,closed} | {i have,ive,ive got,i} listed | listed by me | mine`,
 
-  comps: `comp{,s,ed,arable,arables} | cma{,s} | {comparative,competitive} market analysis | bpo | {price,pricing} {opinion,recommendation} | opinion of value | valuation | similar {sales,solds}`,
-  worth: `worth | value | apprais{e,al} | estimate | {suggested,recommended} {,list} price | {should,would,do} {i,we,you,they} {price,list,offer,ask} | {price,list} it | fetch | fair price`,
+  // The asker
+  myOffice:
+    '{my,our} {,own} {office,offices,brokerage,brokerages,firm,company,shop} | our {listings,actives,pendings}',
+  we: '{are,did,have,do} we | {vs,versus,against,to,with} us | our {production,numbers,volume,sides,market share}',
+  ownFigures:
+    'my {,own,total,personal} {,closed,sales,dollar} {production,numbers,volume,sides,stats,rank,ranking,market share,deals,transactions} | do i {rank,stand}',
+  myself: `my {business,year} | {am,did,have} i | do i {stack,compare} | {ive,i have,i} {closed,sold,done,did}
+    | {me,myself,mine} {vs,versus,and,against,to,with} | {vs,versus,against,to,and,with,than,about,add} {me,mine,myself}`,
+  mine: `my {,own,current,other,new} {listing,listings,stuff,pipeline,book} | {do,did,have} i {,currently,still} {have,got,list,listed} | {what,which,homes,houses,listings} {did,have} i
+    | what i {have,got,sold,closed} | {i have,ive,ive got,i} listed | listed by me | mine`,
+
+  // One home
+  comps: `comp{,s,ed,arable,arables} | cma{,s} | {comparative,competitive} market analysis | bpo | {price,pricing} {opinion,recommendation}
+    | opinion of value | valuation | similar {sales,solds}`,
+  worth: `worth | value | apprais{e,al} | estimate | {suggested,recommended} {,list} price | {should,would,do,could,can} {i,we,you,they} {price,list,offer,ask,get}
+    | {price,list} it | {me,to} price | fetch | fair {price,offer} | {would,will,could} it {sell,go} for`,
   review:
-    'review | feedback | critique | audit | evaluate | assess | 2nd opinion | roast | {honest,candid} {take,opinion,look,assessment} | tear apart',
-  stalled: `{not,isnt,hasnt,wont,arent,havent} {,it} {selling,moving,moved,sell,getting} | why {isnt,hasnt,wont,is,no} | {doing,whats,is} wrong | blunt | brutal{,ly} | honest{,ly} | improve | differently | stale | traffic | holding | stuck | antsy | advice`,
-  overpriced: `overpriced | over priced | underpriced | priced {right,correctly,well,too,ok} | too high | {cut,drop,lower,reduce} {,the,my} price | should {i,we} {reduce,cut,drop,lower} | {price,pricing} {review,check}`,
-  marketing: `marketing | marketed | {write,rewrite,draft,redo} | description | remarks | talking points | checklist | flyer | blurb | ad copy | social {post,media}`,
-  lookup: `tell me {,more} about | detail{,s} | info | information | look up | lookup | pull up | status {of,on} | who {listed,has,sold} | {when,what} did | how {big,old} | photos | pictures | more {on,about}`,
-  nearby: 'nearby | {near,around} {it,there,that,here} | close by | in {the,that} {area,neighborhood}',
+    'review | feedback | critique | audit | evaluate | assess | 2nd opinion | roast | {honest,candid} {take,opinion,look,assessment} | tear apart | check {,up} on my',
+  stalled: `{not,isnt,hasnt,wont,arent,havent} {,it} {selling,moving,moved,sell,getting} | why {isnt,hasnt,wont,is,no} | {doing,whats,is} wrong | blunt | brutal{,ly}
+    | honest{,ly} | improve | differently | stale | traffic | holding | stuck | antsy | advice | crickets | no {offers,showings,bites,activity} | {should,can} i {change,do,fix}`,
+  overpriced: `overpriced | over priced | underpriced | priced {right,correctly,well,too,ok} | price too high
+    | {should i,should we,time to,do i need to,do we need to} {reduce,cut,drop,lower} {,the,my} {,price} | {need,time for} a {price cut,price drop,reduction,price reduction} | {price,pricing} {review,check}`,
+  marketing:
+    'marketing | marketed | write | rewrite | draft | redo | description | remarks | talking points | checklist | flyer | blurb | ad copy | social {post,media}',
+  lookup: `tell me {,more} about | detail{,s} | info | information | look up | lookup | pull up | status {of,on} | who {listed,has,sold} | when did
+    | how {big,old} | photos | pictures | more {on,about}`,
+  buyer: 'buyer{,s} | offer',
+  seller: '{my,our} seller{,s} | {am,did} i',
 
-  again: `same | instead | {what,how} about | like that | narrow | widen | broaden | expand | as well | keep {it,the,everything}
-    | make {it,that} | switch | change | swap | bump | raise | {try,back to} | that {search,list} | {does,is,do,split,break,chart} that | meant | filter | this time | rerun`,
+  // Following up
+  again: `same | instead | {what,how} about | like that | narrow | widen | broaden | expand | as well | keep {it,the,everything} | make {it,that}
+    | switch | change | swap | bump | raise | try | back to | that {search,list} | {does,is,do,split,break,chart} that | meant | filter | this time | rerun`,
+  instead: 'instead',
+  them: 'those | these | {of,show,list,see,pull,sort,show me} them | {the,which,any} ones | {his,her,their} {listings,sales,solds} | behind {that,it}',
+  it: 'it | its | {this,that} {1,listing,home,house,property} | the {house,home,subject,property}',
+  there: `{in,over,out,selling,sell,sells,market,prices,price,sold,agent,agents,office,offices,like,inventory,supply} there | that {area,zip,city,neighborhood,subdivision,town}
+    | {he,she,his,her,hers,they} {sold,closed,done,do,production,volume,numbers}`,
   afresh: `start{,ing} {over,fresh,again} | from scratch | {new,different,another,separate,next,fresh,other} {search,question,client,clients,buyer,buyers,topic,couple}
-    | unrelated | reset | {forget,scratch,scrap,clear} {all that,all of that,everything} | {switching,changing,switch,change} {gears,topics,subjects} | something {else,different} | moving on | separately | clean slate`,
-  everywhere: `anywhere | everywhere | {whole,entire} {mls,market,area} | {mls,market,city} wide | marketwide | overall | across the {mls,board} | all {areas,cities}`,
+    | unrelated | reset | {forget,scratch,scrap,clear} {all that,all of that,everything} | {switching,changing,switch,change} {gears,topics,subjects}
+    | something {else,different} | moving on | separately | clean slate | {different,new} {subject,thing}`,
+  everywhere:
+    'anywhere | everywhere | {whole,entire} {mls,market,area} | {mls,market,city} wide | marketwide | overall | across the {mls,board} | all {areas,cities}',
   allTime: 'all time | ever | any time',
 
-  help: 'help | what {can,do} you do | what can i ask | how {does this,do you} work | who are you | what are you',
+  // Small talk
+  help: 'help | what {can,do} you do | what can i ask | how {does this,do you} work | {who,what} are you',
   thanks:
     'thank{,s} | thx | ty | appreciate it | perfect | great | awesome | cool | nice | got it | bye | ok{,ay}',
   greeting: 'hi | hello | hey | good {morning,afternoon,evening}',
+  chore: '{write,draft,compose} {,me} {a,an} | tell me a | remind me | schedule | translate | email | text',
 };
 
 export type Cue = keyof typeof CUES;
 
 const TABLES = Object.entries(CUES).map(([cue, list]) => ({ cue: cue as Cue, table: phrases(list) }));
 
-/** Every cue in the free words, with where each was found. It claims nothing. */
+/** The cues in the free words, with where each was found. It claims nothing. */
 export const findCues = (message: Message, only?: ReadonlySet<Cue>) =>
   TABLES.filter(({ cue }) => only?.has(cue) ?? true).flatMap(({ cue, table }) =>
     message.find(table).map(({ from, to }) => ({ from, to, cue })),

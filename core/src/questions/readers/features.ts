@@ -1,6 +1,12 @@
-import type { Criteria, FieldOfKind, ListingStatus, PropertyType } from '../../contracts';
+import {
+  type Criteria,
+  type FieldOfKind,
+  fieldsOfKind,
+  type ListingStatus,
+  type PropertyType,
+} from '../../contracts';
 import type { Message, Span } from '../text/message';
-import { keyed, phrases, table } from '../text/phrases';
+import { keyed, phrases, table, wordSet } from '../text/phrases';
 import { SMALL_WORDS } from '../text/small-words';
 import { DOM, HOA, HOA_FEE, PRICE_PER_SQFT, SQFT } from './units';
 
@@ -23,7 +29,7 @@ const HOMES = '{,home,homes,house,houses,residence,residences,residential,proper
 export const FEATURES = table<Feature>([
   statuses(
     ['active'],
-    'active{,s} | available | for sale | unsold | {on,still on} {,the} {market,mkt} | currently listed',
+    'active{,s} | available | {for,on} sale | unsold | {on,still on} {,the} {market,mkt} | currently listed',
   ),
   statuses(
     ['pending'],
@@ -31,7 +37,7 @@ export const FEATURES = table<Feature>([
   ),
   statuses(
     ['closed'],
-    'sold{,s} | closed | closeds | closing{,s} | sales | {did,i} close | settled | traded | changed hands',
+    'sold{,s} | closed | closeds | closings | sale{,s} | settled | traded | changed hands',
   ),
   statuses(['expired'], 'expired{,s} | expire | expiries | expirations'),
   statuses(['withdrawn'], 'withdrawn{,s} | cancel{,l}ed{,s} | {pulled,taken} off {,the} market | terminated'),
@@ -69,7 +75,7 @@ export const FEATURES = table<Feature>([
   flag('fireplace', 'fireplace{,s} | fire place{,s} | fp | fplc | frplc'),
   flag(
     'newConstruction',
-    `new {construction,build,builds,const,constr,con,built} | newly {built,constructed} | brand new | never {,been} lived in | {spec,builder} home{,s}`,
+    `new {construction,build,builds,const,constr,con,built} | newly {built,constructed} | brand new {,construction,build,builds} | never {,been} lived in | {spec,builder} home{,s}`,
   ),
   [{ field: 'newConstruction', isAbsent: true }, 'resale{,s} | existing homes | pre owned'],
   flag('hoa', `${HOA} | ${HOA_FEE}`),
@@ -139,7 +145,7 @@ export const FIELD_NAMES = table<(keyof Criteria)[]>([
     'city | cities | town | area{,s} | location | zip{,s} {,code} | subdivision{,s} | neighborhood{,s}',
   ],
   [['near'], 'radius | distance'],
-  [['closeDate', 'listDate'], 'date{,s} {,range} | time {,frame,period} | timeframe'],
+  [fieldsOfKind('days'), 'date{,s} {,range} | time {,frame,period} | timeframe'],
   [['agent', 'office'], 'agent{,s} | office | brokerage'],
 ]);
 
@@ -206,8 +212,21 @@ const SORTED_BY = phrases(
   '{largest,biggest,smallest,most,lowest,highest,by} {lots,land,hoa,dues,garage} | {days,time,longest} on',
 );
 
+const SELL = table<Feature>([statuses(['closed'], 'sell | close')]);
+const DID = wordSet('did');
+
 export function readFeatures(message: Message): FeatureMention[] {
-  const mentions = message.find(FEATURES).filter(({ from }) => !message.at(SORTED_BY, from - 1));
+  // "What did Dana sell?" asks for her closed sales, and "what did it sell for?" does not.
+  const sold = message
+    .find(SELL)
+    .filter(
+      ({ from, to }) =>
+        message.word(to) !== 'for' && message.includes(DID, { from: Math.max(0, from - 5), to: from }),
+    );
+  const mentions = [
+    ...message.find(FEATURES).filter(({ from }) => !message.at(SORTED_BY, from - 1)),
+    ...sold,
+  ];
   message.claim(...mentions);
   return mentions.map(({ value, ...span }) => ({ ...span, feature: value }));
 }

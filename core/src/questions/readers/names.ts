@@ -72,7 +72,8 @@ export class NameReader {
     const { message, vocabulary } = this;
     const words = message.tokensOf(span).map(({ typed }) => typed);
     const canEndName = (at: number) =>
-      !message.tokens[at]?.number && (!message.is(at, SMALL_WORDS) || message.word(at) === 'w');
+      !message.tokens[at]?.number &&
+      (!SMALL_WORDS.has(message.tokens[at]?.typed ?? '') || message.word(at) === 'w');
     if (!canEndName(span.from) || !canEndName(span.to - 1)) return false;
     if (words.length === 1) return isOdd(message.word(span.from));
 

@@ -36,7 +36,7 @@ const LENIENT = phrases(
 const LEAD_IN = wordSet(`
   a an the any some that those these it them anything something ones one homes home houses listings properties places stuff
   want wants wanting wanna like interested interest in into on of about for to be been being have has had having with do
-  show me see include consider touch take pay paying deal dealing maintain live look at really even at all more longer is are located
+  show me her him see include consider touch take pay paying deal dealing maintain live look at really even at all more longer is are located
   near big fan fans buy go mention mentions part
 `);
 const LEAD_OUT = wordSet(

@@ -25,6 +25,8 @@ const ORDERS: Record<Sort['field'], [string, string]> = {
   hoaFee: ['lowest HOA fee', 'highest HOA fee'],
   closeDate: ['earliest sale', 'latest sale'],
   listDate: ['oldest listing', 'newest listing'],
+  contractDate: ['earliest contract', 'latest contract'],
+  offMarketDate: ['longest off the market', 'latest off the market'],
 };
 
 function describePrices(lowest: number | null, highest: number | null) {

@@ -1,0 +1,71 @@
+import type { Query } from '../../contracts';
+import { escapeMarkdown } from '../../format';
+import type { Clues } from '../readers/clues';
+import type { Span } from '../text/message';
+import { wordSet } from '../text/phrases';
+import type { Reading } from '../types';
+import { askAboutNamesakes } from './choices';
+import type { Draft } from './draft';
+import { hasPlace, quoteAll, says, wanted } from './evidence';
+import { quoted, reply } from './replies';
+
+const PLACE_LEAD = wordSet('in for about');
+const FACT_LEAD = wordSet('with has a new');
+
+/** Says so wherever the agent's words were read more loosely than they were meant. */
+function notesOn(clues: Clues, query: Query) {
+  const guesses = clues.names.filter(
+    ({ isGuess, kind, names }) => isGuess && names.length === 1 && (kind === 'agent' || kind === 'office'),
+  );
+  const access = quoteAll(clues, wanted(clues, 'accessible'));
+  const isMedian = query.kind === 'stats' && /^(median|saleTo)/.test(query.metric ?? '');
+  return [
+    ...clues.unrated,
+    ...guesses.map(
+      (guess) =>
+        `I read ${quoted(quoteAll(clues, [guess]))} as ${escapeMarkdown(guess.names[0]?.label ?? '')}.`,
+    ),
+    access.length > 0 &&
+      `I read ${quoted(access)} as listings that record any accessibility feature, so confirm the details.`,
+    isMedian &&
+      says(clues, 'mean') &&
+      'This is the median, which a few unusual sales sway less than an average.',
+  ].filter((note) => note !== false);
+}
+
+/** The leftovers that bear on this kind of question. A story around an address holds no criteria. */
+function unreadIn({ unread, streets, radius, message }: Clues, query: Query): Span[] {
+  if (query.kind === 'compsEdit') return unread;
+  if (query.kind === 'comps')
+    return unread.filter(({ from, isFaint }) => !isFaint && message.is(from - 1, FACT_LEAD));
+  if (!('criteria' in query)) return [];
+  const words = query.kind === 'search' ? unread : unread.filter(({ isFaint }) => !isFaint);
+  return [...words, ...streets, ...(radius && !query.criteria.near ? [radius] : [])];
+}
+
+/** A place that the MLS lacks is asked about, since figures for the whole MLS would mislead. */
+function askAboutPlace(clues: Clues, query: Query) {
+  const { message } = clues;
+  if (!('criteria' in query) || hasPlace(clues)) return undefined;
+  if (says(clues, 'nearby') && !query.criteria.near && clues.unread.length === 0)
+    return reply('clarify', 'Near which address? Try “within a mile of” and the address.');
+  const isName = (span: Span) =>
+    message.is(span.from - 1, PLACE_LEAD) &&
+    message.tokensOf(span).every(({ proper, raw }) => proper && /\p{Ll}/u.test(raw));
+  const names = message.tokens.at(-1)?.sentence === 0 ? quoteAll(clues, clues.unread.filter(isName)) : [];
+  if (names.length === 0) return undefined;
+  return reply(
+    'clarify',
+    `I don't find ${quoted(names)} among this MLS's places, agents or offices. Check the spelling, or try a ZIP.`,
+  );
+}
+
+/** Settles the account of a message: the Query with whatever it leaves out, or the question that must come first. */
+export const account = (clues: Clues, { query, unused }: Draft): Reading =>
+  askAboutNamesakes(clues, query) ??
+  askAboutPlace(clues, query) ?? {
+    kind: 'query',
+    query,
+    unread: quoteAll(clues, [...unreadIn(clues, query), ...unused]),
+    notes: notesOn(clues, query),
+  };

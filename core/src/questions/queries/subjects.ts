@@ -1,0 +1,116 @@
+import type { Query } from '../../contracts';
+import type { Clues } from '../readers/clues';
+import {
+  countDetails,
+  hasPlace,
+  hasStatus,
+  isForSale,
+  isMine,
+  namesHomes,
+  namesMember,
+  says,
+  wanted,
+} from './evidence';
+
+/** What a question about the market asks for. */
+export type Subject = 'search' | 'stats' | 'production';
+
+export const SUBJECTS: Partial<Record<Query['kind'], Subject>> = {
+  search: 'search',
+  stats: 'stats',
+  agents: 'production',
+  offices: 'production',
+};
+
+const asksVolume = (clues: Clues) =>
+  says(clues, 'production', 'sides') || clues.metrics.includes('closedVolume');
+
+/** "Dana's numbers" are production, and "Dana's condos" a search. */
+function asksMembersFigures(clues: Clues, before: Subject | undefined) {
+  if (asksVolume(clues) || clues.metrics.length > 0) return true;
+  if (
+    says(clues, 'compare', 'count', 'market', 'figures', 'myself', 'ownFigures', 'ranking', 'who') &&
+    !clues.sort
+  )
+    return true;
+  const isSold = hasStatus(clues, 'closed');
+  const asksListings =
+    says(clues, 'homes', 'them') || (says(clues, 'have') && !isSold) || (says(clues, 'list') && isSold);
+  if (asksListings || clues.sort || clues.listed.length + clues.measures.length > 0) return false;
+  const saysSales = wanted(clues, 'status').some(({ from }) => clues.message.word(from) === 'sales');
+  const isNameAlone = !isSold && !namesHomes(clues) && countDetails(clues) === 0;
+  return saysSales || before === 'production' || (isNameAlone && before !== 'search');
+}
+
+function asksOwnFigures(clues: Clues, before: Subject | undefined) {
+  if (asksVolume(clues) || says(clues, 'ownFigures', 'compare')) return true;
+  if (says(clues, 'count')) return hasStatus(clues, 'closed') || says(clues, 'sell');
+  return !says(clues, 'list', 'homes') && (before === 'production' || says(clues, 'figures'));
+}
+
+function asksRanking(clues: Clues, before: Subject | undefined) {
+  const isRanked = asksVolume(clues) || says(clues, 'ranking') || clues.limit !== undefined;
+  const isSelling = says(clues, 'sell') || hasStatus(clues, 'closed');
+  if (says(clues, 'agents', 'offices')) {
+    const isInquiry = (says(clues, 'who', 'count') || isSelling) && !says(clues, 'homes');
+    return (
+      (isRanked && !says(clues, 'wish', 'middle')) ||
+      says(clues, 'ranking') ||
+      before === 'production' ||
+      isInquiry
+    );
+  }
+  if (says(clues, 'we'))
+    return asksVolume(clues) || says(clues, 'figures') || (says(clues, 'count') && isSelling);
+  const isOfPeople = isSelling || asksVolume(clues) || (!namesHomes(clues) && countDetails(clues) === 0);
+  return says(clues, 'who') && isRanked && isOfPeople;
+}
+
+function asksProduction(clues: Clues, before: Subject | undefined) {
+  if (isForSale(clues) && !says(clues, 'agents', 'offices')) return false;
+  if (namesMember(clues) || says(clues, 'myOffice')) return asksMembersFigures(clues, before);
+  return (says(clues, 'myself', 'ownFigures') && asksOwnFigures(clues, before)) || asksRanking(clues, before);
+}
+
+/** A search says how many it found, and is the better answer where no statistic counts the same homes. */
+function asksCountOfMarket(clues: Clues, before: Subject | undefined) {
+  const isUndated =
+    hasStatus(clues, 'withdrawn') || (hasStatus(clues, 'pending', 'expired') && clues.periods.length === 0);
+  const namesEvent =
+    wanted(clues, 'status').length + clues.measures.length + clues.listed.length > 0 || says(clues, 'sell');
+  const isOfResults = before === 'search' && !hasPlace(clues) && !namesEvent;
+  return !isUndated && !isOfResults && !isMine(clues) && !namesMember(clues);
+}
+
+function asksStats(clues: Clues, before: Subject | undefined) {
+  const isTallied = says(clues, 'count', 'trend', 'compare') || before === 'stats';
+  const isStatistic = (metric: string) =>
+    isTallied || (metric !== 'pendingSales' && metric !== 'newListings');
+  if (clues.metrics.some(isStatistic) || clues.groupBy || says(clues, 'middle', 'market', 'share'))
+    return true;
+  if (says(clues, 'count')) return asksCountOfMarket(clues, before);
+  if (clues.sort || isMine(clues) || namesMember(clues)) return false;
+
+  // "Prices", "inventory" and "the market" also come up in passing while an agent shops.
+  const isShopping =
+    says(clues, 'wish') ||
+    (says(clues, 'list') && namesHomes(clues)) ||
+    clues.quantities.some(({ field }) => field === 'price');
+  const measures = clues.measures.filter(isStatistic);
+  if (measures.some((measure) => measure !== 'medianPrice' && measure !== 'inventory')) return true;
+  if (measures.length > 0) return !isShopping || (says(clues, 'trend', 'mean') && countDetails(clues) < 2);
+  if (isShopping || before === 'production') return false;
+  const isDetailed = isForSale(clues) || countDetails(clues) > 1;
+  return (
+    says(clues, 'trend', 'mean', 'yearOverYear', 'cost') ||
+    (says(clues, 'figures', 'compare') &&
+      !isDetailed &&
+      (hasPlace(clues) || before !== 'search' || says(clues, 'figures')))
+  );
+}
+
+/** The subject that the message itself asks for; a search unless it asks for figures. */
+export function subjectAsked(clues: Clues, before: Subject | undefined): Subject | undefined {
+  if (asksProduction(clues, before)) return 'production';
+  return asksStats(clues, before) ? 'stats' : undefined;
+}
