@@ -36,6 +36,7 @@ module.exports = {
     googleServicesFile: firebaseFiles.android,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: PAGE.dark },
   },
+  extra: { hasAndroidMapsKey: Boolean(process.env.GOOGLE_MAPS_ANDROID_KEY) },
   web: { output: 'single', favicon: './assets/icon.png' },
   plugins: [
     // Firebase's pods refuse static linkage, and they are linked even without their plugins.

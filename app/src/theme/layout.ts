@@ -20,6 +20,8 @@ export const size = {
   chart: 148,
   tallChart: 208,
   chartAxis: 46,
+  dot: 12,
+  map: 300,
   sidebar: 280,
   form: 400,
   quickActions: 520,
@@ -28,7 +30,7 @@ export const size = {
   wideScreen: 900,
 };
 
-export const ratio = { photo: 3 / 2, map: 16 / 9 };
+export const ratio = { photo: 3 / 2 };
 
 export const opacity = { pressed: 0.6, disabled: 0.4 };
 

@@ -25,7 +25,7 @@ jest.mock('expo-network', () => ({
 }));
 jest.mock('react-native-maps', () => {
   const { View } = require('react-native');
-  return { __esModule: true, default: View, Marker: View };
+  return { __esModule: true, default: View, Marker: View, Circle: View };
 });
 
 // A chart's timer would otherwise fire after its test has ended.

@@ -1,5 +1,6 @@
 export { exclusionReason } from './arms-length';
 export { findCandidates, isOwnSale, milesApart, type SaleSource } from './candidates';
+export { compsCard } from './card';
 export { differencesOf } from './differences';
 export * from './labels';
 export { type SuggestedRange, suggestedRange } from './range';

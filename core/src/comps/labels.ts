@@ -1,5 +1,14 @@
-import type { CompSearch, Penalty, PenaltyTerm, SubjectFacts } from '../contracts';
-import { countOf, formatMiles, formatMoney, formatNumber } from '../format';
+import type { CompSearch, Penalty, PenaltyTerm, Subject, SubjectFacts } from '../contracts';
+import {
+  capitalize,
+  countOf,
+  formatLot,
+  formatMiles,
+  formatMoney,
+  formatNumber,
+  formatSqft,
+  TYPE_LABELS,
+} from '../format';
 import type { SuggestedRange } from './range';
 
 export const TERM_LABELS: Record<PenaltyTerm, string> = {
@@ -57,4 +66,13 @@ export function formatSearchArea({ radiusMiles, area }: CompSearch) {
     area && `in the same ${area === 'zip' ? 'ZIP' : 'subdivision'}`,
   ];
   return places.filter(Boolean).join(' or ');
+}
+
+/** "1,850 sq ft", "Yes" or "Unknown" */
+export function formatFact(fact: keyof SubjectFacts, value: Subject[keyof SubjectFacts]) {
+  if (value === null) return 'Unknown';
+  if (typeof value === 'boolean') return value ? 'Yes' : 'No';
+  if (typeof value === 'string') return capitalize(TYPE_LABELS[value].one);
+  if (fact === 'livingSqft') return formatSqft(value);
+  return fact === 'lotSqft' ? formatLot(value) : String(value);
 }

@@ -21,3 +21,21 @@ export function boxAround({ lat, lng }: Point, miles: number) {
 
 export const pointOf = ({ lat, lng }: { lat: number | null; lng: number | null }): Point | null =>
   lat === null || lng === null ? null : { lat, lng };
+
+/** Miles on a flat map, which is true enough across a town. */
+export interface Offset {
+  east: number;
+  north: number;
+}
+
+const MILES_PER_DEGREE = EARTH_RADIUS_MILES * RADIANS;
+
+export const offsetFrom = (center: Point, { lat, lng }: Point): Offset => ({
+  east: (lng - center.lng) * MILES_PER_DEGREE * Math.cos(center.lat * RADIANS),
+  north: (lat - center.lat) * MILES_PER_DEGREE,
+});
+
+export const movedBy = ({ lat, lng }: Point, { east, north }: Offset): Point => ({
+  lat: lat + north / MILES_PER_DEGREE,
+  lng: lng + east / MILES_PER_DEGREE / Math.cos(lat * RADIANS),
+});

@@ -1,4 +1,4 @@
-import type { CompsCard } from '@mls/core/contracts';
+import { compsCard } from '@mls/core/comps';
 import { and, desc, eq } from 'drizzle-orm';
 import type { Agent } from '../accounts/accounts';
 import { ownedBy } from '../conversations/conversations';
@@ -8,25 +8,15 @@ import type { Database } from '../platform/database';
 import { AppError, found } from '../platform/errors';
 import type { Draft } from './changes';
 import { compSets } from './schema';
-import { summaryOf } from './wording';
 
 const DRAFT = { compSet: compSets.compSet, choices: compSets.choices };
 
-export function cardOf({ compSet, choices: { home, facts } }: Draft): CompsCard {
-  return {
-    type: 'comps',
-    queryParams: {
-      kind: 'comps',
-      home: 'listingKey' in home ? home : { address: home.label },
-      ...(Object.keys(facts).length > 0 && { facts }),
-    },
-    resultIds: compSet.comps.map(({ listingKey }) => listingKey),
-    total: compSet.comps.length,
-    summary: summaryOf(compSet),
-    dataDate: compSet.dataDate,
-    data: { compSet },
-  };
-}
+export const cardOf = ({ compSet, choices: { home, facts } }: Draft) =>
+  compsCard(compSet, {
+    kind: 'comps',
+    home: 'listingKey' in home ? home : { address: home.label },
+    ...(Object.keys(facts).length > 0 && { facts }),
+  });
 
 export async function insertCompSet(db: Database, { compSet, choices }: Draft) {
   const { id, messageId, conversationId, version } = compSet;

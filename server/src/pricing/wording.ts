@@ -18,11 +18,6 @@ import type { Ranking } from './ranking';
 export const LAND_REFUSAL =
   'Comps are adjusted by living area, so they cannot price land. Search for land sold nearby instead.';
 
-const includedIn = (set: CompSet) => set.comps.filter(({ included }) => included);
-
-export const summaryOf = (set: CompSet) =>
-  `Comps for ${set.subjectAddress}: ${includedIn(set).length} of ${set.comps.length} included, suggested range ${formatRange(set) ?? 'none'}`;
-
 export const nothingFound = ({ subject, search, asOf }: Ranking) =>
   `No other ${TYPE_LABELS[subject.propertyType].one} with a price and a living area sold ${formatSearchArea(search) || 'nearby'} from ${formatPeriod({ from: search.from, to: asOf })}.`;
 
@@ -30,7 +25,7 @@ export function rangeSentence(set: CompSet) {
   const range = formatRange(set);
   const address = escapeMarkdown(set.subjectAddress);
   if (range === null) return `There is no suggested range for ${address}.`;
-  const included = includedIn(set);
+  const included = set.comps.filter((comp) => comp.included);
   const added = included.filter((comp) => comp.added).length;
   const sources = [
     included.length > added &&

@@ -7,14 +7,19 @@ import { size, space } from '@/theme';
 import { joinFacts, priceText, timingText } from '@/utils/listingText';
 import { StatusTag } from './StatusTag';
 
-export function ListingRow({ listing }: { listing: ListingSummary }) {
+interface Props {
+  listing: ListingSummary;
+  /** One more fact for the last line. */
+  note?: string;
+  /** For a sheet, which must close before the listing opens. */
+  onOpen?: (listingKey: string) => void;
+}
+
+export function ListingRow({ listing, note, onOpen }: Props) {
   const navigation = useNavigation();
+  const open = onOpen ?? ((listingKey) => navigation.navigate('Listing', { listingKey }));
   return (
-    <Touchable
-      testID="listing"
-      onPress={() => navigation.navigate('Listing', { listingKey: listing.listingKey })}
-      style={styles.row}
-    >
+    <Touchable testID="listing" onPress={() => open(listing.listingKey)} style={styles.row}>
       <Photo url={listing.photoUrl} style={styles.photo} />
       <Stack grow gap="xxs">
         <Inline gap="xs" justify="space-between" wrap>
@@ -26,7 +31,11 @@ export function ListingRow({ listing }: { listing: ListingSummary }) {
           {[formatStreet(listing), listing.city].filter(Boolean).join(', ')}
         </Text>
         <Text variant="tag" tone="faint">
-          {joinFacts([listing.yearBuilt !== null && `Built ${listing.yearBuilt}`, timingText(listing)])}
+          {joinFacts([
+            listing.yearBuilt !== null && `Built ${listing.yearBuilt}`,
+            timingText(listing),
+            note ?? null,
+          ])}
         </Text>
       </Stack>
     </Touchable>

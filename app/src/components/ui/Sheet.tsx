@@ -20,6 +20,8 @@ interface Props {
   title: string;
   /** Stays under the title while the children scroll. */
   pinned?: ReactNode;
+  /** Names what the children show. A new page starts at its top. */
+  page?: string;
   /** Stays at the foot. */
   footer?: ReactNode;
   children: ReactNode;
@@ -27,7 +29,7 @@ interface Props {
 }
 
 /** A tall bottom sheet, open while it is mounted. It draws at the root, above every screen. */
-export function Sheet({ title, pinned, footer, children, onClose }: Props) {
+export function Sheet({ title, pinned, page, footer, children, onClose }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheetModal>(null);
@@ -66,7 +68,11 @@ export function Sheet({ title, pinned, footer, children, onClose }: Props) {
             <IconButton icon="close" label="Close" onPress={dismiss} />
           </View>
           {pinned && <View style={styles.pinned}>{pinned}</View>}
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <BottomSheetScrollView
+            key={page}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
           </BottomSheetScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}

@@ -1,0 +1,7 @@
+import type { CompSet, CompSetPatch } from '@mls/core/contracts';
+import { api } from './client';
+
+export const getCompSet = (id: string) => api.get<CompSet>(`/comp-sets/${id}`);
+
+export const patchCompSet = (id: string, patch: CompSetPatch) =>
+  api.patch<CompSet>(`/comp-sets/${id}`, patch);

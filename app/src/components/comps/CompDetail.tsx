@@ -1,0 +1,84 @@
+import { formatGap, PERFECT_SCORE, TERM_LABELS } from '@mls/core/comps';
+import type { AdjustedSale, AdjustmentLine, Comp } from '@mls/core/contracts';
+import { ADJUSTMENT_LABELS, countOf, formatMoney, formatPercent, formatSignedMoney } from '@mls/core/format';
+import { GradeBadge } from '@/components/photos';
+import { Button, Inline, Panel, Stack, Tag, Text } from '@/components/ui';
+import { joinFacts } from '@/utils/listingText';
+import { Ledger } from './Ledger';
+import type { TabProps } from './useCompSet';
+
+export const dollarLine = ({ kind, amount }: AdjustmentLine) => ({
+  label: ADJUSTMENT_LABELS[kind],
+  value: formatSignedMoney(amount),
+});
+
+/** Why a comp scores what it does, and what it says of the subject. */
+export function CompDetail({ comp, editor, onOpenListing }: TabProps & { comp: Comp }) {
+  const { estimate, invented } = editor.set;
+  const { listingKey, differences, listPrice, daysOnMarket, conditionScore } = comp;
+  const adjusted =
+    estimate.status === 'ready' && estimate.comps.find((sale) => sale.listingKey === listingKey);
+  return (
+    <Panel>
+      <Stack gap="xs">
+        <Text variant="tag" tone="secondary">
+          Against the subject
+        </Text>
+        <Inline gap="xs" wrap>
+          {differences.length === 0 && <Text variant="small">No known difference</Text>}
+          {differences.map((difference) => (
+            <Tag key={difference} label={difference} />
+          ))}
+        </Inline>
+      </Stack>
+      <Ledger
+        title={`Points off ${PERFECT_SCORE}`}
+        lines={comp.penalties.map((penalty) => ({
+          label: TERM_LABELS[penalty.term],
+          note: formatGap(penalty),
+          value: penalty.points.toFixed(1),
+        }))}
+        total={{ label: 'Score', value: String(comp.similarity) }}
+      />
+      {adjusted && <AdjustedLedger sale={adjusted} />}
+      <Stack gap="xs" align="flex-start">
+        {conditionScore !== null && <GradeBadge score={conditionScore} invented={invented} />}
+        <Text selectable variant="caption" tone="secondary">
+          {joinFacts([
+            `MLS# ${comp.mlsNumber}`,
+            `${formatMoney(comp.closePrice / comp.livingSqft)} per sq ft`,
+            listPrice !== null && `listed at ${formatMoney(listPrice)}`,
+            daysOnMarket !== null && `${countOf(daysOnMarket, 'day')} on market`,
+            comp.concessions === null && 'concessions unknown',
+          ])}
+        </Text>
+      </Stack>
+      <Inline gap="sm" wrap>
+        <Button kind="secondary" compact label="Open listing" onPress={() => onOpenListing(listingKey)} />
+        {comp.added && (
+          <Button
+            kind="danger"
+            compact
+            label="Remove"
+            disabled={editor.readOnly}
+            onPress={() => editor.edit({ removeSale: listingKey })}
+          />
+        )}
+      </Inline>
+    </Panel>
+  );
+}
+
+function AdjustedLedger({ sale: { soldPrice, lines, adjustedPrice, weight } }: { sale: AdjustedSale }) {
+  return (
+    <Ledger
+      title="For the estimate"
+      lines={[{ label: 'Sold price', value: formatMoney(soldPrice) }, ...lines.map(dollarLine)]}
+      total={{
+        label: 'Indicates',
+        note: `${formatPercent(weight, 0)} weight`,
+        value: formatMoney(adjustedPrice),
+      }}
+    />
+  );
+}

@@ -1,0 +1,99 @@
+import { FACT_LABELS, formatFact } from '@mls/core/comps';
+import type { ListingEvent, Subject, SubjectFacts } from '@mls/core/contracts';
+import { capitalize, formatDay, formatMoney, priceOf, STATUS_LABELS } from '@mls/core/format';
+import { useState } from 'react';
+import { Facts } from '@/components/listings/Facts';
+import { SubjectCondition } from '@/components/photos';
+import { Button, Row, Section, Stack, Text } from '@/components/ui';
+import { joinFacts } from '@/utils/listingText';
+import { FactsDialog } from './FactsDialog';
+import type { TabProps } from './useCompSet';
+
+/** Condition has a section of its own. */
+const FACTS = (Object.keys(FACT_LABELS) as (keyof SubjectFacts)[]).filter(
+  (fact) => fact !== 'conditionScore',
+);
+
+function factOf(subject: Subject, fact: keyof SubjectFacts) {
+  const label = capitalize(FACT_LABELS[fact]);
+  const value = formatFact(fact, subject[fact]);
+  if (!subject.record || !subject.edited.includes(fact)) return { label, value };
+  const recorded = formatFact(fact, subject.record.facts[fact] ?? null);
+  return { label: `${label}, edited`, value: `${value}\n(MLS: ${recorded})` };
+}
+
+function sourceOf({ record }: Subject) {
+  if (!record) return 'This MLS has never listed it, so these facts are yours.';
+  const dated = record.date ? ` of ${formatDay(record.date)}` : '';
+  return `From its MLS record${dated}. Correct what has changed, and the comps follow. The MLS is not touched.`;
+}
+
+function eventText(event: ListingEvent) {
+  const price = priceOf(event);
+  const day = event.closeDate ?? event.listDate;
+  return {
+    label: joinFacts([STATUS_LABELS[event.status], price !== null && formatMoney(price)]),
+    description: joinFacts([
+      day && `${event.closeDate ? 'Sold' : 'Listed'} ${formatDay(day)}`,
+      `MLS# ${event.mlsNumber}`,
+    ]),
+  };
+}
+
+export function SubjectTab({ editor: { set, readOnly, edit, save }, onOpenListing }: TabProps) {
+  const { subject } = set;
+  const [isEditing, setEditing] = useState(false);
+  const edited = subject.record ? FACTS.filter((fact) => subject.edited.includes(fact)) : [];
+  return (
+    <>
+      <Stack gap="sm">
+        <Text variant="small" tone="secondary">
+          {sourceOf(subject)}
+        </Text>
+        <Button
+          kind="secondary"
+          icon="create-outline"
+          label="Edit facts"
+          disabled={readOnly}
+          onPress={() => setEditing(true)}
+        />
+        <Facts facts={FACTS.map((fact) => factOf(subject, fact))} />
+        {edited.length > 0 && (
+          <Button
+            kind="quiet"
+            compact
+            label="Go back to the MLS facts"
+            disabled={readOnly}
+            onPress={() => edit({ resetFacts: edited })}
+          />
+        )}
+      </Stack>
+      <Section title="Condition">
+        <SubjectCondition
+          conversationId={set.conversationId}
+          subjectKey={set.subjectKey}
+          score={subject.conditionScore}
+          source={subject.conditionSource}
+          invented={set.invented}
+          disabled={readOnly}
+          onPhotosChange={() => edit({ refresh: true })}
+          onOverride={(conditionScore) =>
+            edit(conditionScore === null ? { resetFacts: ['conditionScore'] } : { facts: { conditionScore } })
+          }
+        />
+      </Section>
+      {subject.history.length > 0 && (
+        <Section title="History">
+          {subject.history.map((event) => (
+            <Row
+              key={event.listingKey}
+              {...eventText(event)}
+              onPress={() => onOpenListing(event.listingKey)}
+            />
+          ))}
+        </Section>
+      )}
+      {isEditing && <FactsDialog subject={subject} save={save} onClose={() => setEditing(false)} />}
+    </>
+  );
+}

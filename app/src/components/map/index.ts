@@ -1,0 +1,3 @@
+export { HomeMap } from './HomeMap';
+export { HomePin, Pin } from './Pin';
+export type { MapPin, PinKind } from './types';

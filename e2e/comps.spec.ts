@@ -1,0 +1,184 @@
+import { formatMoney } from '@mls/core/format';
+import type { Route } from '@playwright/test';
+import { CompsSheet, dollarsIn } from './pages/comps';
+import { expect, expectAccessible, SOLD_HOME, test as base } from './support';
+
+const test = base.extend<{ comps: CompsSheet }>({
+  comps: async ({ page, agent }, use) => {
+    const id = await agent.converse(`Pull comps for ${SOLD_HOME}`);
+    await agent.open(page, `/app/chat?conversationId=${id}`);
+    const comps = new CompsSheet(page);
+    await comps.open();
+    await use(comps);
+  },
+});
+
+const spanOf = ({ suggestedLow, suggestedHigh }) =>
+  `${formatMoney(suggestedLow)} – ${formatMoney(suggestedHigh)}`;
+
+test('“Pull comps” and an address give at most ten scored comps and a range', async ({
+  page,
+  chat,
+  agent,
+}) => {
+  await agent.open(page);
+  await chat.button('Pull comps').click();
+  await expect(chat.composer).toBeFocused();
+  await page.keyboard.type(SOLD_HOME);
+  await chat.answerTo(() => chat.button('Send').click());
+
+  await expect(chat.cards.getByTestId('range')).toHaveText(/^\$[\d,]+ – \$[\d,]+$/);
+  const scores = (await chat.cards.getByTestId('score').allTextContents()).map(Number);
+  expect(scores.length).toBeGreaterThan(0);
+  expect(scores.length).toBeLessThanOrEqual(10);
+  expect(scores.every((score) => score >= 0 && score <= 100)).toBe(true);
+  await expect(chat.cards).toContainText(/appraisal/);
+  await expectAccessible(page);
+});
+
+test('excluding the highest comp lowers the range or leaves it, and outlasts a restart', async ({
+  page,
+  comps,
+}) => {
+  const before = dollarsIn(await comps.range.innerText());
+  const included = comps.comps.filter({ has: page.getByRole('checkbox', { checked: true }) });
+  const prices = (await included.getByTestId('adjusted').allTextContents()).flatMap(dollarsIn);
+  const highest = comps.comps
+    .filter({ hasText: `${formatMoney(Math.max(...prices))} adjusted` })
+    .getByRole('checkbox');
+
+  const saved = await comps.savedAfter(() => highest.click());
+  expect(saved.suggestedLow).toBeLessThanOrEqual(before[0]);
+  expect(saved.suggestedHigh).toBeLessThanOrEqual(before[1]);
+  await expect(comps.range).toHaveText(spanOf(saved));
+
+  await page.reload();
+  await comps.open();
+  await expect(highest).not.toBeChecked();
+  await expect(comps.range).toHaveText(spanOf(saved));
+});
+
+test('a toggle shows at once, holds the export, and goes back if it cannot be saved', async ({
+  page,
+  comps,
+}) => {
+  const range = await comps.range.innerText();
+  const first = comps.comps.first().getByRole('checkbox');
+  const held = new Promise<Route>((resolve) =>
+    page.route('**/comp-sets/*', (route) =>
+      route.request().method() === 'PATCH' ? resolve(route) : route.fallback(),
+    ),
+  );
+  await first.click();
+  await expect(first).not.toBeChecked();
+  await expect(comps.button('Export PDF', comps.sheet)).toBeDisabled();
+
+  await (await held).fulfill({ status: 503, body: '' });
+  await expect(comps.sheet.getByRole('alert')).toContainText(/Not saved: .* is still included/);
+  await expect(first).toBeChecked();
+  await expect(comps.range).toHaveText(range);
+
+  await page.unrouteAll();
+  await comps.savedAfter(() => comps.button('Retry').click());
+  await expect(first).not.toBeChecked();
+  await expect(comps.button('Export PDF', comps.sheet)).toBeEnabled();
+});
+
+test('a comp explains its score, and opens its listing', async ({ page, comps }) => {
+  await comps.comps.first().getByRole('button').click();
+  await expect(comps.sheet.getByRole('group', { name: 'Points off 100' })).toContainText(
+    /Size.*Distance.*Score/,
+  );
+  await expectAccessible(page);
+  await comps.button('Open listing').click();
+  await expect(comps.sheet).toBeHidden();
+  await expect(comps.heading('The home')).toBeVisible();
+});
+
+test('the comps follow the subject’s facts, which can be put back', async ({ page, comps }) => {
+  const range = await comps.range.innerText();
+  await comps.show('Subject');
+  await comps.button('Edit facts').click();
+  await comps.field('Living area, sq ft').fill('2,5');
+  await comps.button('Save').click();
+  await expect(comps.text('Enter a number.')).toBeVisible();
+  await expectAccessible(page);
+
+  await comps.field('Living area, sq ft').fill('3,150');
+  const saved = await comps.savedAfter(() => comps.button('Save').click());
+  expect(saved.subject).toMatchObject({ livingSqft: 3150, edited: ['livingSqft'] });
+  await expect(comps.range).toHaveText(spanOf(saved));
+  await comps.button('Go back to the MLS facts').click();
+  await expect(comps.range).toHaveText(range);
+});
+
+test('a sale is added by its MLS number, and an active listing is refused', async ({ comps, agent }) => {
+  const numberOf = async (status) =>
+    (await agent.call('GET', `/my-listings?status=${status}`)).items.at(-1).mlsNumber;
+  await comps.button('Add a sale').click();
+  await comps.field('MLS number').fill(await numberOf('active'));
+  await comps.button('Add').click();
+  await expect(comps.text(/is active, not a closed sale/)).toBeVisible();
+  await comps.field('MLS number').fill(await numberOf('closed'));
+  await comps.button('Add').click();
+  await expect(comps.comps.filter({ hasText: 'Added by you' })).toHaveCount(1);
+});
+
+test('an adjustment moves the estimate alone, and the agent sets their own price', async ({
+  page,
+  comps,
+}) => {
+  await comps.show('Price');
+  // A demo that has just started may still be fitting its rates.
+  await expect(async () => {
+    if (await comps.button('Check').isVisible()) await comps.button('Check').click({ timeout: 1000 });
+    await expect(comps.estimate).toBeVisible({ timeout: 1000 });
+  }).toPass();
+  const range = await comps.range.innerText();
+  const [estimate] = dollarsIn(await comps.estimate.innerText());
+
+  await comps.button('Add an adjustment').click();
+  await page.getByRole('tab', { name: 'Subtract' }).click();
+  await comps.field('Amount in dollars').fill('12,000');
+  await comps.field('What it is for').fill('Worn roof');
+  await comps.button('Save').click();
+  await expect(comps.estimate).toHaveText(formatMoney(estimate - 12_000));
+  await expect(comps.range).toHaveText(range);
+
+  await comps.row('Set a price').click();
+  await comps.saveInDialog('$2,499,000');
+  await expect(comps.row('$2,499,000')).toContainText('over the suggested range');
+  await expectAccessible(page);
+});
+
+test('the pin moves to where the map is tapped', async ({ page, comps }) => {
+  await comps.show('Nearby');
+  await expectAccessible(page);
+  const moveTo = async (position) => {
+    await comps.button('Move the pin').click();
+    await comps.sheet.getByRole('img', { name: /^Map/ }).click({ position });
+    return (await comps.savedAfter(() => comps.button('Save pin').click())).subject;
+  };
+  const moved = await moveTo({ x: 260, y: 80 });
+  const { subject } = await comps.savedAfter(() => comps.button('Put it back').click());
+  expect(moved.placement).toBe('agent');
+  expect(moved.lat).toBeGreaterThan(subject.lat);
+  expect(moved.lng).toBeGreaterThan(subject.lng);
+});
+
+test('offline, the sheet can be read but not changed', async ({ context, comps }) => {
+  await context.setOffline(true);
+  await expect(comps.sheet).toContainText('the comps can’t be changed');
+  await expect(comps.comps.first().getByRole('checkbox')).toBeDisabled();
+});
+
+test('a home that was never listed is asked about, then priced', async ({ page, chat, agent }) => {
+  await agent.open(
+    page,
+    `/app/chat?conversationId=${await agent.converse('Pull comps for 572 Larkspur Ln, Alder Falls')}`,
+  );
+  await expect(chat.reply.getByRole('group', { name: 'Choose an address' })).toContainText(SOLD_HOME);
+  await chat.ask('house, 1,900 sq ft, 3/2');
+  await expect(chat.cards).toContainText('572 Larkspur Ln');
+  await expect(chat.reply).toContainText('place is approximate');
+});
