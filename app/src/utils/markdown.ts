@@ -1,3 +1,5 @@
+import type { AddressCandidate } from '@mls/core/contracts';
+import { escapeMarkdown } from '@mls/core/format';
 import { MarkdownIt } from '@ronradtke/react-native-markdown-display';
 
 /** A reply may quote a listing's remarks, which must not load a picture or link anywhere. */
@@ -24,4 +26,13 @@ export function plainText(reply: string) {
     return hidden && type === 'paragraph_close' ? '\n' : (BLOCK_ENDS[type] ?? '');
   });
   return pieces.join('').trim();
+}
+
+/** A reply without its numbered list of candidates, for where they are drawn as buttons. */
+export function withoutListed(reply: string, candidates: AddressCandidate[]) {
+  const listed = candidates.map(({ label }, index) => `${index + 1}. ${escapeMarkdown(label)}`);
+  return reply
+    .split('\n')
+    .filter((line) => !listed.includes(line))
+    .join('\n');
 }

@@ -31,3 +31,10 @@ jest.mock('react-native-maps', () => {
 // A chart's timer would otherwise fire after its test has ended.
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
+
+// The swipeable row logs the first for every row, but only under Jest. The stack navigator logs the second on import.
+const LIBRARY_NOISE = /callbacks in the gesture are worklets|InteractionManager has been deprecated/;
+for (const level of ['error', 'warn']) {
+  const log = console[level];
+  console[level] = (...parts) => LIBRARY_NOISE.test(parts[0]) || log(...parts);
+}

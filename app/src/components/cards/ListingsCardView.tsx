@@ -8,11 +8,9 @@ import { cardAddress } from '@/navigation/routes';
 import { CardFrame } from './CardFrame';
 import type { CardProps } from './types';
 
-const SHOWN = 5;
-
 export function ListingsCardView({ card, message }: CardProps<ListingsCard>) {
   const navigation = useNavigation();
-  const shown = card.data.listings.slice(0, SHOWN);
+  const shown = card.data.listings;
   const { total, queryParams: query } = card;
   const count = query.kind === 'search' ? Math.min(total, query.limit ?? total) : total;
   return (

@@ -8,6 +8,7 @@ import { useOnline } from '@/stores/connectionStore';
 import { useReplyStore } from '@/stores/replyStore';
 import { useThreadStore } from '@/stores/threadStore';
 import { space } from '@/theme';
+import { withoutListed } from '@/utils/markdown';
 import { CopyButton } from './CopyButton';
 import { ReadAs } from './ReadAs';
 import { ReplyText } from './ReplyText';
@@ -31,7 +32,7 @@ export const Reply = memo(function Reply({ message, latest }: Props) {
   return (
     <Stack testID={latest ? 'latest reply' : 'reply'} gap="md" style={styles.reply}>
       {readAs.length > 0 && <ReadAs key={`read as ${id}`} criteria={readAs} />}
-      {text !== '' && <ReplyText text={text} />}
+      {text !== '' && <ReplyText text={latest ? withoutListed(text, candidates) : text} />}
       {cards.map((card, index) => (
         <CardView
           key={`${id} ${index}`}
