@@ -7,13 +7,23 @@ const { answers, listing } = server;
 
 const chatOf = (type: string) => ({ conversationId: answers[type].conversationId });
 
+/** Opens a saved answer, and presses the first button with each of these names in turn. */
+async function pressFrom(type: string, ...names: (string | RegExp)[]) {
+  await openApp('Chat', chatOf(type));
+  for (const name of names) await press(name);
+}
+
 /** How to reach each screen, and words that it must then show. */
 const VISITS = {
   SignIn: [() => openApp('SignIn', {}, null), 'Email me a code'],
   Verification: [() => openApp('Verification', {}, 'unverified'), 'Verify membership'],
   Home: [() => openApp('Home'), 'Top agents in Alder Falls'],
   Chat: [() => openApp('Chat'), 'Office research'],
-  Matches: [() => openApp('Chat', chatOf('listings')).then(() => press(/See all/)), 'All matches'],
+  Matches: [() => pressFrom('listings', /See all/), 'All matches'],
+  Market: [() => pressFrom('stats', /^Open|^Full|^Explore/), 'See all sales'],
+  MarketListings: [() => pressFrom('stats', /^Open|^Full|^Explore/, 'See all sales'), 'Behind the figure'],
+  PdfPreview: [() => pressFrom('comps', 'Export PDF'), 'Pricing report'],
+  ReportOptions: [() => pressFrom('comps', 'Export PDF', 'Personalize'), /Prepared for|Client/],
   Listing: [() => openApp('Listing', { listingKey: listing.listingKey }), listing.remarks],
   MyListings: [() => openApp('MyListings'), new RegExp(`^${listing.address}`)],
   Folders: [() => openApp('Folders'), 'Buyers'],
@@ -29,9 +39,15 @@ test.each(Object.entries(VISITS))('%s renders', async (_name, [visit, words]) =>
   expect(screen.getAllByText(words)[0]).toBeOnTheScreen();
 });
 
-test.each(Object.keys(answers))('a %s card renders in its thread', async (type) => {
+test.each(Object.keys(answers))('the %s card renders in its thread', async (type) => {
   await openApp('Chat', chatOf(type));
   expect(screen.getByTestId('card')).toHaveTextContent(/Invented demo data as of/);
+});
+
+test.each(['Comps', 'Subject', 'Nearby', 'Price'])('the comps sheet renders its %s tab', async (name) => {
+  await pressFrom('comps', 'Review comps');
+  await press(name, 'tab');
+  expect(screen.getByRole('tab', { name, selected: true })).toBeOnTheScreen();
 });
 
 test('the menu leads to a screen', async () => {

@@ -1,11 +1,13 @@
 import type { Listing } from '@mls/core/contracts';
 import { formatAddress, formatSize, formatStreet } from '@mls/core/format';
+import { pointOf } from '@mls/core/geo';
 import { useQuery } from '@tanstack/react-query';
 import { getListing } from '@/api/listings';
 import { Facts } from '@/components/listings/Facts';
 import { Gallery } from '@/components/listings/Gallery';
 import { ListingActions } from '@/components/listings/ListingActions';
 import { StatusTag } from '@/components/listings/StatusTag';
+import { HomeMap } from '@/components/map';
 import { ListingConditionPanel } from '@/components/photos';
 import { DataDate } from '@/components/shell/DataDate';
 import { StatusBanner } from '@/components/shell/StatusBanner';
@@ -39,6 +41,7 @@ export function ListingScreen({ route }: ScreenProps<'Listing'>) {
 }
 
 function Details({ listing }: { listing: Listing }) {
+  const point = pointOf(listing);
   return (
     <>
       <Gallery urls={listing.photoUrls} />
@@ -68,6 +71,18 @@ function Details({ listing }: { listing: Listing }) {
       <Section title="The listing">
         <Facts facts={saleFacts(listing)} />
       </Section>
+      {point && (
+        <Section title="Location">
+          <Stack gap="sm">
+            <HomeMap label={`Map of ${formatStreet(listing)}`} center={point} home={point} />
+            {listing.approximateLocation && (
+              <Text variant="caption" tone="secondary">
+                The MLS gave no coordinates, so the pin is placed from the street.
+              </Text>
+            )}
+          </Stack>
+        </Section>
+      )}
       <Section title="Condition">
         <ListingConditionPanel listingKey={listing.listingKey} />
       </Section>

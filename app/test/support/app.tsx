@@ -34,14 +34,12 @@ export async function openApp(
   await settle();
 }
 
-export async function press(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
+export async function press(name: string | RegExp, role = 'button') {
+  fireEvent.press(screen.getAllByRole(role, { name })[0]);
   await settle();
 }
 
 afterEach(async () => {
-  screen.unmount?.();
-  endSession();
-  await jest.advanceTimersByTimeAsync(0);
+  await settle(endSession);
   Object.assign(server, { overrides: {}, streams: [] });
 });
