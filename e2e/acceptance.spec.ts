@@ -23,7 +23,11 @@ async function listingsOf(card: Locator) {
 
 const totalOf = async (card: Locator) => Number.parseInt(await card.getByRole('heading').innerText());
 
-test('1. New account, unverified → open app → only Verification screen is reachable', async ({ page, app, account }) => {
+test('1. New account, unverified → open app → only Verification screen is reachable', async ({
+  page,
+  app,
+  account,
+}) => {
   for (const path of ['/', '/app/home', '/app/chat', '/app/my-listings', '/app/settings']) {
     await account.open(page, path);
     await expect(app.heading('MLS verification')).toBeVisible();
@@ -31,19 +35,35 @@ test('1. New account, unverified → open app → only Verification screen is re
   }
 });
 
-test('2. Verification pending, then set to verified by stand-in → reopen → Home shows empty state with six quick actions', async ({ page, home, account }) => {
+test('2. Verification pending, then set to verified by stand-in → reopen → Home shows empty state with six quick actions', async ({
+  page,
+  home,
+  account,
+}) => {
   await account.setStatus('pending');
   await account.open(page);
   await expect(home.text('Pending')).toBeVisible();
   await account.setStatus('verified');
   await page.reload();
   await expect(home.heading('No conversations yet')).toBeVisible();
-  await expect(home.quickActions).toContainText(['Search listings', 'Pull comps', 'Market stats', 'My listings', 'Agent research', 'Office research']);
+  await expect(home.quickActions).toContainText([
+    'Search listings',
+    'Pull comps',
+    'Market stats',
+    'My listings',
+    'Agent research',
+    'Office research',
+  ]);
   await expect(home.quickActions).toHaveCount(6);
   await expectAccessible(page);
 });
 
-test('3. Verified, empty Home → tap "Pull comps", enter an address → reply shows comp card with ≤10 comps, each scored 0–100, and a price range', async ({ page, home, chat, agent }) => {
+test('3. Verified, empty Home → tap "Pull comps", enter an address → reply shows comp card with ≤10 comps, each scored 0–100, and a price range', async ({
+  page,
+  home,
+  chat,
+  agent,
+}) => {
   await agent.open(page);
   await home.button('Pull comps').click();
   await expect(chat.composer).toBeFocused();
@@ -57,7 +77,10 @@ test('3. Verified, empty Home → tap "Pull comps", enter an address → reply s
   for (const score of scores) expect(score).toMatch(/^(100|\d\d?)$/);
 });
 
-test('4. Comps sheet open → exclude the highest comp → suggested range recomputes lower or equal', async ({ page, agent }) => {
+test('4. Comps sheet open → exclude the highest comp → suggested range recomputes lower or equal', async ({
+  page,
+  agent,
+}) => {
   await agent.open(page, chatPath(await agent.converse(COMPS)));
   const sheet = new CompsSheet(page);
   await sheet.open();
@@ -65,14 +88,25 @@ test('4. Comps sheet open → exclude the highest comp → suggested range recom
   const included = sheet.comps.filter({ has: page.getByRole('checkbox', { checked: true }) });
   const prices = (await included.getByTestId('adjusted').allTextContents()).flatMap(dollarsIn);
 
-  const saved = await sheet.savedAfter(() => included.nth(prices.indexOf(Math.max(...prices))).getByRole('checkbox').click());
+  const saved = await sheet.savedAfter(() =>
+    included
+      .nth(prices.indexOf(Math.max(...prices)))
+      .getByRole('checkbox')
+      .click(),
+  );
   await expect(included).toHaveCount(prices.length - 1);
-  await expect(sheet.range).toHaveText(`${formatMoney(saved.suggestedLow)} – ${formatMoney(saved.suggestedHigh)}`);
+  await expect(sheet.range).toHaveText(
+    `${formatMoney(saved.suggestedLow)} – ${formatMoney(saved.suggestedHigh)}`,
+  );
   expect(saved.suggestedLow).toBeLessThanOrEqual(before[0]);
   expect(saved.suggestedHigh).toBeLessThanOrEqual(before[1]);
 });
 
-test('5. Chat → "3-bed homes under 500,000 with a pool" → listing cards all have ≥3 beds and price <500,000', async ({ page, chat, agent }) => {
+test('5. Chat → "3-bed homes under 500,000 with a pool" → listing cards all have ≥3 beds and price <500,000', async ({
+  page,
+  chat,
+  agent,
+}) => {
   await agent.open(page, '/app/chat');
   await chat.ask(SEARCH);
   for (const { beds, price } of await listingsOf(chat.cards)) {
@@ -81,7 +115,11 @@ test('5. Chat → "3-bed homes under 500,000 with a pool" → listing cards all 
   }
 });
 
-test('6. Follow-up "only the ones built after 2010" → results narrow without restating the earlier criteria', async ({ page, chat, agent }) => {
+test('6. Follow-up "only the ones built after 2010" → results narrow without restating the earlier criteria', async ({
+  page,
+  chat,
+  agent,
+}) => {
   await agent.open(page, '/app/chat');
   await chat.ask(SEARCH);
   const before = await totalOf(chat.cards);
@@ -96,7 +134,11 @@ test('6. Follow-up "only the ones built after 2010" → results narrow without r
   }
 });
 
-test('7. Comps reply with brokerage name set → Export PDF → PDF footer shows brokerage name, fair housing logo, MLS disclaimer', async ({ page, chat, agent }) => {
+test('7. Comps reply with brokerage name set → Export PDF → PDF footer shows brokerage name, fair housing logo, MLS disclaimer', async ({
+  page,
+  chat,
+  agent,
+}) => {
   await agent.call('PATCH', '/me', { brokerageName: 'Núñez & Daughters' });
   await agent.open(page, chatPath(await agent.converse(COMPS)));
   await chat.button('Export PDF').click();
@@ -107,14 +149,18 @@ test('7. Comps reply with brokerage name set → Export PDF → PDF footer shows
   await chat.button('Download').click();
   const { pages } = await readPdf(await readFile(await (await download).path()));
   expect(pages.length).toBeGreaterThan(0);
-  for (const text of pages) {
+  for (const { text } of pages) {
     expect(text).toContain('Núñez & Daughters');
     expect(text).toMatch(/EQUAL HOUSING\s*OPPORTUNITY/);
-    expect(text).toMatch(/DISCLAIMER/);
+    expect(text).toContain('deemed reliable but not guaranteed');
   }
 });
 
-test('8. Brokerage name empty → Export PDF → prompt to fill Settings; no file created', async ({ page, chat, agent }) => {
+test('8. Brokerage name empty → Export PDF → prompt to fill Settings; no file created', async ({
+  page,
+  chat,
+  agent,
+}) => {
   const exports: string[] = [];
   page.on('request', (request) => request.url().includes('/exports') && exports.push(request.url()));
   await agent.open(page, chatPath(await agent.converse(COMPS)));
@@ -125,7 +171,11 @@ test('8. Brokerage name empty → Export PDF → prompt to fill Settings; no fil
   expect(exports).toEqual([]);
 });
 
-test('9. Create folder "Buyers", move conversation → the "Buyers" chip lists it; delete folder → conversation appears under Unfiled', async ({ page, home, agent }) => {
+test('9. Create folder "Buyers", move conversation → the "Buyers" chip lists it; delete folder → conversation appears under Unfiled', async ({
+  page,
+  home,
+  agent,
+}) => {
   await agent.converse(SEARCH);
   await agent.converse('Answer briefly');
   await agent.open(page);
@@ -148,7 +198,13 @@ test('9. Create folder "Buyers", move conversation → the "Buyers" chip lists i
   await expect(home.conversation(SEARCH)).toBeVisible();
 });
 
-test('10. Airplane mode → open saved chat → messages visible, send disabled with offline banner', async ({ page, context, home, chat, agent }) => {
+test('10. Airplane mode → open saved chat → messages visible, send disabled with offline banner', async ({
+  page,
+  context,
+  home,
+  chat,
+  agent,
+}) => {
   await agent.converse(SEARCH);
   await agent.open(page);
   await home.conversation(SEARCH).click();
@@ -169,7 +225,11 @@ test('10. Airplane mode → open saved chat → messages visible, send disabled 
   await expect(chat.button('Send')).toBeEnabled();
 });
 
-test("11. My listings → Pending tab → only the agent's pending listings appear", async ({ page, app, agent }) => {
+test("11. My listings → Pending tab → only the agent's pending listings appear", async ({
+  page,
+  app,
+  agent,
+}) => {
   const { memberId } = await agent.call('GET', '/me');
   const query = { kind: 'search', criteria: { status: ['pending'], agent: [memberId] } };
   const { items } = await agent.call('POST', '/listings/search', { query });
@@ -178,11 +238,16 @@ test("11. My listings → Pending tab → only the agent's pending listings appe
   await agent.open(page);
   await app.goTo('My listings');
   await page.getByRole('tab', { name: 'Pending' }).click();
-  for (const { address } of items) await expect(app.listings.filter({ hasText: address })).toContainText('Pending');
+  for (const { address } of items)
+    await expect(app.listings.filter({ hasText: address })).toContainText('Pending');
   await expect(app.listings).toHaveCount(items.length);
 });
 
-test('12. Query not matching anything → assistant states no results; no cards shown', async ({ page, chat, agent }) => {
+test('12. Query not matching anything → assistant states no results; no cards shown', async ({
+  page,
+  chat,
+  agent,
+}) => {
   await agent.open(page, '/app/chat');
   await chat.ask('9-bed homes under 50,000 with a pool');
   await expect(chat.reply).toContainText(/no (match|result)|nothing match/i);
