@@ -1,0 +1,41 @@
+import sharp from 'sharp';
+import { expect } from 'vitest';
+import type { Client } from './client';
+import { aListing, aSale } from './listings';
+
+/** A home to price, and three sales to price it from. */
+export const smallMarket = () => ({
+  listings: [
+    aListing({ listingKey: 'subject', address: '7 Heron Ct' }),
+    ...[480_000, 490_000, 500_000].map((closePrice) => aSale({ closePrice })),
+  ],
+});
+
+export async function aPhotoForm() {
+  const jpeg = await sharp({ create: { width: 320, height: 240, channels: 3, background: 'tan' } })
+    .jpeg()
+    .toBuffer();
+  const form = new FormData();
+  form.append('file', new Blob([jpeg], { type: 'image/jpeg' }), 'photo.jpg');
+  return form;
+}
+
+export async function whenReady(agent: Client, exportId: string) {
+  const read = async () => (await agent.get(`/exports/${exportId}`)).body;
+  await expect.poll(async () => (await read()).status, { timeout: 100_000, interval: 200 }).toBe('ready');
+  return read();
+}
+
+/** Gives an agent of `smallMarket` one of everything that a user can store. */
+export async function giveBelongings(agent: Client) {
+  await agent.patch('/me', { brokerageName: 'Núñez & Sons' });
+  await agent.put('/me/logo', await aPhotoForm());
+  const folder = (await agent.post('/folders', { name: "Sellers' \\ list" })).body;
+  const { conversationId, messageId, cards } = await agent.ask('Pull comps for 7 Heron Ct');
+  await agent.patch(`/conversations/${conversationId}`, { folderId: folder.id });
+  const { compSet } = cards[0].data;
+  const photosPath = `/conversations/${conversationId}/subjects/${compSet.subjectKey}/photos`;
+  const [photo] = (await agent.post(photosPath, await aPhotoForm())).body.photos;
+  const report = await whenReady(agent, (await agent.post('/exports', { messageId, kind: 'comps' })).body.id);
+  return { folderId: folder.id, conversationId, messageId, compSet, photo, report };
+}

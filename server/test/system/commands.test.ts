@@ -1,0 +1,40 @@
+import { expect, test } from 'vitest';
+import { runCli } from '../support/cli';
+import { scratchFolder } from '../support/storage';
+
+test('a bad setting stops the start with its name and the cause', async () => {
+  expect(await runCli({ PORT: '-1' }, 'serve')).toMatchObject({
+    code: 1,
+    stderr: 'Bad setting PORT: must be a whole number from 0 to 65535\n',
+  });
+});
+
+test('a database that cannot be reached is named, without its password', async () => {
+  const DATABASE_URL = `postgres://me:secret@/none?host=${await scratchFolder()}`;
+  const { code, stderr } = await runCli({ DATABASE_URL }, 'serve');
+  expect([code, stderr]).toEqual([
+    1,
+    expect.stringMatching(/^Cannot open the database in DATABASE_URL: connect ENOENT/),
+  ]);
+  expect(stderr).not.toContain('secret');
+});
+
+test('every command describes itself under --help', async () => {
+  const commandsIn = (help) =>
+    [...(help.split('Commands:\n')[1] ?? '').matchAll(/^ {2}(?!help)([a-z-]+).*? {2,}(\S)/gm)].map(
+      ([, name]) => name,
+    );
+  async function helped(...path) {
+    const { code, stdout } = await runCli({}, ...path, '--help');
+    expect([code, stdout]).toEqual([
+      0,
+      expect.stringMatching(new RegExp(`^Usage: ${['mls-assistant', ...path].join(' ')} .*\n\n\\w`)),
+    ]);
+    const below = [];
+    for (const name of commandsIn(stdout)) below.push(...(await helped(...path, name)));
+    return [path.join(' '), ...below];
+  }
+  expect(await helped()).toEqual(
+    expect.arrayContaining(['serve', 'mls import', 'user token', 'photos score', 'price']),
+  );
+});
