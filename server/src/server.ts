@@ -20,6 +20,8 @@ const JOBS: Job[] = [
   exportJob,
 ];
 
+const IDLE_SWEEP_MS = 100;
+
 /** Listens and works the job queue. `stop` lets requests and replies under way finish. */
 export async function startServer(services: Services, extras?: Extras) {
   const { HOST, PORT } = services.settings;
@@ -30,5 +32,10 @@ export async function startServer(services: Services, extras?: Extras) {
     throw new AppError('conflict', `Cannot listen on HOST ${HOST} and PORT ${PORT}: ${codeOf(error)}`);
   });
   http.server.once('close', keepLedgersCurrent(services));
-  return { url, stop: () => http.close() };
+  async function stop() {
+    // A connection that is busy now would otherwise be kept alive, and waited for, after its reply.
+    const sweep = setInterval(() => http.server.closeIdleConnections(), IDLE_SWEEP_MS);
+    await http.close().finally(() => clearInterval(sweep));
+  }
+  return { url, stop };
 }

@@ -1,5 +1,8 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import pRetry from 'p-retry';
 import type pg from 'pg';
 import PgBoss from 'pg-boss';
+import { codeOf } from './errors';
 import type { Log } from './log';
 import type { Services } from './services';
 
@@ -15,15 +18,18 @@ export interface Job<Data extends object = object> {
 }
 
 const RETRIES = { retryLimit: 3, retryDelay: 2, retryBackoff: true };
-const POLL_SECONDS = 2;
+const POLL_MS = 2000;
 const CRASH_CHECK_SECONDS = 15;
 const DRAIN_MS = 10_000;
+const DEADLOCK = '40P01';
 
 /** The queue, which lives in the database. Commands send jobs, and servers also work them. */
 export class Jobs {
   private readonly boss: PgBoss;
-  private readonly queues = new Map<string, Promise<void>>();
-  private readonly workerIds = new Map<string, string>();
+  private readonly openQueues = new Set<string>();
+  /** Aborting one has that job's worker look now rather than at its next poll. */
+  private readonly naps = new Map<string, AbortController>();
+  private readonly workers: Promise<void>[] = [];
   private readonly stopping = new AbortController();
   private started: Promise<unknown> | undefined;
 
@@ -42,51 +48,64 @@ export class Jobs {
   async send<Data extends object>(job: Job<Data>, data: Data, { priority = 0 } = {}) {
     await this.openQueue(job);
     await this.boss.send(job.name, data, { singletonKey: JSON.stringify(data), priority });
-    this.wake(job);
+    this.naps.get(job.name)?.abort();
   }
 
   async work(jobs: Job[], services: Services) {
     for (const job of jobs) {
       await this.openQueue(job);
       if (job.cron) await this.boss.schedule(job.name, job.cron);
-      const options = { pollingIntervalSeconds: POLL_SECONDS };
-      const id = await this.boss.work<object>(job.name, options, async (batch) => {
-        for (const { data } of batch) await this.run(job, data, services);
-      });
-      this.workerIds.set(job.name, id);
     }
+    this.workers.push(...jobs.map((job) => this.keepWorking(job, services)));
   }
 
+  /** Gives the runs under way a few seconds to finish. */
   async stop() {
     this.stopping.abort();
-    if (this.started) await this.boss.stop({ timeout: DRAIN_MS, close: false });
+    for (const nap of this.naps.values()) nap.abort();
+    await Promise.race([Promise.all(this.workers), sleep(DRAIN_MS, null, { ref: false })]);
+    if (this.started) await this.boss.stop({ close: false });
   }
 
-  private async run(job: Job, data: object | null, services: Services) {
-    try {
-      await job.run(data ?? {}, services, this.stopping.signal);
-    } catch (error) {
-      if (!this.stopping.signal.aborted) services.log.error({ err: error, job: job.name }, 'a job failed');
-      // The queue stores what is thrown, and the cause may quote users' text.
-      throw new Error('See the log');
-    } finally {
-      this.wake(job);
+  /** pg-boss's own workers do not wait for a run's result to be saved, so a database outage would end the process. */
+  private async keepWorking(job: Job, services: Services) {
+    while (!this.stopping.signal.aborted) {
+      const nap = new AbortController();
+      this.naps.set(job.name, nap);
+      const ranOne = await this.runNext(job, services).catch((error: unknown) => {
+        services.log.warn({ err: error, job: job.name }, 'the job queue failed');
+      });
+      if (!ranOne) await sleep(POLL_MS, null, { signal: nap.signal }).catch(() => undefined);
     }
   }
 
-  /** Has this server look for the job now rather than at its next poll. */
-  private wake({ name }: Job) {
-    const id = this.workerIds.get(name);
-    if (id && !this.stopping.signal.aborted) this.boss.notifyWorker(id);
+  private async runNext(job: Job, services: Services) {
+    const [next] = await this.boss.fetch<object | null>(job.name);
+    if (!next) return false;
+    const { signal } = this.stopping;
+    try {
+      await job.run(next.data ?? {}, services, signal);
+      await this.boss.deleteJob(job.name, next.id);
+    } catch (error) {
+      if (!signal.aborted) services.log.error({ err: error, job: job.name }, 'a job failed');
+      await this.boss.fail(job.name, next.id);
+    }
+    return true;
   }
 
-  private openQueue({ name, timeoutSeconds }: Job) {
-    const opened =
-      this.queues.get(name) ??
-      (this.started ??= this.boss.start()).then(() =>
+  private async openQueue({ name, timeoutSeconds }: Job) {
+    if (this.openQueues.has(name)) return;
+    await (this.started ??= this.boss.start());
+    // Servers that create queues at the same moment can deadlock.
+    await pRetry(
+      () =>
         this.boss.createQueue(name, { name, policy: 'short', expireInSeconds: timeoutSeconds, ...RETRIES }),
-      );
-    this.queues.set(name, opened);
-    return opened;
+      {
+        minTimeout: 50,
+        randomize: true,
+        shouldRetry: (error) => codeOf(error) === DEADLOCK,
+      },
+    );
+    this.openQueues.add(name);
   }
 }

@@ -45,5 +45,5 @@ export function spawnCli(env: Record<string, string>, ...args: string[]) {
 /** Starts `serve` as a process and waits for its address. */
 export async function spawnServer(env: Record<string, string>) {
   const server = spawnCli({ ...env, PORT: '0' }, 'serve');
-  return { ...server, url: await server.prints(/http:\/\/\S+(?=\n)/) };
+  return { ...server, url: await server.prints(/(?<=is at )\S+(?=\n)/) };
 }
