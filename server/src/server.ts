@@ -2,7 +2,7 @@ import { buildApp, type Extras } from './app';
 import { refitJob, requestRefit } from './estimates';
 import { syncFeedsJob } from './feeds/reso/job';
 import { housekeepingJob, vacuumJob } from './housekeeping';
-import { keepLedgersCurrent } from './market';
+import { keepDerivedDataCurrent } from './listings/upkeep';
 import { queuePhotosJob, scorePhotosJob } from './photos/jobs';
 import { AppError, codeOf } from './platform/errors';
 import type { Job } from './platform/jobs';
@@ -31,7 +31,8 @@ export async function startServer(services: Services, extras?: Extras) {
   const url = await http.listen({ host: HOST, port: PORT }).catch((error: unknown) => {
     throw new AppError('conflict', `Cannot listen on HOST ${HOST} and PORT ${PORT}: ${codeOf(error)}`);
   });
-  http.server.once('close', keepLedgersCurrent(services));
+  http.server.once('close', keepDerivedDataCurrent(services));
+
   async function stop() {
     // A connection that is busy now would otherwise be kept alive, and waited for, after its reply.
     const sweep = setInterval(() => http.server.closeIdleConnections(), IDLE_SWEEP_MS);

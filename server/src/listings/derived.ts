@@ -3,10 +3,12 @@ import type { Mls } from './mls';
 
 const MOST_KEPT = 50;
 
+const derivations: ((mls: Mls) => Promise<unknown>)[] = [];
+
 /** Keeps something that is slow to derive from an MLS's data until that data is next loaded. */
 export function perDataLoad<Value>(derive: (mls: Mls, previous?: Promise<Value>) => Promise<Value>) {
   const kept = new LRUCache<string, { version: string; value: Promise<Value> }>({ max: MOST_KEPT });
-  return (mls: Mls) => {
+  const read = (mls: Mls) => {
     const version = mls.row.dataVersion;
     const entry = kept.get(mls.id);
     if (entry?.version === version) return entry.value;
@@ -15,4 +17,10 @@ export function perDataLoad<Value>(derive: (mls: Mls, previous?: Promise<Value>)
     value.catch(() => kept.delete(mls.id));
     return value;
   };
+  derivations.push(read);
+  return read;
+}
+
+export async function deriveAll(mls: Mls) {
+  for (const derive of derivations) await derive(mls);
 }

@@ -1,4 +1,3 @@
 export { answerProduction } from './production';
 export { marketRoutes } from './routes';
 export { answerStats, marketStats } from './stats';
-export { keepLedgersCurrent } from './upkeep';

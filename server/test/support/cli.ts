@@ -25,6 +25,7 @@ export function spawnCli(env: Record<string, string>, ...args: string[]) {
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (output += chunk));
   return {
+    pid: child.pid,
     output: () => output,
     /** Resolves with the first match of `pattern` in what the process prints. */
     async prints(pattern: RegExp) {

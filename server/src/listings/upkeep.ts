@@ -1,23 +1,23 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { Mls } from '../listings/mls';
-import { mlses } from '../listings/schema';
+import { deriveAll } from './derived';
+import { Mls } from './mls';
+import { mlses } from './schema';
 import type { Services } from '../platform/services';
-import { loadLedger } from './ledger';
 
 const CHECK_EVERY_MS = 3000;
 
 /**
- * Reads each MLS's ledger at start and after each load, before an agent has to wait for it. This is
+ * Fills the `perDataLoad` caches at start and after each load, before an agent has to wait for it. This is
  * no job, since every server holds its own copy. Returns the function that stops it.
  */
-export function keepLedgersCurrent({ db, log }: Services) {
+export function keepDerivedDataCurrent({ db, log }: Services) {
   const loadedVersions = new Map<string, string>();
   const stopping = new AbortController();
 
   async function refresh() {
     for (const row of await db.select().from(mlses)) {
       if (stopping.signal.aborted || loadedVersions.get(row.id) === row.dataVersion) continue;
-      await loadLedger(new Mls(db, row));
+      await deriveAll(new Mls(db, row));
       loadedVersions.set(row.id, row.dataVersion);
     }
   }
@@ -25,7 +25,7 @@ export function keepLedgersCurrent({ db, log }: Services) {
   async function run() {
     while (!stopping.signal.aborted) {
       await refresh().catch((error: unknown) => {
-        if (!stopping.signal.aborted) log.warn({ err: error }, 'could not read the market ahead of time');
+        if (!stopping.signal.aborted) log.warn({ err: error }, 'could not prepare an MLS ahead of time');
       });
       await sleep(CHECK_EVERY_MS, undefined, { ref: false });
     }
