@@ -3,6 +3,8 @@ import type { Clues } from '../readers/clues';
 import type { Cue } from '../readers/cues';
 import type { Wish } from '../readers/wishes';
 import type { Span } from '../text/message';
+import { wordSet } from '../text/phrases';
+import { SMALL_WORDS } from '../text/small-words';
 
 export const says = ({ cues }: Clues, ...any: Cue[]) => any.some((cue) => cues.has(cue));
 
@@ -33,28 +35,25 @@ export const countDetails = ({ wishes, quantities }: Clues) =>
 
 export const namesHomes = (clues: Clues) => says(clues, 'homes') || wanted(clues, 'type').length > 0;
 
-const MY_LISTINGS = /^(listings?|homes|properties|ones?|inventory)$/;
-const MY_CLIENT = /^(buyer|client|seller|investor|people|guy|couple)/;
+const LISTINGS = wordSet('listing listings homes properties ones inventory');
+const CLIENTS = wordSet('buyer buyers client clients seller sellers investor investors people guy couple');
+const MEETINGS = wordSet('appointment appt presentation');
+const LONGEST_DESCRIPTION = 6;
 
-/** "My listings", also with criteria in between: "my pending Lakemont listings". */
+/** "My listings", also with words in between: "my pending Lakemont listings", "my solds". */
 export function isMine(clues: Clues) {
-  const { message, wishes, quantities, streets } = clues;
-  const spans: Span[] = [...wishes, ...quantities, ...streets];
-  const isOwned = (at: number): boolean => {
-    const span = spans.find(({ from }) => from === at);
-    if (!span) return MY_LISTINGS.test(message.word(at));
-    const isStatus = wanted(clues, 'status').some((wish) => wish === span);
-    return isOwned(span.to) || (isStatus && !MY_CLIENT.test(message.word(span.to)));
+  const { message, wishes, homes, streets } = clues;
+  const statuses = wanted(clues, 'status');
+  const isOwned = (from: number) => {
+    for (let at = from; at < from + LONGEST_DESCRIPTION && message.sameClause(from, at); at++) {
+      const isStatus = statuses.some(({ to }) => to === at + 1) && !message.is(at + 1, CLIENTS);
+      if (isStatus || message.is(at, LISTINGS)) return !message.is(at + 1, MEETINGS);
+      const isInName = [...wishes, ...homes, ...streets].some((span) => span.from <= at && at < span.to);
+      if (!isInName && (message.is(at, CLIENTS) || message.is(at, SMALL_WORDS))) break;
+    }
+    return false;
   };
-  const isAfterMy = (at: number) =>
-    isOwned(
-      at +
-        1 +
-        Number(
-          /^(own|current|recent|latest|newest|oldest|last|cheapest|biggest)$/.test(message.word(at + 1)),
-        ),
-    );
-  return says(clues, 'mine') || message.tokens.some(({ word }, at) => word === 'my' && isAfterMy(at));
+  return says(clues, 'mine') || message.tokens.some(({ word }, at) => word === 'my' && isOwned(at + 1));
 }
 
 /** The agent's own words for what was not applied, in the order said. */

@@ -48,7 +48,12 @@ function reviewFocus(clues: Clues, isOwn: boolean): Focus | undefined {
   if (says(clues, 'stalled')) aspects.push('feedback');
   const focus = aspects.length === 1 ? aspects[0] : 'feedback';
   if (says(clues, 'review') && (isOwn || !says(clues, 'comps', 'worth'))) return focus;
-  if (aspects.length === 0 || says(clues, 'comps')) return undefined;
+  if (says(clues, 'comps')) return undefined;
+  // "How is my listing on Elm doing?"
+  if (aspects.length === 0)
+    return says(clues, 'how') && says(clues, 'figures') && (isOwn || clues.homes.length > 0)
+      ? focus
+      : undefined;
   return isOwn || !says(clues, 'buyer', 'worth') ? focus : undefined;
 }
 
@@ -57,10 +62,14 @@ function withoutAddress(clues: Clues, focus: Focus | undefined): Draft | ReplyRe
   const { message, streets, wishes } = clues;
   const [named] = [...streets, ...wishes.filter(({ feature }) => isPlace(feature.field))];
   const home = named && { address: message.quote(named).slice(0, LONGEST_ADDRESS) };
+  const isSellers =
+    says(clues, 'seller') &&
+    says(clues, 'stalled', 'overpriced', 'review') &&
+    !says(clues, 'market', 'middle', 'list', 'production', 'compare');
   const isOwn = isMine(clues)
     ? says(clues, 'review') || !message.includes(SEVERAL)
-    : streets.length > 0 || says(clues, 'seller');
-  if (focus && isOwn && clues.metrics.length === 0)
+    : streets.length > 0 || isSellers;
+  if (focus && isOwn && clues.metrics.length === 0 && !clues.sort)
     return { query: compact({ kind: 'review', focus, home }), unused: [] };
   if (home && streets.length > 0 && says(clues, 'comps', 'worth'))
     return { query: { kind: 'comps', home }, unused: [] };

@@ -76,7 +76,8 @@ function isStray(clues: Clues, isFollowUp: boolean) {
     namesHomes(clues) ||
     wanted(clues, 'status').length > 0 ||
     clues.sort !== undefined ||
-    says(clues, 'wish');
+    says(clues, 'wish') ||
+    (!clues.message.is(0, INQUIRING) && clues.unread.some(({ isOfHomes }) => isOfHomes));
   const opensWithPlace = clues.wishes.some(({ from }) => from === 0);
   return (
     !isSearchLike &&

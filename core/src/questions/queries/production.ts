@@ -1,10 +1,13 @@
 import type { ProductionQuery } from '../../contracts';
+import { wordSet } from '../text/phrases';
 import { applyClues } from './criteria';
 import { compact, omit } from './objects';
 import { criteriaOf, type Draft, periodOf, scopeOf, type Turn } from './draft';
 import { isMine, isWanted, says, valuesIn, wanted } from './evidence';
 
 const MOST_SHOWN = 20;
+
+const COUNTING = wordSet('most by');
 
 type Kind = ProductionQuery['kind'];
 
@@ -43,8 +46,8 @@ function idsOf(turn: Turn, kind: Kind) {
 function rankingOf({ clues }: Turn): ProductionQuery['rankBy'] {
   const isVolume = clues.metrics.includes('closedVolume') || says(clues, 'dollars');
   // "The most condos" counts them.
-  const isMostHomes = [...wanted(clues, 'type'), ...wanted(clues, 'status')].some(
-    ({ from }) => clues.message.word(from - 1) === 'most',
+  const isMostHomes = [...wanted(clues, 'type'), ...wanted(clues, 'status')].some(({ from }) =>
+    clues.message.is(from - 1, COUNTING),
   );
   const isSides = isMostHomes || says(clues, 'sides', 'count') || clues.metrics.includes('closedCount');
   if (!isVolume || !isSides) return isSides ? 'sides' : isVolume ? 'volume' : undefined;

@@ -2,7 +2,7 @@ import { escapeMarkdown, joinWords } from '../../format';
 import type { Clues } from '../readers/clues';
 import { wordSet } from '../text/phrases';
 import type { ReplyReading } from '../types';
-import { countDetails, hasStatus, namesHomes, says } from './evidence';
+import { countDetails, hasStatus, namesHomes, quoteAll, says } from './evidence';
 
 const OFFER =
   'I can search listings, pull comps, give market statistics, review your listings, and research agents and offices.';
@@ -76,5 +76,14 @@ export function smallTalk(clues: Clues): ReplyReading {
     if (says(clues, 'greeting')) return reply('answered', `Hello. ${OFFER}`);
     if (says(clues, 'thanks')) return reply('answered', 'Glad to help.');
   }
-  return reply('unsupported', `I couldn't read that as a question about the MLS. ${OFFER}`);
+  const features = quoteAll(
+    clues,
+    clues.unread.filter(({ isOfHomes }) => isOfHomes),
+  );
+  if (features.length === 0)
+    return reply('unsupported', `I couldn't read that as a question about the MLS. ${OFFER}`);
+  return reply(
+    'unsupported',
+    `The MLS has no field for ${quoted(features)}. To look in the remarks, ask for “listings that mention” the words.`,
+  );
 }

@@ -136,8 +136,8 @@ export function buildStats(turn: Turn): Draft {
     trend: says(clues, 'trend') || clues.rollingMonths ? true : clues.groupBy ? undefined : standing?.trend,
     rollingMonths: clues.rollingMonths ?? standing?.rollingMonths,
   };
-  // A price or a pace is of closed sales, whatever status was named.
-  const isOfSales = /^(median|average|sale|sold)/.test(metric ?? '');
+  // A price is of closed sales, whatever status was named.
+  const isOfSales = /^(medianPrice|average|sale|sold)/.test(metric ?? '');
   return {
     query: compact(query),
     unused: isOfSales && !hasStatus(clues, 'closed') ? wanted(clues, 'status') : [],

@@ -86,7 +86,7 @@ function asksStats(clues: Clues, before: Subject | undefined) {
   const isTallied = says(clues, 'count', 'trend', 'compare') || before === 'stats';
   const isStatistic = (metric: string) =>
     isTallied || (metric !== 'pendingSales' && metric !== 'newListings');
-  if (clues.metrics.some(isStatistic) || clues.groupBy || says(clues, 'middle', 'market', 'share'))
+  if (clues.metrics.some(isStatistic) || clues.groupBy || says(clues, 'middle', 'market', 'survey', 'share'))
     return true;
   if (says(clues, 'count')) return asksCountOfMarket(clues, before);
   if (clues.sort || isMine(clues) || namesMember(clues)) return false;
@@ -95,11 +95,13 @@ function asksStats(clues: Clues, before: Subject | undefined) {
   const isShopping =
     says(clues, 'wish') ||
     (says(clues, 'list') && namesHomes(clues)) ||
-    clues.quantities.some(({ field }) => field === 'price');
+    countDetails(clues) > 1 ||
+    clues.quantities.some(({ field }) => field === 'price' || field === 'dom');
   const measures = clues.measures.filter(isStatistic);
   if (measures.some((measure) => measure !== 'medianPrice' && measure !== 'inventory')) return true;
   if (measures.length > 0) return !isShopping || (says(clues, 'trend', 'mean') && countDetails(clues) < 2);
   if (isShopping || before === 'production') return false;
+  if (says(clues, 'how') && !isForSale(clues)) return true;
   const isDetailed = isForSale(clues) || countDetails(clues) > 1;
   return (
     says(clues, 'trend', 'mean', 'yearOverYear', 'cost') ||

@@ -1,15 +1,17 @@
-import type { Message } from '../text/message';
+import { type Message, spanAt } from '../text/message';
 import { phrases } from '../text/phrases';
 
 /** Turns of speech whose words would otherwise pass for criteria. */
 const IDIOMS = phrases(`
-  open house{,s} | house hunt{,ing} | in house | a lot {of,more,less} | lots of | {thanks,matters} a lot | point of view | to view
+  open house{,s} | house hunt{,ing} | in house | a lot {more,less} | a lot of {money,people,time,room,space,stuff,homes,houses} | lots of | {thanks,matters} a lot | point of view | to view
   | {listing,list} {appointment,appt,presentation}{,s} | new {agent,agents,job,baby,puppy,to town,to the area} | {long,short,back,whole,true} story
   | {buyer,agent,talent} pool | pool of | {car,office} {ride,meeting} | sales meeting | team meeting | {at,in,from} the office | real estate
-  | first time {,home} buyer{,s} | {high,low} priority | sold on {it,the idea} | {1st,2nd} {home,house} | {give me,wait,just} {a,1} {2nd,sec}
+  | first time {,home} buyer{,s} | {high,low} priority | sold on {it,the idea} | {1st,2nd} home | {give me,wait,just} {a,1} {2nd,sec}
   | to land | close to closing | {easy,quick,fast} {1,question} | {1,1 more,1 last} {thing,question} | no {rush,worries,problem,idea,pressure,luck} | in the market for | single {mom,dad,mother,father,guy,woman,man,parent}
   | not sure | {worth,the} {a look,seeing,showing,a shot,trying} | {good,best} deal{,s} | big deal | deal with | if {not,any} | why not
 `);
+
+const BRAND_NEW_LISTING = phrases('brand new {listing,listings,to,on}');
 
 /** What opens a piece of the client's history, up to the end of its clause. */
 const STORY = phrases(`
@@ -45,4 +47,8 @@ export function skipAsides(message: Message, isAboutOneHome: boolean) {
   }
 }
 
-export const skipIdioms = (message: Message) => message.take(IDIOMS);
+export function skipIdioms(message: Message) {
+  message.take(IDIOMS);
+  // "Brand new listings" are new, but not new construction.
+  message.claim(...message.find(BRAND_NEW_LISTING).map(({ from }) => spanAt(from)));
+}

@@ -7,7 +7,7 @@ import { skipAsides, skipIdioms } from './asides';
 import { type Cue, findCues } from './cues';
 import {
   type FeatureMention,
-  readAgeRestriction,
+  readNumberedFeatures,
   readFeatures,
   readLiteralRemarks,
   takeLookalikes,
@@ -82,9 +82,18 @@ const ROLLING = table([
 ]);
 const SORTING = phrases('sort{,ed} | order{,ed}');
 /** Cues whose words would otherwise be read as a period or a number. */
-const EARLY_CUES = new Set<Cue>(['yearOverYear', 'afresh', 'myOffice', 'ownFigures', 'overpriced']);
+const EARLY_CUES = new Set<Cue>(['yearOverYear', 'afresh', 'myOffice', 'ownFigures', 'overpriced', 'survey']);
 /** Cues after which a number and a name are an address. */
-const HOME_CUES = new Set<Cue>(['comps', 'worth', 'review', 'overpriced', 'stalled', 'lookup', 'marketing']);
+const HOME_CUES = new Set<Cue>([
+  'comps',
+  'worth',
+  'review',
+  'overpriced',
+  'stalled',
+  'lookup',
+  'marketing',
+  'mine',
+]);
 const FIGURE_CUES: Cue[] = ['agents', 'offices', 'who', 'middle', 'mean'];
 
 const valuesOf = <Value>(matches: { value: Value }[]) => [...new Set(matches.map(({ value }) => value))];
@@ -142,13 +151,13 @@ export function readClues(message: Message, setting: Setting): Clues {
   message.claim(...earlyCues);
   const metrics = valuesOf(message.take(METRICS));
   const [groupBy] = message.has(SORTING) ? [] : valuesOf(message.take(GROUPS));
-  const senior = readAgeRestriction(message);
+  const numbered = readNumberedFeatures(message);
   const { position, ...numbers } = readNumbers(message, setting, metrics.length > 0);
 
   const listed = message.find(LISTED);
   const measures = message.find(MEASURES);
   message.claim(...listed.filter(({ from, to }) => to - from > 1 && message.word(to - 1) !== 'listed'));
-  const features: FeatureMention[] = [...remarks, ...senior, ...readFeatures(message)];
+  const features: FeatureMention[] = [...remarks, ...numbered, ...readFeatures(message)];
   const found = [...earlyCues, ...findCues(message)];
   const cues = new Set(found.map(({ cue }) => cue));
   const isAboutFigures =

@@ -33,15 +33,18 @@ export const FEATURES = table<Feature>([
   ),
   statuses(
     ['pending'],
-    '{,sale} pending{,s} | pended | {,active} under contract | in {contract,escrow} | contingent | uc | u/c | under agreement | accepted offer{,s}',
+    'escrows | {,sale} pending{,s} | pended | {,active} under contract | in {contract,escrow} | contingent | uc | u/c | under agreement | accepted offer{,s}',
   ),
   statuses(
     ['closed'],
     'sold{,s} | closed | closeds | closings | sale{,s} | settled | traded | changed hands',
   ),
   statuses(['expired'], 'expired{,s} | expire | expiries | expirations'),
-  statuses(['withdrawn'], 'withdrawn{,s} | cancel{,l}ed{,s} | {pulled,taken} off {,the} market | terminated'),
-  statuses(['expired', 'withdrawn'], '{didnt,failed to,never} sell | never sold'),
+  statuses(
+    ['withdrawn'],
+    'withdrawn{,s} | cancel{,l}ed{,s} | {pulled,taken,fell,came} off {,the} market | terminated',
+  ),
+  statuses(['expired', 'withdrawn'], '{didnt,failed to,never} sell | never sold | failed listings'),
   statuses(
     ['active', 'pending', 'closed', 'withdrawn', 'expired'],
     '{any,all,every} status{,es} | regardless of status',
@@ -52,13 +55,14 @@ export const FEATURES = table<Feature>([
     `house{,s} | {single family,single fam,sfr,sfh,sfd} {,detached} ${HOMES} | sfrs | sfhs | detached ${HOMES} | sf {home,homes}`,
   ),
   types(['condo'], 'condo{,s} | condominium{,s}'),
+  types(['condo', 'townhouse'], 'attached {home,homes,housing}'),
   types(
     ['townhouse'],
     'town{house,home}{,s} | town {house,home}{,s} | th | ths | twnhs | twnhm | row {house,home}{,s} | row{house,home}{,s}',
   ),
   types(
     ['multifamily'],
-    `{multifamily,multi family,multi fam,multi unit,mf,mfr} ${HOMES} | multi{,s,families} | {du,tri,four,quad}plex{,es} | 4 plex{,es} | income propert{y,ies}`,
+    `{multifamily,multi family,multi fam,multi unit,mf,mfr} ${HOMES} | multi{,s,families} | 2 {-,to} 4 {unit,units,family} | {du,tri,four,quad}plex{,es} | 4 plex{,es} | income propert{y,ies}`,
   ),
   types(['manufactured'], `manufactured ${HOMES} | mobile home{,s} | double wide{,s}`),
   types(
@@ -75,7 +79,7 @@ export const FEATURES = table<Feature>([
   flag('fireplace', 'fireplace{,s} | fire place{,s} | fp | fplc | frplc'),
   flag(
     'newConstruction',
-    `new {construction,build,builds,const,constr,con,built} | newly {built,constructed} | brand new {,construction,build,builds} | never {,been} lived in | {spec,builder} home{,s}`,
+    `new {construction,build,builds,const,constr,con,built} | newly {built,constructed} | brand new {construction,build,builds} | brand new | never {,been} lived in | {spec,builder} home{,s}`,
   ),
   [{ field: 'newConstruction', isAbsent: true }, 'resale{,s} | existing homes | pre owned'],
   flag('hoa', `${HOA} | ${HOA_FEE}`),
@@ -198,11 +202,14 @@ export function readLiteralRemarks(message: Message): FeatureMention[] {
 
 export const takeLookalikes = (message: Message): Span[] => message.take(LOOKALIKES);
 
-/** "55+" would pass for a quantity, so it is read first. */
-export function readAgeRestriction(message: Message): FeatureMention[] {
+/** "55+" and "2-4 units" would pass for quantities, so they are read first. */
+export function readNumberedFeatures(message: Message): FeatureMention[] {
   const mentions = message
     .find(FEATURES)
-    .filter(({ value, to }) => value.field === 'senior' && !/^(days|dom)$/.test(message.word(to)));
+    .filter(
+      ({ from, to }) =>
+        message.tokensOf({ from, to }).some(({ number }) => number) && !/^(days|dom)$/.test(message.word(to)),
+    );
   message.claim(...mentions);
   return mentions.map(({ value, ...span }) => ({ ...span, feature: value }));
 }

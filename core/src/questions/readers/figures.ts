@@ -9,15 +9,15 @@ const SELL = '{sell,sells,selling,sold,go,goes,going,went,close,closing,trade,tr
 
 /** Phrases that ask for a statistic whatever else is said. */
 export const METRICS = keyed<Metric>({
-  medianPrice: `${MIDDLE} ${SOLD} {price,prices,value,values,sp} | {home,property} {values,prices} | values | appreciat{ion,ed,ing,e} | price trend{,s} | going rate`,
+  medianPrice: `${MIDDLE} ${SOLD} {price,prices,value,values,sp} | {home,property} {values,prices} | values`,
   medianPricePerSqft: `{median,med,typical} ${SOLD} price {per,a,/} {${SQFT},foot,ft}`,
   closedCount: `{number,#,count,no} of {,closed} {sales,closings,solds,homes sold} | {sales,sold,closed,closing,closings,closed sales} count{,s} | {sales,closing} {activity,pace} | total {sales,closings}`,
-  monthsOfSupply: `{month,months,mos,mo} {,of,worth of} {supply,inventory,inv} | moi | msi | absorption {,rate} | {buyer,buyers,seller,sellers,balanced} market
+  monthsOfSupply: `{month,months,mos,mo} {,of,worth of} {supply,inventory,inv} | moi | msi | mos supply | good time to {sell,buy} | absorption {,rate} | {buyer,buyers,seller,sellers,balanced} market
     | {favor,favors,favoring} {buyers,sellers} | upper hand | leverage | supply`,
   medianDom: `how {long,fast,quick,quickly} | how many days | {days,time} {to,until} {sell,contract,pending} | {taking,take,takes} to sell | {sell,sells,selling,move,moves,moving} {,the} {faster,slower,fast,quickly,fastest,quickest,slowest} | {sitting,taking} longer`,
-  saleToList: `{sale,sales,sold,close,closed,sp} {,price} {to,/,vs,versus} {list,lp,ask,asking} {,price} {,ratio} | {list,lp,ask} {,price} {to,/,vs} {sale,sales,sold,sell,close,sp} {,price} {,ratio}
+  saleToList: `{sale,sales,sold,close,closed,sp,cp} {,price} {to,/,vs,versus} {list,lp,ask,asking} {,price} {,ratio} | {list,lp,ask} {,price} {to,/,vs} {sale,sales,sold,sell,close,sp} {,price} {,ratio}
     | splp | stl | {close,near} to ${ASKING} | {percent,percentage,%,pct} of {,the} ${ASKING} | {off,under,below} {,of,the} ${ASKING} | {getting,get} {,their,full} {asking,ask} {,price}
-    | {over,above} or {under,below} ${ASKING} | {room to negotiate,negotiating room}`,
+    | {over,above} or {under,below} ${ASKING} | room to negotiate | negotiating | discount{,s,ing}`,
   saleToOriginalList: `{sale,sales,sold,close,sp} {,price} {to,/,vs} {original,orig,olp} {,list,asking} {,price} {,ratio} | {percent,percentage,%} of {,the} original {,list,asking} {,price}`,
   soldOverAskingShare: `{over,above} ${ASKING}`,
   closedVolume: '{dollar,$,sales,closed,total,sold} volume | volume | total dollars',
@@ -29,6 +29,7 @@ export const MEASURES = keyed<Metric>({
   medianPricePerSqft: PRICE_PER_SQFT,
   medianDom: DOM,
   inventory: 'inventory | inv',
+  monthsOfSupply: 'mos',
   newListings: 'new listing{,s} | listings taken',
   medianPrice: `{sale,sales,sold,selling,closing} price{,s} | prices | pricing | ${SELL} for | cost | costs | {is,are} {more expensive,cheaper,pricier}`,
 });
@@ -41,7 +42,7 @@ export const OTHER_FIGURES = phrases(`
 const EACH = '{by,per,each,every,across,which,what,for each,between}';
 
 export const GROUPS = keyed<GroupBy>({
-  city: `${EACH} {city,cities,town,towns} | city by city | {cheapest,priciest,most expensive,most affordable} {city,town} | {compare,rank,all} {,the,all} cities`,
+  city: `${EACH} {city,cities,town,towns} | city by city | {cheapest,priciest,most expensive,most affordable} {city,town} | {compare,rank} {,the,all} cities`,
   zip: `${EACH} {zip,zips,zipcode,zipcodes,zip code,zip codes} | zip by zip | {compare,rank} {,the} {zips,zip codes}`,
   subdivision: `${EACH} {subdivision,subdivisions,neighborhood,neighborhoods,community,communities,sub,subdiv,area,areas} | {compare,rank} {,the} {subdivisions,neighborhoods}`,
   county: `${EACH} {county,counties}`,

@@ -6,6 +6,7 @@ import { isSmallTalk } from '../text/small-words';
 export interface Leftover extends Span {
   /** Nothing marks it as a criterion but that it stands among others. */
   isFaint?: boolean;
+  isOfHomes?: boolean;
 }
 
 /** Words about a home or its setting: a criterion wherever they turn up. */
@@ -15,8 +16,11 @@ const OF_HOMES = wordSet(`
   facing brick stucco septic sewer hvac ac heating generator charger parking driveway carport furnished updated remodeled renovated turnkey modern
   craftsman colonial victorian bungalow farmhouse luxury starter acreage trees wooded private quiet walkable walking downtown beach golf trail
   school schools elementary zoned flood foreclosure foreclosures reo auction assumable financing usda horses adu gym theater garden storage stairs
-  ramp concept layout floorplan cheap affordable spacious bigger smaller larger church temple mosque synagogue hospital airport pet pets
+  ramp concept layout floorplan cheap affordable spacious bigger smaller larger newer older church temple mosque synagogue hospital airport pet pets
 `);
+const OF_TIME = wordSet(
+  'quarter quarters yesterday weekend spring summer winter thanksgiving christmas holidays decade ago',
+);
 /** Words about the client, which are never criteria. */
 const OF_PEOPLE = wordSet(`
   kids kid children baby dogs dog cats mom dad dads moms parents wife husband newlyweds retired veteran lender relo wheelchair disability teens
@@ -55,7 +59,11 @@ export function findLeftovers(message: Message, criteria: Span[]): Leftover[] {
 
   const weigh = (span: Span): 'plain' | 'faint' | undefined => {
     const { sentence = 0, clause = 0 } = tokens[span.from] ?? {};
-    if (message.includes(OF_HOMES, span) || message.tokensOf(span).some(({ number }) => number?.money))
+    if (
+      message.includes(OF_HOMES, span) ||
+      (message.includes(OF_TIME, span) && !stories.has(sentence)) ||
+      message.tokensOf(span).some(({ number }) => number?.money)
+    )
       return 'plain';
     if (message.includes(OF_PEOPLE, span) || message.at(PROTECTED, span.from)?.to === span.to)
       return undefined;
@@ -78,6 +86,8 @@ export function findLeftovers(message: Message, criteria: Span[]): Leftover[] {
     .flatMap((span) => {
       const weight = weigh(span);
       const from = span.from - Number(message.is(span.from - 1, MODIFIERS) && message.isFree(span.from - 1));
-      return weight ? [{ from, to: span.to, isFaint: weight === 'faint' }] : [];
+      return weight
+        ? [{ from, to: span.to, isFaint: weight === 'faint', isOfHomes: message.includes(OF_HOMES, span) }]
+        : [];
     });
 }

@@ -45,8 +45,9 @@ const RAISE = keyed({
 const MORE = phrases('more | higher');
 
 function rangeOf(field: RangeField, value: number, bound: Bound): NumberRange {
-  if (bound === 'older') return { lt: value };
-  if (bound === 'newer') return { gt: value };
+  // An older listing has more days, and an older home an earlier year.
+  if (bound === 'older' || bound === 'newer')
+    return (bound === 'older') === (field === 'dom') ? { gt: value } : { lt: value };
   if (bound !== 'about') return { [bound]: value };
   if (COUNTS.has(field)) return { [USUAL_BOUNDS[field]]: value };
   const margin = field === 'yearBuilt' ? ABOUT_YEARS : Math.round(value * ABOUT);
@@ -97,7 +98,7 @@ function quantityAt(message: Message, at: number, setting: QuantitySetting): Qua
 /** Every number that bounds a field, in the order said. */
 export const readQuantities = (message: Message, setting: QuantitySetting): Quantity[] =>
   [
-    ...message.take(WORDED).map(({ value, ...span }) => ({ ...span, ...value })),
     ...message.read((at) => roomsAt(message, at)).flatMap(({ quantities }) => quantities),
     ...message.read((at) => bandAt(message, at) ?? quantityAt(message, at, setting)),
+    ...message.take(WORDED).map(({ value, ...span }) => ({ ...span, ...value })),
   ].sort(inOrder);

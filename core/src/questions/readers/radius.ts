@@ -3,7 +3,9 @@ import { phrases, wordSet } from '../text/phrases';
 
 const MILES = phrases('{mile,miles,mi} {,radius}');
 const WITHIN = phrases('within | under | less than | inside | up to | no more than');
-const NEAR = phrases('near | around | close to | nearby | next to | surrounding');
+const NEAR = phrases(
+  'near | around | close to | nearby | next to | surrounding | walking distance {of,to,from}',
+);
 const ARTICLE = wordSet('a');
 const FARTHEST_MILES = 100;
 

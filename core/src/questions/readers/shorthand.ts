@@ -1,4 +1,5 @@
 import type { NumberRange } from '../../contracts';
+import { SQFT_PER_ACRE } from '../../format';
 import { cover, type Match, type Message, type Span, spanAt } from '../text/message';
 import { phrases, table, wordSet } from '../text/phrases';
 import type { Quantity } from './quantities';
@@ -11,6 +12,7 @@ export const WORDED = table<{ field: RangeField; range: NumberRange }>([
     'single {story,storey,level,floor,sty} | ranch{,es,er,ers} {,style} | rambler{,s} | {no,without,cant do,cannot do} stairs',
   ],
   [{ field: 'stories', range: { gte: 2 } }, 'multi {story,level}'],
+  [{ field: 'lotSqft', range: { gte: SQFT_PER_ACRE } }, 'acre {plus,+,or more,minimum}'],
   [{ field: 'beds', range: { eq: 0 } }, 'studio{,s}'],
   [{ field: 'garage', range: { gte: 2 } }, 'double garage'],
   [{ field: 'garage', range: { gte: 3 } }, 'triple garage'],
@@ -20,7 +22,7 @@ export const WORDED = table<{ field: RangeField; range: NumberRange }>([
 const ROOM_FIELDS = ['beds', 'baths', 'garage'] as const;
 const MOST_ROOMS = 9;
 const SLASHES = wordSet('/ x by slash');
-const PLUS = phrases('+');
+const PLUS = phrases('+ | b');
 const AT_LEAST = phrases('at least | min | minimum | or {better,bigger,more,larger}');
 const EXACTLY = phrases('exactly');
 

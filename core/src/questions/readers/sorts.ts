@@ -21,7 +21,10 @@ const ORDERS = table<Order>([
     'price',
     'cheapest | least expensive | most affordable | lowest priced | {any,anything,something} cheaper',
   ),
-  down('price', 'most expensive | priciest | highest priced | top priced | expensive {,ones} 1st'),
+  down(
+    'price',
+    'for the most | most expensive | priciest | highest priced | top priced | expensive {,ones} 1st',
+  ),
   up('sqft', 'smallest | tiniest'),
   down('sqft', 'biggest | largest | most {space,spacious,room} | roomiest'),
   up('dom', 'newest | freshest | latest | most recent{,ly} | recent 1st'),

@@ -16,7 +16,7 @@ const BEFORE = keyed<Stance>({
     | {stay,staying,keep} {away,out} | steer clear | away from | rule{,d} out | opposed to | dead set against | aside from | apart from | nix`,
   remove: `drop | remove | skip | lose | ditch | scratch | scrap | kill | delete | cut | omit | hide | clear | get rid | toss
     | {take,leave,filter,throw,cut,knock,weed} {off,out,away} | no longer {want,wants}`,
-  waive: `forget | ignore | disregard | never mind | nevermind | nvm | with or without | regardless | no {need,preference} | flexible | instead of | rather than
+  waive: `forget | ignore | disregard | never mind | nevermind | nvm | with or without | regardless | no {need,preference} | flexible | instead of | rather than | swap {,out} | replace
     | {dont,doesnt,do not,does not,no longer,not,wont} {,really,even,actually,necessarily} ${NEED} | not {picky,fussy,worried,set} | {live,do} without | give up`,
   add: 'add | adding | include | including | also | plus | throw in | as well as | along with | open {,it} {,up} to | {expand,widen,extend} {,it} to',
 });
@@ -26,12 +26,14 @@ const AFTER = keyed<Stance>({
   waive: `{doesnt,dont,does not,do not,no longer} {,really} matter{,s} | optional | or not | either way | {is,are} {negotiable,flexible} | nice to have | can go
     | {not,isnt,arent,no longer} {,really,a,that,an} {required,necessary,needed,must,important,priority,requirement,dealbreaker,deal breaker,essential,issue,big deal}
     | would be {nice,great} but | {bonus,plus} but not`,
-  add: 'too | as well | also',
+  add: 'too | as well | also | in addition',
 });
 /** After "no", these make it a waiver: "no pool needed". */
 const LENIENT = phrases(
   'needed | required | necessary | requirement | filter | limit | cap | restriction | preference | {is,are} {fine,ok,okay}',
 );
+
+const TOLERATED = phrases('{,is,are,would be} {fine,ok,okay,acceptable}');
 
 const LEAD_IN = wordSet(`
   a an the any some that those these it them anything something ones one homes home houses listings properties places stuff
@@ -49,7 +51,7 @@ interface Subject extends Span {
   family: string;
 }
 
-function ownStance(message: Message, span: Span): Stance | undefined {
+function ownStance(message: Message, span: Subject): Stance | undefined {
   const before = message.before(span, BEFORE, LEAD_IN);
   const after = message.after(span, AFTER, LEAD_OUT);
   const isNegative = before !== undefined && before.value !== 'add';
@@ -63,6 +65,8 @@ function ownStance(message: Message, span: Span): Stance | undefined {
   // "Won't look without a pool" and "no pool is a dealbreaker" both ask for one.
   if (isDoubled || (before?.value === 'reject' && after?.value === 'reject')) return 'want';
   if (lenient || after?.value === 'waive') return 'waive';
+  // Of a feature, "is fine" means that it may be there or not.
+  if (span.family === 'feature' && !before && message.after(span, TOLERATED)) return 'waive';
   if (before?.value === 'add' && outerNegates(message, before)) return 'reject';
   return isNegative ? before.value : (after?.value ?? before?.value);
 }

@@ -14,12 +14,13 @@ export interface Unit {
 
 export const SQFT = '{sf,sqft,sq ft,sq feet,sq foot,sqf,square feet,square foot,square ft,square footage}';
 export const PER_SQFT = `{per,a,/} {${SQFT},foot,ft} | psf | ppsf | ppsqft`;
-export const PRICE_PER_SQFT = `{price,prices,cost,$,dollars,dollar,priced} {per,a,/} {${SQFT},foot,ft} | ${PER_SQFT.replace('{per,a,/}', 'per')}`;
+export const PRICE_PER_SQFT = `{price,prices,cost,value,$,dollars,dollar,priced} {per,a,/} {${SQFT},foot,ft} | ${PER_SQFT.replace('{per,a,/}', 'per')}`;
 export const DOM =
   '{dom,cdom,adom,days on market,days on the market,days on mkt,time on market,time on the market,market time}';
 export const HOA = '{hoa,hoas,association,homeowners association,condo association}';
 export const HOA_FEE = `{${HOA},condo,maintenance} {fee,fees,dues} | dues | fees`;
-const BEDS = '{bed,beds,bedroom,bedrooms,bed room,bed rooms,br,brs,bd,bds,bdr,bdrm,bdrms,bedrm}';
+const BEDS =
+  '{bed,beds,bedroom,bedrooms,bed room,bed rooms,br,brs,bd,bds,bdr,bdrm,bdrms,bedrm,bedder,bedders,bedroomed}';
 const BATHS = '{bath,baths,bathroom,bathrooms,ba,bth,bths,bas}';
 const MONTHLY = '{a month,per month,/ month,/ mo,per mo,a mo,monthly,mo}';
 const ON_MARKET = '{on market,on the market,on mkt}';
@@ -33,7 +34,7 @@ export const UNITS = table<Unit>([
   [{ field: 'lotSqft', factor: SQFT_PER_ACRE }, '{acre,acres,ac} {,lot,lots,of land}'],
   [
     { field: 'garage' },
-    '{car,cars,stall,bay} {,attached,detached} {garage,garages,gar} | car | cg | {garage,gar}{, space, spaces, spots, bays, stalls}',
+    '{car,cars,stall,bay} {,attached,detached} {garage,garages,gar} | car{,s} | cg | {garage,gar}{, space, spaces, spots, bays, stalls}',
   ],
   [{ field: 'stories' }, 'story | stories | storey{,s} | sty | level{,s} | floor{,s}'],
   [{ field: 'pricePerSqft' }, PER_SQFT],

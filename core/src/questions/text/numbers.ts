@@ -138,7 +138,8 @@ class NumberReader {
     const next = this.skip(at, 'and', 'a');
     if (scale === MILLION && next > at && this.word(next) === 'half')
       return { value: scale / 2, to: next + 1 };
-    const rest = CARDINALS.has(this.word(next)) ? this.unscaled(next) : undefined;
+    const rest =
+      CARDINALS.has(this.word(next)) && (next === at || scale !== MILLION) ? this.unscaled(next) : undefined;
     if (!rest || COUNTED.test(this.word(rest.to)) || !/^(thousand|million|mil)$/.test(this.word(at - 1)))
       return undefined;
     if (scale === 1e3) return this.word(rest.to) === 'thousand' ? undefined : rest;

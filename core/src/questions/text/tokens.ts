@@ -36,6 +36,12 @@ const TOKEN = new RegExp(`${NUMBER}|${WORD}|${RANGE_DASH}|[<>]=?|[$+#&%/~@≤≥
 const ABBREVIATION =
   /^(st|ste|dr|ave|rd|ln|ct|blvd|apt|mt|ft|sq|vs|co|no|mr|mrs|ms|approx|min|avg|jr|jan|feb|aug|sept?|oct|nov|dec|[a-z])$/;
 
+const POSSESSIVE = /['’]s$/i;
+/** Whose "'s" is a verb. */
+const PRONOUN = /^(what|how|who|where|there|here|that|it|he|she|let)s$/;
+/** Punctuation that dictation left as a word. */
+const SPOKEN_MARK = /\b(comma|question mark|full stop)\b/gi;
+
 const SYMBOLS: Record<string, string> = { '&': 'and', '@': 'at', '–': '-', '≤': '<=', '≥': '>=' };
 
 const normalize = (raw: string) =>
@@ -64,13 +70,14 @@ function breakIn(gap: string, wordBefore: string) {
 export function splitTokens(text: string): Token[] {
   const tokens: Token[] = [];
   const isShouted = text === text.toUpperCase();
-  for (const { 0: raw, index: start } of text.matchAll(TOKEN)) {
+  const marked = text.replaceAll(SPOKEN_MARK, (mark) => ','.padEnd(mark.length));
+  for (const { 0: raw, index: start } of marked.matchAll(TOKEN)) {
     const previous = tokens.at(-1);
-    const pause = previous && breakIn(text.slice(previous.end, start), previous.word);
+    const pause = previous && breakIn(marked.slice(previous.end, start), previous.word);
     const number = figureOf(raw);
     const word = number && !number.plain ? String(number.value) : normalize(raw);
     tokens.push({
-      word,
+      word: POSSESSIVE.test(raw) && !PRONOUN.test(word) ? word.slice(0, -1) : word,
       typed: word,
       raw,
       start,
