@@ -8,6 +8,8 @@ import { MarketListingsScreen } from '@/screens/MarketListingsScreen';
 import { MarketScreen } from '@/screens/MarketScreen';
 import { MatchesScreen } from '@/screens/MatchesScreen';
 import { MyListingsScreen } from '@/screens/MyListingsScreen';
+import { PdfPreviewScreen } from '@/screens/PdfPreviewScreen';
+import { ReportOptionsScreen } from '@/screens/ReportOptionsScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
 import { SignInScreen } from '@/screens/SignInScreen';
 import { VerificationScreen } from '@/screens/VerificationScreen';
@@ -25,6 +27,8 @@ export const SCREENS: { [Name in RouteName]: { path: string; component: Componen
     Matches: { path: 'matches', component: MatchesScreen },
     Market: { path: 'market', component: MarketScreen },
     MarketListings: { path: 'market-listings', component: MarketListingsScreen },
+    PdfPreview: { path: 'pdf', component: PdfPreviewScreen },
+    ReportOptions: { path: 'personalize', component: ReportOptionsScreen },
     Listing: { path: 'listing', component: ListingScreen },
     MyListings: { path: 'my-listings', component: MyListingsScreen },
     Folders: { path: 'folders', component: FoldersScreen },

@@ -1,5 +1,6 @@
 import { capitalize } from '@mls/core/format';
 import { useState } from 'react';
+import { LogoRow } from '@/components/reports';
 import { AccountSection } from '@/components/settings/AccountSection';
 import { PROFILE_FIELDS, ProfileDialog, type ProfileField } from '@/components/settings/ProfileDialog';
 import { StatusBanner } from '@/components/shell/StatusBanner';
@@ -31,6 +32,7 @@ export function SettingsScreen() {
             onPress={() => setEditing(name)}
           />
         ))}
+        <LogoRow />
       </Section>
       {user.mls && (
         <Section title="MLS">

@@ -5,6 +5,7 @@ import { queryClient } from '@/api/queryClient';
 import { queryKeys } from '@/api/queryKeys';
 import { useConversationStore } from '@/stores/conversationStore';
 import { useDraftStore } from '@/stores/draftStore';
+import { useReportStore } from '@/stores/reportStore';
 import { useThreadStore } from '@/stores/threadStore';
 import { EMPTY_THREAD } from '@/utils/thread';
 import { abandonReply, ask } from './replies';
@@ -41,6 +42,7 @@ export function forgetConversation(id: string) {
   abandonReply(id);
   useConversationStore.getState().remove(id);
   useThreadStore.getState().forget(id);
+  useReportStore.getState().forget(id);
   useDraftStore.getState().discard(id);
 }
 

@@ -7,6 +7,7 @@ import { useConversationStore } from '@/stores/conversationStore';
 import { useDraftStore } from '@/stores/draftStore';
 import { useMenuStore } from '@/stores/menuStore';
 import { useReplyStore } from '@/stores/replyStore';
+import { useReportStore } from '@/stores/reportStore';
 import { useSessionStore } from '@/stores/sessionStore';
 import { useThreadStore } from '@/stores/threadStore';
 import { CACHED_USER_KEY, clearCache } from '@/utils/cache';
@@ -17,7 +18,11 @@ import { abandonReply } from './replies';
 async function open(session: Session) {
   useSessionStore.setState(session);
   identifyUser(session.user.id);
-  await Promise.all([useConversationStore.persist.rehydrate(), useDraftStore.persist.rehydrate()]);
+  await Promise.all([
+    useConversationStore.persist.rehydrate(),
+    useDraftStore.persist.rehydrate(),
+    useReportStore.persist.rehydrate(),
+  ]);
 }
 
 /** Picks up the last session from the phone, without the network. */
@@ -44,6 +49,7 @@ async function forgetEverything() {
   Object.keys(useReplyStore.getState().replies).forEach(abandonReply);
   useConversationStore.setState({ conversations: [], folders: [] });
   useDraftStore.setState({ drafts: {} });
+  useReportStore.setState({ reports: {} });
   useThreadStore.setState({ threads: {} });
   useMenuStore.getState().hide();
   queryClient.clear();

@@ -36,7 +36,9 @@ export async function readPdf(bytes: Uint8Array) {
       .map(({ str, transform: [size, , , , x, y], width }) => ({ text: str, size, x, y, width }));
     pages.push({
       text: items
-        .map(({ str, hasEOL }) => (hasEOL ? `${str} ` : str))
+        .map(({ str, transform }, index) =>
+          transform[5] === items[index - 1]?.transform[5] ? str : ` ${str}`,
+        )
         .join('')
         .replaceAll(/\s+/g, ' '),
       runs,

@@ -1,1 +1,2 @@
 export * from './ExportPdfButton';
+export * from './LogoRow';

@@ -1,0 +1,17 @@
+import { EmptyState } from '@/components/ui';
+import type { PdfFile } from '@/services/pdfFile.types';
+
+export function PdfViewer({ file }: { file: PdfFile }) {
+  if (!navigator.pdfViewerEnabled) {
+    return (
+      <EmptyState
+        icon="document-text-outline"
+        title="Your PDF is ready"
+        text="This browser can’t show it here. Download it to read or send it."
+      />
+    );
+  }
+  return (
+    <iframe title={file.fileName} src={`${file.uri}#toolbar=0&view=FitH`} style={{ flex: 1, border: 0 }} />
+  );
+}

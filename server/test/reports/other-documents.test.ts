@@ -1,0 +1,66 @@
+import { formatMoney } from '@mls/core/format';
+import { expect, it } from 'vitest';
+import { InventedMarket } from '../../src/demo/market';
+import { aListing, TODAY } from '../support/listings';
+import { useServer } from '../support/server';
+import { agentWith, BROKERAGE, printed } from './support';
+
+const server = useServer();
+
+it('lists search results with their criteria, and says how many of the matches it shows', async () => {
+  const homes = Array.from({ length: 30 }, (_, index) =>
+    aListing({ listPrice: 400_000 + 1000 * index, photoUrls: [`/demo/pictures/${index}/house.jpg`] }),
+  );
+  const agent = await agentWith(server, homes, { name: 'Shenango Valley MLS' });
+  const { cards, messageId } = await agent.ask('3 bed homes in Brookfield under 450k');
+  const shown = cards[0].data.listings;
+  const { pages, text, images } = await printed(agent, { messageId, kind: 'search' });
+
+  expect(text).toContain(`${shown.length} of 30 matching listings`);
+  expect(text).toMatch(/in Brookfield.*under \$450,000/);
+  for (const { address, listPrice } of shown) {
+    expect(text).toContain(address);
+    expect(text).toContain(formatMoney(listPrice));
+  }
+  expect(images).toBe(shown.length);
+  for (const page of pages) {
+    expect(page.text).toContain(
+      `${BROKERAGE} Based on information from Shenango Valley MLS as of Jun 15, 2026`,
+    );
+    expect(page.text).toContain('deemed reliable but not guaranteed');
+  }
+});
+
+it('keeps what sellers have hidden out of search results', async () => {
+  const homes = [
+    aListing(),
+    aListing({ displayListing: false }),
+    aListing({ displayAddress: false }),
+    aListing({ displayListing: false, beds: 7 }),
+  ];
+  const agent = await agentWith(server, homes);
+  const { text } = await printed(agent, {
+    messageId: (await agent.ask('homes in Brookfield')).messageId,
+    kind: 'search',
+  });
+  expect(text).toContain('2 of 4 matching listings');
+  expect(homes.map(({ address }) => text.includes(address))).toEqual([true, false, false, false]);
+
+  const { messageId } = await agent.ask('7 bed homes');
+  expect((await agent.post('/exports', { messageId, kind: 'search' })).body.code).toBe('conflict');
+});
+
+it('fits a market report on one page, with the figures of its card', async () => {
+  const disclaimer = 'Listings are supplied by members and have not been verified. '.repeat(10);
+  const agent = await agentWith(server, [...new InventedMarket(4800, TODAY).listings()], { disclaimer });
+  for (const question of ['How is the market in Alder Falls?', 'median price by subdivision']) {
+    const { cards, messageId } = await agent.ask(question);
+    const { figures, groups = [] } = cards[0].data;
+    const { pages, text } = await printed(agent, { messageId, kind: 'stats' });
+    expect(pages).toHaveLength(1);
+    expect(text).toContain(`${formatMoney(figures.medianPrice)} Median price`);
+    expect(text).toContain('month by month');
+    for (const group of groups.slice(0, 5))
+      expect(text).toContain(`${group.label} ${formatMoney(group.figures.medianPrice)}`);
+  }
+});
