@@ -1,5 +1,7 @@
 import type { Point } from '../contracts';
 
+export { freeSpot, type Spot } from './pins';
+
 export const EARTH_RADIUS_MILES = 3958.8;
 
 const RADIANS = Math.PI / 180;

@@ -29,13 +29,11 @@ function pinsOf({ comps, competition }: CompSet): MapPin[] {
     ...RIVALS.flatMap((kind) =>
       competition.filter(({ status }) => status === kind).map((home) => ({ home, kind })),
     ),
-    ...comps
-      .map((home, index) => ({
-        home,
-        kind: home.included ? ('comp' as const) : ('excluded' as const),
-        mark: String(index + 1),
-      }))
-      .reverse(),
+    ...comps.map((home, index) => ({
+      home,
+      kind: home.included ? ('comp' as const) : ('excluded' as const),
+      mark: String(index + 1),
+    })),
   ];
   return homes.flatMap(({ home, ...look }) => {
     const point = pointOf(home);
@@ -47,7 +45,7 @@ export function CompsMap({ editor: { set, readOnly, saving, edit } }: { editor: 
   const [moved, setMoved] = useState<Point | null>(null);
   const pins = pinsOf(set);
   const home = pointOf(set.subject);
-  const center = home ?? pins.at(-1)?.point;
+  const center = home ?? pins.find(({ mark }) => mark !== undefined)?.point;
   if (!center)
     return <Notice text="There is no map, because neither the subject nor its comps have coordinates." />;
 

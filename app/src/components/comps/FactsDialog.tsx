@@ -1,6 +1,6 @@
 import { FACT_LABELS } from '@mls/core/comps';
 import { DWELLING_TYPES, type Subject, SubjectFacts } from '@mls/core/contracts';
-import { capitalize, TYPE_LABELS } from '@mls/core/format';
+import { capitalize } from '@mls/core/format';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
@@ -81,7 +81,7 @@ export function FactsDialog({ subject, save, onClose }: EditDialogProps & { subj
         {DWELLING_TYPES.map((type) => (
           <Chip
             key={type}
-            label={capitalize(TYPE_LABELS[type].one)}
+            label={capitalize(type)}
             selected={picked.propertyType === type}
             onPress={() => setPicked({ ...picked, propertyType: type })}
           />

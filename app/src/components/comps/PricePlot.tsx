@@ -9,6 +9,7 @@ import { radius, size, space, themedStyles } from '@/theme';
 import { Legend } from './Legend';
 
 const DOT = size.icon;
+const TICK = size.chartAxis;
 
 /** Each dot takes the lowest row in which it touches no other. */
 function stacked(comps: { comp: Comp; rank: number }[], xOf: (price: number) => number) {
@@ -40,7 +41,7 @@ export function PricePlot({ set }: { set: CompSet }) {
   const spanned = [...prices, suggestedLow, suggestedHigh, estimate?.likelyLow, estimate?.likelyHigh];
   const ticks = valueAxis(spanned.map((price) => price ?? null));
   const [least = 0, most = 1] = [ticks[0], ticks.at(-1)];
-  const xOf = (price: number) => DOT / 2 + ((width - DOT) * (price - least)) / (most - least);
+  const xOf = (price: number) => TICK / 2 + ((width - TICK) * (price - least)) / (most - least);
   const across = (low: number, high: number) => ({ left: xOf(low), width: xOf(high) - xOf(low) });
   const { dots, rows } = stacked(comps, xOf);
   const label = `Adjusted prices, from ${formatShortMoney(Math.min(...prices))} to ${formatShortMoney(Math.max(...prices))}`;
@@ -74,7 +75,14 @@ export function PricePlot({ set }: { set: CompSet }) {
       )}
       <Inline justify="space-between">
         {ticks.map((tick) => (
-          <Text key={tick} variant="axis" tone="faint" allowFontScaling={false}>
+          <Text
+            key={tick}
+            variant="axis"
+            tone="faint"
+            align="center"
+            allowFontScaling={false}
+            style={styles.tick}
+          >
             {formatShortMoney(tick)}
           </Text>
         ))}
@@ -102,6 +110,7 @@ const useStyles = themedStyles((colors) => ({
   },
   tall: { position: 'absolute', top: 0, bottom: 0 },
   swatch: { width: size.iconSmall, height: size.dot },
+  tick: { width: TICK },
   dot: { position: 'absolute' },
   estimate: { height: size.dot, justifyContent: 'center' },
   placed: { position: 'absolute' },

@@ -2,9 +2,11 @@ import { FACT_LABELS, formatFact } from '@mls/core/comps';
 import type { ListingEvent, Subject, SubjectFacts } from '@mls/core/contracts';
 import { capitalize, formatDay, formatMoney, priceOf, STATUS_LABELS } from '@mls/core/format';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Facts } from '@/components/listings/Facts';
 import { SubjectCondition } from '@/components/photos';
-import { Button, Row, Section, Stack, Text } from '@/components/ui';
+import { Button, Inline, Photo, Row, Section, Stack, Text } from '@/components/ui';
+import { size } from '@/theme';
 import { joinFacts } from '@/utils/listingText';
 import { FactsDialog } from './FactsDialog';
 import type { TabProps } from './useCompSet';
@@ -47,9 +49,12 @@ export function SubjectTab({ editor: { set, readOnly, edit, save }, onOpenListin
   return (
     <>
       <Stack gap="sm">
-        <Text variant="small" tone="secondary">
-          {sourceOf(subject)}
-        </Text>
+        <Inline gap="md">
+          {subject.photoUrl !== null && <Photo url={subject.photoUrl} style={styles.photo} />}
+          <Text variant="small" tone="secondary" style={styles.source}>
+            {sourceOf(subject)}
+          </Text>
+        </Inline>
         <Button
           kind="secondary"
           icon="create-outline"
@@ -97,3 +102,8 @@ export function SubjectTab({ editor: { set, readOnly, edit, save }, onOpenListin
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  photo: { width: size.thumbnail, height: size.thumbnail },
+  source: { flex: 1 },
+});

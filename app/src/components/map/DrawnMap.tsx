@@ -1,6 +1,6 @@
 import type { Point } from '@mls/core/contracts';
 import { formatNumber } from '@mls/core/format';
-import { movedBy, offsetFrom } from '@mls/core/geo';
+import { freeSpot, movedBy, offsetFrom, type Spot } from '@mls/core/geo';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
@@ -8,28 +8,37 @@ import { Text } from '@/components/ui';
 import { radius, size, space, themedStyles, useTheme } from '@/theme';
 import { HomePin, Pin } from './Pin';
 import { ringsAround } from './rings';
-import type { HomeMapProps } from './types';
+import type { HomeMapProps, MapPin } from './types';
+
+const NUMBERED_SPACING = (size.icon + size.send) / 2;
+
+/** A numbered pin steps aside rather than hide under another, and a line leads back to its true place. */
+function spreadOut(pins: MapPin[], spotOf: (point: Point) => Spot, taken: Spot[], width: number) {
+  const inset = size.icon / 2;
+  const isOnMap = ({ x, y }: Spot) => Math.min(x, y, width - x, size.map - y) >= inset;
+  return pins.map((pin) => {
+    const place = spotOf(pin.point);
+    const shown = pin.mark === undefined ? place : freeSpot(place, taken, NUMBERED_SPACING, isOnMap);
+    if (pin.mark !== undefined) taken.push(shown);
+    return { ...pin, place, shown };
+  });
+}
 
 /** Homes by direction and distance, north up, for where there are no map tiles. */
 export function DrawnMap({ label, center, home, pins = [], onMove }: HomeMapProps) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const [width, setWidth] = useState(0);
+  const [width, setWidth] = useState(size.map);
   const { reach, rings } = ringsAround(center, pins);
   const middle = { x: width / 2, y: size.map / 2 };
   const perMile = Math.min(middle.x, middle.y) / reach;
-
-  const at = (key: string, point: Point, child: ReactNode) => {
+  const spotOf = (point: Point) => {
     const { east, north } = offsetFrom(center, point);
-    return (
-      <View
-        key={key}
-        style={[styles.spot, { left: middle.x + east * perMile, top: middle.y - north * perMile }]}
-      >
-        {child}
-      </View>
-    );
+    return { x: middle.x + east * perMile, y: middle.y - north * perMile };
   };
+  const pointAt = (x: number, y: number) =>
+    movedBy(center, { east: (x - middle.x) / perMile, north: (middle.y - y) / perMile });
+  const spread = spreadOut(pins, spotOf, [middle], width);
 
   return (
     <View
@@ -39,55 +48,59 @@ export function DrawnMap({ label, center, home, pins = [], onMove }: HomeMapProp
       style={styles.map}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       onStartShouldSetResponder={() => onMove !== undefined}
-      onResponderRelease={({ nativeEvent: { locationX, locationY } }) =>
-        onMove?.(
-          movedBy(center, {
-            east: (locationX - middle.x) / perMile,
-            north: (middle.y - locationY) / perMile,
-          }),
-        )
+      onResponderRelease={({ nativeEvent }) =>
+        onMove?.(pointAt(nativeEvent.locationX, nativeEvent.locationY))
       }
     >
-      {width > 0 && (
-        <View style={[StyleSheet.absoluteFill, styles.drawing]}>
-          <Svg width={width} height={size.map}>
-            <Line x1={0} x2={width} y1={middle.y} y2={middle.y} stroke={colors.border} />
-            <Line x1={middle.x} x2={middle.x} y1={0} y2={size.map} stroke={colors.border} />
-            {rings.map((miles) => (
-              <Circle
-                key={miles}
-                cx={middle.x}
-                cy={middle.y}
-                r={miles * perMile}
-                fill="none"
-                stroke={colors.outline}
-              />
-            ))}
-          </Svg>
-          {rings.map((miles) =>
-            at(
-              `ring ${miles}`,
-              movedBy(center, { east: 0, north: -miles }),
-              <Text variant="axis" tone="faint" allowFontScaling={false} style={styles.ringLabel}>
-                {formatNumber(miles)} mi
-              </Text>,
-            ),
-          )}
-          <Text variant="tag" tone="faint" style={styles.north}>
-            N ↑
-          </Text>
-          {pins.map(({ key, point, kind, mark }) => at(key, point, <Pin kind={kind} mark={mark} />))}
-          {home && at('home', home, <HomePin />)}
-        </View>
-      )}
+      <View style={[StyleSheet.absoluteFill, styles.drawing]}>
+        <Svg width={width} height={size.map}>
+          {rings.map((miles) => (
+            <Circle
+              key={miles}
+              cx={middle.x}
+              cy={middle.y}
+              r={miles * perMile}
+              fill="none"
+              stroke={colors.outline}
+            />
+          ))}
+          {spread.map(({ key, place, shown }) => (
+            <Line key={key} x1={place.x} y1={place.y} x2={shown.x} y2={shown.y} stroke={colors.text} />
+          ))}
+        </Svg>
+        {rings.map((miles) => (
+          <At key={miles} x={middle.x} y={middle.y + miles * perMile}>
+            <Text variant="axis" tone="faint" allowFontScaling={false} style={styles.ringLabel}>
+              {formatNumber(miles)} mi
+            </Text>
+          </At>
+        ))}
+        <Text variant="tag" tone="faint" style={styles.north}>
+          N ↑
+        </Text>
+        {spread.map(({ key, shown, kind, mark }) => (
+          <At key={key} {...shown}>
+            <Pin kind={kind} mark={mark} />
+          </At>
+        ))}
+        {home && (
+          <At {...spotOf(home)}>
+            <HomePin />
+          </At>
+        )}
+      </View>
     </View>
   );
+}
+
+function At({ x, y, children }: Spot & { children: ReactNode }) {
+  return <View style={[useStyles().centered, { left: x, top: y }]}>{children}</View>;
 }
 
 const useStyles = themedStyles((colors) => ({
   map: { height: size.map, overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.panel },
   drawing: { pointerEvents: 'none' },
-  spot: {
+  centered: {
     position: 'absolute',
     width: 2 * size.touch,
     height: size.touch,

@@ -45,6 +45,9 @@ export function Sheet({ title, pinned, page, footer, children, onClose }: Props)
       accessibilityLabel={null}
       snapPoints={SNAP_POINTS}
       enableDynamicSizing={false}
+      // Room for over-drag would let a browser scroll the whole sheet up to a focused control.
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       topInset={insets.top}
       stackBehavior="push"
       keyboardBlurBehavior="restore"
