@@ -2,7 +2,7 @@ import { eq, inArray, isNotNull, ne, sql } from 'drizzle-orm';
 import type { Condition, Mls } from '../listings/mls';
 import { listings } from '../listings/schema';
 import { type ListingUpdate, storeListings } from '../listings/store';
-import { Directory } from './directory';
+import { PartyIds } from './party-ids';
 import type { ReadListing } from './records/listing';
 import { isAmong } from './roster';
 
@@ -14,7 +14,7 @@ const placeKey = (place: string, name: string) => `${place} ${name.toLowerCase()
 export class Loader {
   private constructor(
     private readonly mls: Mls,
-    private readonly directory: Directory,
+    private readonly partyIds: PartyIds,
     private readonly spellings: Map<string, string>,
     /** Whether any stored listing is keyed by a feed's key, or by its MLS number for want of one. */
     private readonly keyedBy: { feed: boolean; number: boolean },
@@ -34,20 +34,20 @@ export class Loader {
           .select({ key: listings.listingKey }, compare(listings.listingKey, listings.mlsNumber))
           .limit(1)
       ).length > 0;
-    return new Loader(mls, await Directory.open(mls), spellings, {
+    return new Loader(mls, await PartyIds.open(mls), spellings, {
       feed: await any(ne),
       number: await any(eq),
     });
   }
 
-  /** Returns the keys under which they are stored, and how many were new or different. */
+  /** Returns how many were new or different. */
   async store(batch: ReadListing[]) {
     const rows = batch.map((each) => this.fit(each));
     if (this.keyedBy.feed) await this.adoptFeedKeys(rows);
-    await this.directory.save();
+    await this.partyIds.save();
     const changed = await storeListings(this.mls.db, this.mls.id, rows);
     if (this.keyedBy.number) await this.dropNumberedCopies(rows);
-    return { keys: rows.map(({ listingKey }) => listingKey), changed };
+    return changed;
   }
 
   async remove(keys: string[]) {
@@ -61,7 +61,7 @@ export class Loader {
 
   /** Searches match place names exactly, so the first spelling of each is kept. */
   private fit({ listing, parties }: ReadListing) {
-    for (const party of parties) listing[party.column] = this.directory.idOf(party);
+    for (const party of parties) listing[party.column] = this.partyIds.idOf(party);
     for (const place of PLACES) {
       const name = listing[place];
       if (!name) continue;

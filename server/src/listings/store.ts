@@ -1,8 +1,10 @@
 import { addressKeys } from '@mls/core/addresses';
 import type { Listing } from '@mls/core/contracts';
-import { type SQL, sql } from 'drizzle-orm';
+import { getTableColumns, type SQL, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
+import { chunk } from 'es-toolkit';
 import type { Database } from '../platform/database';
+import { binaryArray } from '../platform/database/arrays';
 import { listings } from './schema';
 
 type Identity = 'listingKey' | 'mlsNumber' | 'status';
@@ -15,67 +17,94 @@ export type ListingUpdate = Pick<Listing, Identity> &
   Partial<Omit<Listing, Identity | 'mlsId' | 'fetchedAt'>>;
 export type IncomingListing = ListingUpdate & Pick<Listing, 'propertyType'>;
 
-type Row = ListingUpdate & Partial<ReturnType<typeof addressKeys>>;
-type Field = keyof Row;
+type Field = keyof typeof listings.$inferInsert;
 
 /** Small enough that the embedded database's one connection is soon free for a request. */
-const BATCH = 1000;
+export const BATCH = 500;
+
+const ADDRESS_KEYS = ['houseNumber', 'streetKey', 'unit'] as const;
+const FILLED_HERE: string[] = ['mlsId', 'fetchedAt', 'changedAt', 'price', ...ADDRESS_KEYS];
+export const INCOMING_FIELDS = Object.keys(getTableColumns(listings)).filter(
+  (field) => !FILLED_HERE.includes(field),
+) as (keyof ListingUpdate)[];
+
+/** Adds or updates listings by key, and returns how many were new or different. */
+export async function storeListings(db: Database, mlsId: string, incoming: ListingUpdate[]) {
+  let changed = 0;
+  for (const batch of chunk(incoming, BATCH)) {
+    // One statement can touch a key only once, so the last row wins.
+    const distinct = new Map(batch.map((listing) => [listing.listingKey, listing]));
+    for (const rows of groupByFields(distinct.values())) {
+      changed += (await db.execute(upsert(mlsId, rows))).rowCount ?? 0;
+    }
+  }
+  return changed;
+}
+
+/** One statement can set only one list of columns. */
+function groupByFields(batch: Iterable<ListingUpdate>) {
+  const groups = new Map<string, ListingUpdate[]>();
+  for (const listing of batch) {
+    let shape = '';
+    for (const field of INCOMING_FIELDS) if (listing[field] === undefined) shape += field;
+    if (!groups.get(shape)?.push(listing)) groups.set(shape, [listing]);
+  }
+  return [...groups.values()];
+}
+
+function columnsOf(rows: ListingUpdate[]) {
+  const fields = INCOMING_FIELDS.filter((field) => rows[0]?.[field] !== undefined);
+  const columns = new Map<Field, unknown[]>(fields.map((field) => [field, rows.map((row) => row[field])]));
+  if (columns.has('address')) {
+    const keys = rows.map(({ address }) => addressKeys(address));
+    for (const field of ADDRESS_KEYS)
+      columns.set(
+        field,
+        keys.map((each) => each[field]),
+      );
+  }
+  return columns;
+}
 
 const column = (field: Field) => sql.identifier(toSnakeCase(field));
 const stored = (field: Field) => sql`listings.${column(field)}`;
 const arriving = (field: Field) => sql`excluded.${column(field)}`;
 const commas = (parts: Parameters<typeof sql.join>[0]) => sql.join(parts, sql`, `);
 
-/** Adds or updates listings by key, and returns how many were new or different. */
-export async function storeListings(db: Database, mlsId: string, incoming: ListingUpdate[]) {
-  let changed = 0;
-  for (let start = 0; start < incoming.length; start += BATCH) {
-    for (const { fields, rows } of groupByFields(incoming.slice(start, start + BATCH))) {
-      changed += (await db.execute(upsert(mlsId, fields, rows))).rowCount ?? 0;
-    }
-  }
-  return changed;
-}
-
-/** One statement can set only one list of columns, and can touch a key only once: the last row wins. */
-function groupByFields(batch: ListingUpdate[]) {
-  const groups = new Map<string, { fields: Field[]; rows: Row[] }>();
-  for (const listing of new Map(batch.map((each) => [each.listingKey, each])).values()) {
-    const row: Row =
-      listing.address === undefined ? listing : { ...listing, ...addressKeys(listing.address) };
-    const fields = (Object.keys(row) as Field[]).filter((field) => row[field] !== undefined);
-    const name = fields.join();
-    const group = groups.get(name) ?? { fields, rows: [] };
-    group.rows.push(row);
-    groups.set(name, group);
-  }
-  return groups.values();
-}
-
-function upsert(mlsId: string, fields: Field[], rows: Row[]) {
-  const values = fields.map((field) => {
-    const cells = sql.param(rows.map((row) => asCell(row[field])));
-    return sql`unnest(${cells}::${sql.raw(isList(field) ? 'text' : listings[field].getSQLType())}[])`;
-  });
-  const selected = fields.map((field) =>
-    isList(field) ? sql`string_to_array(${column(field)}, ${LIST_SEPARATOR})` : column(field),
-  );
-  const type = fields.includes('propertyType') ? undefined : [sql`, property_type`, sql`, 'house'`];
-  const changes = changesTo(fields);
-  return sql`
-    insert into ${listings} (mls_id, ${commas(fields.map(column))}${type?.[0]})
-    select ${mlsId}, ${commas(selected)}${type?.[1]}
-    from rows from (${commas(values)}) as incoming (${commas(fields.map(column))})
-    on conflict (mls_id, listing_key) do update
-    set (${commas([...changes.keys()].map(column))}) = (${commas([...changes.values()])}), changed_at = now()
-      ${fields.includes('daysOnMarket') ? sql`, fetched_at = now()` : undefined}
-    where (${commas([...changes.keys()].map(stored))}) is distinct from (${commas([...changes.values()])})`;
-}
-
 /** `unnest` would flatten a list of lists, so each list travels as one text. */
 const LIST_SEPARATOR = '\u001F';
-const isList = (field: Field) => listings[field].dataType === 'array';
-const asCell = (value: unknown) => (Array.isArray(value) ? value.join(LIST_SEPARATOR) : value);
+
+/** A whole column travels as one array, which the database reads far faster than a value at a time. */
+function unnested(field: Field, values: unknown[]) {
+  const { dataType } = listings[field];
+  const type = sql.raw(listings[field].getSQLType());
+  const texts = (cells: (string | null)[]) => sql`unnest(${binaryArray('TEXT', cells)}::text[])`;
+  if (dataType === 'array') {
+    const lists = (values as string[][]).map((list) => list.join(LIST_SEPARATOR));
+    return sql`string_to_array(${texts(lists)}, ${LIST_SEPARATOR})`;
+  }
+  if (dataType !== 'number' && dataType !== 'boolean')
+    return sql`${texts(values as (string | null)[])}::${type}`;
+  const numbers = binaryArray(
+    'FLOAT8',
+    values.map((value) => (value === null ? null : Number(value))),
+  );
+  return dataType === 'boolean' ? sql`unnest(${numbers}::float8[]) = 1` : sql`unnest(${numbers}::float8[])`;
+}
+
+function upsert(mlsId: string, rows: ListingUpdate[]) {
+  const values = new Map([...columnsOf(rows)].map(([field, cells]) => [field, unnested(field, cells)]));
+  const changes = changesTo([...values.keys()]);
+  if (!values.has('propertyType')) values.set('propertyType', sql`'house'`);
+  // Days on market are aged from the moment at which they were fetched.
+  const fetchedAt = values.has('daysOnMarket') ? sql`, fetched_at = now()` : undefined;
+  return sql`
+    insert into ${listings} (mls_id, ${commas([...values.keys()].map(column))})
+    select ${mlsId}, ${commas([...values.values()])}
+    on conflict (mls_id, listing_key) do update
+    set (${commas([...changes.keys()].map(column))}) = (${commas([...changes.values()])}), changed_at = now() ${fetchedAt}
+    where (${commas([...changes.keys()].map(stored))}) is distinct from (${commas([...changes.values()])})`;
+}
 
 /** What an update sets: the fields that arrive, and what was derived here from the ones that they replace. */
 function changesTo(fields: Field[]) {

@@ -42,6 +42,9 @@ export class Columns<Field extends string> {
   /** Pairs that claim one field equally. They must agree in every row. */
   readonly rivals: [Column<Field>, Column<Field>][] = [];
 
+  /** Copying an object that has every key is several times faster than adding the keys to each row's. */
+  private readonly blank: Partial<Record<Field, string>>;
+
   constructor(
     private readonly table: Table,
     match: MatchHeader<Field>,
@@ -61,6 +64,7 @@ export class Columns<Field extends string> {
       if (!first) this.used.push(column);
       else if (first.rank === column.rank) this.rivals.push([first, column]);
     }
+    this.blank = Object.fromEntries(this.used.map(({ field }) => [field, ''])) as typeof this.blank;
   }
 
   of(field: Field) {
@@ -69,7 +73,7 @@ export class Columns<Field extends string> {
 
   /** The cells that are read, by field. No other cell goes further than this. */
   pick(row: string[]) {
-    const cells: Partial<Record<Field, string>> = {};
+    const cells = { ...this.blank };
     for (const { field, index } of this.used) {
       const text = cleanCell(row[index] ?? '');
       const earlier = cells[field];

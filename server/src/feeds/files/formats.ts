@@ -4,16 +4,17 @@ import { stat } from 'node:fs/promises';
 import { pipeline } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { JSONParser } from '@streamparser/json';
-import { parse } from 'csv-parse';
+
 import iconv from 'iconv-lite';
 import { cellsOf, isJsonObject, type Json, photosOf } from '../records/media';
+import { delimitedRows } from './delimited';
 
 /** A file's rows, in runs. Each call reads from the start. */
 export type Grid = () => AsyncIterable<string[][]> | Iterable<string[][]>;
 
 const DELIMITERS = [',', '\t', '|', ';'];
 const HEAD_BYTES = 512;
-const LONGEST_ROW = 1_000_000;
+
 /** A workbook cannot be streamed. */
 const LARGEST_WORKBOOK_MB = 25;
 const UTF16_MARKS: Record<string, 'utf16le' | 'utf16be'> = { fffe: 'utf16le', feff: 'utf16be' };
@@ -44,17 +45,6 @@ async function isUtf8File(file: string) {
     unfinishedLine = bytes.subarray(end);
   }
   return isUtf8(unfinishedLine);
-}
-
-async function* delimitedRows(text: NodeJS.ReadableStream, delimiter: string) {
-  const parser = parse({
-    delimiter,
-    record_delimiter: ['\r\n', '\n', '\r'],
-    relax_column_count: true,
-    relax_quotes: true,
-    max_record_size: LONGEST_ROW,
-  });
-  for await (const row of pipeline(text, parser, () => undefined)) yield [row as string[]];
 }
 
 async function sheetsOf(file: string): Promise<Grid[]> {

@@ -1,14 +1,14 @@
 import { addDays } from '@mls/core/calendar';
 import type { Day } from '@mls/core/contracts';
 import { countOf, formatNumber } from '@mls/core/format';
+import { sum } from 'es-toolkit';
 import type { Mls } from '../../listings/mls';
-import type { ListingUpdate } from '../../listings/store';
+import { BATCH, type ListingUpdate } from '../../listings/store';
 import { Loader } from '../loader';
 import { quoted, type Say } from '../notes';
 import type { ReadListing } from '../records/listing';
 import type { ListingFile } from './listing-file';
 
-const BATCH = 1000;
 const PROGRESS_EVERY = 25_000;
 const LONGEST_LISTING_DAYS = 3650;
 
@@ -68,21 +68,19 @@ export async function importListings(mls: Mls, file: ListingFile, options: Optio
   const loader = await Loader.open(mls);
   const findings: Findings = { skipped: [] };
   const stored = new Set<string | undefined>();
-  let changed = 0;
-
-  async function store(batch: ReadListing[]) {
-    const outcome = await loader.store(batch);
-    changed += outcome.changed;
-    for (const key of outcome.keys) {
-      if (stored.has(key)) file.warnings.add('a listing has several rows, and the last is kept', quoted(key));
-      stored.add(key);
-    }
+  const writes: Promise<number>[] = [];
+  for await (const batch of batchesOf(file, findings, mls.today, options)) {
+    const repeats = batch.filter(({ listing }) => stored.size === stored.add(listing.listingKey).size);
+    for (const { listing } of repeats)
+      file.warnings.add('a listing has several rows, and the last is kept', quoted(listing.listingKey));
+    // One batch waits ready while the database stores the last, unless it must overwrite a row of that one.
+    await Promise.all(writes.slice(-2, repeats.length > 0 ? undefined : -1));
+    const write = loader.store(batch);
+    // A failure is met where the write is awaited, and must not end the process before then.
+    write.catch(() => undefined);
+    writes.push(write);
   }
-
-  // The next batch is read while the database stores the last.
-  const batches = batchesOf(file, findings, mls.today, options);
-  for (let next = await batches.next(); !next.done;)
-    [, next] = await Promise.all([store(next.value), batches.next()]);
+  const changed = sum(await Promise.all(writes));
 
   const { skipped, latestDay } = findings;
   const gone = skipped.flatMap(({ key, unwanted }) => (key && unwanted && !stored.has(key) ? key : []));

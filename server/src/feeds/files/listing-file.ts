@@ -44,10 +44,10 @@ export class ListingFile {
     return new ListingFile(table, columns, await surveyTable(table, columns, mapping));
   }
 
-  /** `fallback` fills cells that the row lacks. */
+  /** `standIns` replace the row's own cells. */
   read(
     { number, cells: row }: Row,
-    fallback?: ListingCells,
+    standIns?: ListingCells,
   ): { key: string | undefined; result: ReadListing | Skip } {
     const cells = this.columns.pick(row);
     const key = cells.ListingKey || cells.ListingId;
@@ -55,7 +55,7 @@ export class ListingFile {
     if (fault) return { key, result: skip(fault) };
 
     for (const field of this.survey.decimalCommas) cells[field] = withDecimalPoint(cells[field] ?? '');
-    const record = new ListingRecord(fallback ? { ...fallback, ...cells } : cells, this.survey.dialect);
+    const record = new ListingRecord(standIns ? { ...cells, ...standIns } : cells, this.survey.dialect);
     const result = readListing(record);
     for (const warning of record.warnings) this.warnings.add(warning, `row ${number}`);
     for (const field of record.unreadable) {

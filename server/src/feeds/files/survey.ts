@@ -131,7 +131,7 @@ export async function surveyTable(
 /** Tells a file that leaves off empty last cells from one that has lost cells. */
 class RowShapes {
   count = 0;
-  isPadded = false;
+  private keepsEmptyCells = false;
   private endsShort = false;
   private shortRows = 0;
 
@@ -144,8 +144,12 @@ class RowShapes {
     this.endsShort =
       !isNotice && cells.length < this.width && !/total|count|average|summary|^$/i.test(cells[0] ?? '');
     if (this.endsShort) this.shortRows++;
-    this.isPadded ||= cells.length >= this.width && cells.at(-1) === '';
+    this.keepsEmptyCells ||= cells.length >= this.width && cells.at(-1) === '';
     return !isNotice;
+  }
+
+  get isPadded() {
+    return this.keepsEmptyCells || this.shortRows === 1;
   }
 
   get isCutOff() {

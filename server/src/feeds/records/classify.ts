@@ -26,17 +26,23 @@ export const TYPE_FIELDS: ListingField[] = [
 export const statusSpelled = spelledAs(STATUSES);
 const typeSpelled = spelledAs(TYPES);
 
-const valuesOf = ({ cells }: ListingRecord, field: ListingField) =>
-  cells[field]?.split(ALTERNATIVES).filter(Boolean) ?? [];
+function valuesOf({ cells }: ListingRecord, field: ListingField) {
+  const text = cells[field];
+  return text ? text.split(ALTERNATIVES).filter(Boolean) : [];
+}
+
+/** The operator's word for a value outranks the table's. */
+const told = <Meaning>(meanings: Map<string, Meaning>, text: string) =>
+  meanings.size > 0 ? meanings.get(squash(text)) : undefined;
 
 export function classify(
   record: ListingRecord,
 ): { status: ListingStatus; mlsStatus: string | undefined; propertyType: ListingType | undefined } | Skip {
-  const words = STATUS_FIELDS.flatMap((field) => valuesOf(record, field));
+  const words = [...valuesOf(record, 'StandardStatus'), ...valuesOf(record, 'MlsStatus')];
   const [word] = words;
   if (!word) return skip('it has no status');
   const status =
-    words.map((text) => record.dialect.statuses.get(squash(text)) ?? statusSpelled(text)).find(Boolean) ??
+    words.map((text) => told(record.dialect.statuses, text) ?? statusSpelled(text)).find(Boolean) ??
     statusFromEvidence(record, word);
   if (!status)
     return skip(`the status ${JSON.stringify(word)} is not known (say what it means with --status)`);
@@ -76,7 +82,7 @@ const KINDS = ['ignore', 'lease', 'manufactured', 'townhouse', 'condo', 'multifa
 /** Undefined where the record does not say, so that a type that is already stored stays. */
 function typeOf(record: ListingRecord): ListingType | Skip | undefined {
   const meaningsOf = (field: ListingField) =>
-    valuesOf(record, field).map((text) => record.dialect.types.get(squash(text)) ?? typeSpelled(text));
+    valuesOf(record, field).map((text) => told(record.dialect.types, text) ?? typeSpelled(text));
   const types = meaningsOf('PropertyType');
   const subtypes = meaningsOf('PropertySubType');
   const all = [...types, ...subtypes];

@@ -9,12 +9,16 @@ export function readPrices(record: ListingRecord, status: ListingStatus) {
   const isClosed = status === 'closed';
   const isAsking = !isClosed || record.dialect.priceIsAsking;
   const conditions = record.cells.SpecialListingConditions;
+  const listPrice = firstKnown(record.read('ListPrice', parseMeasure), isAsking ? current : undefined);
+  // Where a sold price is withheld, the current price beside it is still the asking one.
+  const paid = isClosed ? record.read('ClosePrice', parseMeasure) : null;
+  const closePrice = paid === undefined ? current : paid;
+  if (!(isClosed ? closePrice : listPrice))
+    record.warnings.push(`no ${isClosed ? 'sold' : 'list'} price is given`);
   return {
-    listPrice: firstKnown(record.read('ListPrice', parseMeasure), isAsking ? current : undefined),
+    listPrice,
+    closePrice,
     originalListPrice: record.read('OriginalListPrice', parseMeasure),
-    closePrice: isClosed
-      ? firstKnown(record.read('ClosePrice', parseMeasure), isAsking ? undefined : current)
-      : null,
     concessions: record.glean('ConcessionsAmount', parseAmount),
     saleConditions:
       conditions === undefined

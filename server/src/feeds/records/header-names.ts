@@ -12,6 +12,7 @@ const SYNONYMS = {
   street: 'st str',
   direction: 'dir directional',
   suffix: 'sfx suf',
+  prefix: 'pfx',
   address: 'addr',
   subdivision: 'subdiv subd',
   beds: 'bed bedroom bedrooms br brs bd bds bdrm bdrms bedrms',
@@ -44,7 +45,23 @@ const SYNONYMS = {
 const STANDARD_WORDS = new Map(
   Object.entries(SYNONYMS).flatMap(([word, forms]) => forms.split(' ').map((form) => [form, word] as const)),
 );
-const FILLER = new Set(['of', 'or', 'the', 'yn', 'approx', 'approximate', 'apx', 'appx', 'aprx', 'apprx']);
+const FILLER = new Set([
+  'of',
+  'or',
+  'the',
+  'yn',
+  'approx',
+  'approximate',
+  'apx',
+  'appx',
+  'aprx',
+  'apprx',
+  'and',
+  'in',
+]);
+const QUALIFIERS = new Set(['total', 'estimated', 'actual']);
+/** Puts a header that matches only without its qualifiers after every one that matches as it is. */
+const LOOSE_RANK = 100;
 const COUNTED = new Set(['beds', 'baths', 'stories', 'spaces', 'stalls', 'fireplaces']);
 
 /** Text without its case, spaces and punctuation: `Active Under Contract` is `ActiveUnderContract`. */
@@ -64,7 +81,14 @@ function standardWords(header: string) {
     .filter((word) => word && !FILLER.has(word))
     .map((word) => STANDARD_WORDS.get(word) ?? word);
   const isCount = words.some((word) => COUNTED.has(word));
-  return words.filter((word) => !(isCount && word === 'number')).sort();
+  return [...new Set(words)].filter((word) => !(isCount && word === 'number')).sort();
+}
+
+/** `Est. Total Living Area` is a living area, but an estimated price or date is not the real one. */
+function withoutQualifiers(header: string) {
+  const words = standardWords(header);
+  const isExact = words.includes('price') || words.includes('date');
+  return words.filter((word) => isExact || !QUALIFIERS.has(word)).join(' ');
 }
 
 /** Both ways in which a header can match. `$/SqFt` and `Unit #` keep their signs, which change the meaning. */
@@ -87,9 +111,10 @@ export function headerMatcher<Field extends string>(table: Record<Field, string>
       for (const key of keysOf(name)) if (key && !matches.has(key)) matches.set(key, { field, rank });
     }
   }
-  return (header: string) =>
-    [header, header.replace(/\s*\(\$\)$/, '')]
-      .flatMap(keysOf)
-      .map((key) => matches.get(key))
-      .find(Boolean);
+  return (header: string): HeaderMatch<Field> | undefined => {
+    const keys = [header, header.replace(/\s*\(\$\)$/, '')].flatMap(keysOf);
+    const exact = keys.map((key) => matches.get(key)).find(Boolean);
+    const loose = matches.get(withoutQualifiers(header));
+    return exact ?? (loose && { field: loose.field, rank: LOOSE_RANK + loose.rank });
+  };
 }

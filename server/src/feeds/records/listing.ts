@@ -1,4 +1,4 @@
-import type { ListingUpdate } from '../../listings/store';
+import { INCOMING_FIELDS, type ListingUpdate } from '../../listings/store';
 import { classify, type Skip, skip } from './classify';
 import { readDates, readDays, readPrices } from './deal';
 import { parseFlag, readAssociation, readFeatures, readSize } from './home';
@@ -11,6 +11,9 @@ import { readRooms } from './rooms';
 const LONGEST_NAME = 255;
 /** What a spreadsheet makes of a long number: 4.26E+08. */
 const ROUNDED_NUMBER = /^\d(\.\d+)?E\+\d+$/i;
+
+/** Listings that share one shape are several times faster to build and to store. */
+const NOTHING_CARRIED = Object.fromEntries(INCOMING_FIELDS.map((field) => [field, undefined]));
 
 export interface ReadListing {
   listing: ListingUpdate;
@@ -40,19 +43,10 @@ export function readListing(record: ListingRecord): ReadListing | Skip {
   if (names.some((name) => name && name.length > LONGEST_NAME))
     return skip(`a number, name or address is over ${LONGEST_NAME} characters long`);
 
-  const listing: ListingUpdate = {
+  const listing: ListingUpdate = Object.assign({ ...NOTHING_CARRIED }, kind, {
     listingKey,
     mlsNumber: ListingId || listingKey,
     parcelNumber: record.read('ParcelNumber', (text) => (ROUNDED_NUMBER.test(text) ? null : text)),
-    ...kind,
-    ...readPrices(record, kind.status),
-    ...readDates(record, kind.status),
-    ...readDays(record),
-    ...place,
-    ...readRooms(record),
-    ...readSize(record),
-    ...readFeatures(record),
-    ...readAssociation(record),
     remarks: record.read('PublicRemarks', (text) => text.replaceAll(/\r\n?/g, '\n')),
     photoUrls: Media === undefined ? undefined : (Media.match(/https?:\/\/[^\s|]*[^\s|,;]/g) ?? []),
     listAgentName: listAgent?.name,
@@ -60,6 +54,14 @@ export function readListing(record: ListingRecord): ReadListing | Skip {
     displayListing: record.read('InternetEntireListingDisplayYN', parseFlag),
     displayAddress: record.read('InternetAddressDisplayYN', parseFlag),
     displayValuation: record.read('InternetAutomatedValuationDisplayYN', parseFlag),
-  };
+  });
+  Object.assign(
+    listing,
+    readPrices(record, kind.status),
+    readDates(record, kind.status),
+    readDays(record),
+    place,
+  );
+  Object.assign(listing, readRooms(record), readSize(record), readFeatures(record), readAssociation(record));
   return { listing, parties };
 }

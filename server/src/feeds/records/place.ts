@@ -27,7 +27,10 @@ export function readPlace(record: ListingRecord) {
   // Half a point is no point, and 0 is what a failed geocoder writes.
   const nowhere = lat === undefined || lng === undefined ? undefined : null;
   return {
-    address: withUnit(chooseStreet(record, line.street), record.text('UnitNumber')),
+    address: withUnit(
+      chooseStreet(record, line.street),
+      record.glean('UnitNumber', (text) => (CITY_STATE_ZIP.test(text) || text === '0' ? undefined : text)),
+    ),
     city: firstKnown(record.text('City'), line.city),
     state: firstKnown(
       record.read('StateOrProvince', (text) => stateCode(text) ?? text),
@@ -43,7 +46,7 @@ export function readPlace(record: ListingRecord) {
 
 /** Takes the city, state and ZIP off an address that has them. */
 function splitLine(line: Carried<string>, knownCity: Carried<string>) {
-  if (!line) return { street: line };
+  if (!line || !/,|\d{5}$|-\d{4}$/.test(line)) return { street: line };
   const [, ...groups] = CITY_STATE_ZIP.exec(line) ?? [];
   const [street = line, city, state, zip] = groups[0] ? groups : groups.slice(4);
   const separator = state && !city ? ',? ' : ', ?';

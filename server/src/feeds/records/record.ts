@@ -31,8 +31,10 @@ export const RESO_DIALECT: Dialect = {
 export type Carried<Value> = Value | null | undefined;
 
 /** The first value that is known; failing that, null if any was carried at all. */
-export const firstKnown = <Value>(...values: Carried<Value>[]): Carried<Value> =>
-  values.find((value) => value !== null && value !== undefined) ?? (values.includes(null) ? null : undefined);
+export function firstKnown<Value>(...values: Carried<Value>[]): Carried<Value> {
+  for (const value of values) if (value !== null && value !== undefined) return value;
+  return values.includes(null) ? null : undefined;
+}
 
 export const whenKnown = <Value, Result>(value: Carried<Value>, use: (value: Value) => Result) =>
   value === null ? null : value === undefined ? undefined : use(value);
@@ -58,7 +60,8 @@ export class ListingRecord {
 
   /** For free text that only sometimes settles a question, and is not at fault where it doesn't. */
   glean<Value>(field: ListingField, parse: Parser<Value>): Carried<Value> {
-    return this.read(field, (text) => parse(text) ?? null);
+    const text = this.cells[field];
+    return text === undefined ? undefined : text === '' ? null : (parse(text) ?? null);
   }
 
   text(field: ListingField) {

@@ -1,7 +1,11 @@
 import { type Carried, firstKnown, type ListingRecord, whenKnown } from './record';
-import { parseAmount, parseCount, parsePair } from './values';
+import { numberWithin, parseCount, parsePair } from './values';
 
 const HALF = 0.5;
+/** Above any apartment house, and below the number by which a spreadsheet holds a date. */
+const MOST_BATHS = 999;
+
+const parseBaths = numberWithin(0, MOST_BATHS);
 
 /** `3+1` is three above grade and one below. */
 function parseBeds(text: string) {
@@ -14,7 +18,7 @@ function parseBeds(text: string) {
 /** Baths written with their parts, in which nothing is left to interpret. */
 function parseBathParts(text: string) {
   const [, full, threeQuarter, half] =
-    /^(\d+)[,/ ](\d+)[,/ ](\d+)(?:[,/ ]\d+)?$/.exec(text) ?? // full, three-quarter, half, quarter
+    /^(\d\d?)[,/ ](\d)[,/ ](\d)[,/ ]\d$/.exec(text) ?? // full, three-quarter, half, quarter
     /^\d+(?:\.\d+)? ?\((\d+)()[ /|,]+(\d+)\)$/.exec(text) ?? // total (full half)
     /^(\d+) ?f(?:ull)?()[ ,/]*(\d+) ?h(?:alf)?$/i.exec(text) ?? // 2F 1H
     /^(\d+)() (1)\/2$/.exec(text) ??
@@ -27,7 +31,7 @@ function parseBathParts(text: string) {
 /** No number of baths ends in .1 or .2: those digits count half baths. */
 function parseBathTotal(text: string) {
   const [, full, halves] = /^(\d+)\.([12])0*$/.exec(text) ?? /^([3-9]|\d\d)\.([34])0*$/.exec(text) ?? [];
-  return full ? Number(full) + HALF * Number(halves) : (parseAmount(text) ?? parseBathParts(text));
+  return full ? Number(full) + HALF * Number(halves) : (parseBaths(text) ?? parseBathParts(text));
 }
 
 /** `3/2,0,1,0` or `3/2.5` */
@@ -55,11 +59,11 @@ export function readRooms(record: ListingRecord) {
 
 /** From the parts where they are given, else from a total; a count of rooms comes last. */
 function readBaths(record: ListingRecord): Carried<number> {
-  const full = record.read('BathroomsFull', parseAmount);
-  const threeQuarter = record.read('BathroomsThreeQuarter', parseAmount) ?? 0;
+  const full = record.read('BathroomsFull', parseBaths);
+  const threeQuarter = record.read('BathroomsThreeQuarter', parseBaths) ?? 0;
   const half = firstKnown(
-    record.read('BathroomsHalf', parseAmount),
-    record.read('BathroomsPartial', parseAmount),
+    record.read('BathroomsHalf', parseBaths),
+    record.read('BathroomsPartial', parseBaths),
   );
   const halves = HALF * (half ?? 0);
   const wholeOnly = !record.dialect.fractionalBaths;

@@ -13,31 +13,40 @@ export type StatusSpelling = z.infer<typeof StatusMeaning> | 'leased';
 export const STATUSES: Spellings<StatusSpelling> = [
   [
     'ignore',
-    'csn coms soon inc del priv',
-    /comingsoon|^incomplete|^delete|^draft|^private|^incoming|^delayed|^registered/,
+    'csn coms soon inc del drf',
+    /comingsoon|^incomplete|^delete|^draft|^priv|^incoming|^delayed|^registered/,
   ],
-  ['leased', 'lsd rntd rnt rent', /^leased|^rented/],
+  ['leased', 'lsd rntd rnt rent', /^leased|^rented|^closed(lease|rent)/],
   [
     'closed',
     's sld cls clsd clo clos cld som',
     /^sold|^closed|^settled|^pastsale|^comp(arable)?(only|sale|sold)/,
   ],
-  ['active', '', /no(n|t)?contingen/],
-  [
-    'pending',
-    'p u b pnd pen pend pndg uc uag auc aco ctg ctgo cts ctn cont cnt con ucb ccbs op ps psho pb pi pf bu bup awc ai fin ko',
-    /pending|contingen|contract|underagreement|backup|kickout|activeoption|firstright|rightofrefusal|attorneyreview|escrow|^deposit|offeraccepted|acceptedoffer|^h[sc]\d+$|^activeko$|^pend/,
-  ],
   ['expired', 'x e exp expd expr', /^expired/],
+  ['withdrawn', 'w k h t wd wdn wdrn wth with wit wtd wthd', /^withdr|^terminated|^released|^offmarket$/],
   [
     'withdrawn',
-    'w k h t wd wdn wdrn wth with wit wtd wthd can canc cncl cnl cxl term tom temp hld toff',
-    /^withdr|^cancel|^terminated|^released|^temp(orar(il)?y)?(off|no|with|un)|^(on)?hold/,
+    'can canc cncl cnl cxl term tom temp hld toff',
+    /^cancel|^temp(orar(il)?y)?(off|no|with|un)|^(on)?hold/,
   ],
+  ['active', '', /^activeno(n|t)?contingen/],
+  [
+    'pending',
+    'p pnd pen pndg op ps psho pb pi pf',
+    /^pend|pending|escrow|^deposit|offeraccepted|acceptedoffer/,
+  ],
+  ['pending', 'u uc ucs ucns ucb uag auc aco aoc awc', /contract|underagreement|^activeoption/],
+  [
+    'pending',
+    'ctg ctga ctgo cts ctn cont cnt con ccbs ai fin ss',
+    /contingen|attorney(review|approval)|^h[sc]\d*$/,
+  ],
+  ['pending', 'bu bup ko ako activeko', /backup|kickout|firstright|rightofrefusal/],
+  ['active', 'a act actv new auct auction', /^active|^newlisting|^forsale|^available/],
   [
     'active',
-    'a act actv new pcg pchg pch bom bomk ext ract rac',
-    /^active|^newlisting|^price(change|reduc|increase|decrease)|^backon|^extend|^reactiv|^forsale|^available/,
+    'pcg pchg pch bom bomk ext ract rac',
+    /^price(change|reduc|increase|decrease)|^backon|^extend|^reactiv/,
   ],
 ];
 
@@ -50,23 +59,27 @@ export const TYPES: Spellings<TypeSpelling> = [
     'ci bu com comm coml cm office retail industrial warehouse',
     /commercial|business|timeshare|fractional|coownership|boatslip|dock$|parking|hotelmotel|mixeduse/,
   ],
-  ['lease', 'rn rnt rlse lse rl rr', /lease(?!hold|dland)|rental|^(for)?rent$/],
-  ['manufactured', 'mh mfh mfd mob manu mobl', /manuf|mfg|mobile|(single|double|triple)wide/],
-  ['attached', 'at att twin', /condo.*town|town.*condo|(half|12)(a)?duplex|semidetached|twinhome/],
+  ['lease', 'rn rnt rlse resl lse rl rr', /lease(?!hold|dland)|rental|^(for)?rent$/],
+  ['manufactured', 'mh mfh mfd mob manu manl mobl', /manuf|mfg|mobile|(single|double|triple)wide/],
+  [
+    'attached',
+    'at att twin',
+    /condo.*town|town.*condo|(half|12)(a)?duplex|semidetached|twinhome|manorhome|coachhouse/,
+  ],
   [
     'townhouse',
     'th twn twnh thse twnhs twnhsa twnhsd',
-    /town(house|home|hse)|twnh|rowh|endofrow|interiorrow/,
+    /town(house|home|hse)|twnh|rowh|endofrow|interiorrow|^th(side|quad)/,
   ],
   [
     'condo',
-    'cc cnd con cond coop tic apt',
-    /condo|coop|apartment|unitflat|(high|hi|mid|low)rise|^loft|penthouse|tenancyincommon|ownyourown/,
+    'cc cnd con cond coop tic oyo apt studio',
+    /condo|landominium|coop|apartment|unitflat|(high|hi|mid|low)rise|^loft|penthouse|tenancyincommon|ownyourown/,
   ],
   [
     'multifamily',
-    'mf mu mfr mul mult rinc dplx tplx',
-    /multi(fam|unit|dwell|ple|res)|income|plex|(two|three|four|[2-5])(to(four|4)|plus)?(family|unit|flat)|(houses|homes)on(a|one|1)?lot/,
+    'mf mu mfr mul mult multi rinc quad',
+    /multi(fam|unit|dwell|ple|res)|income|plex|^[dt]plx|(two|three|four|[2-5])(to(four|4)|plus)?(family|unit|flat)|(houses|homes)on(a|one|1)?lot/,
   ],
   ['farm', 'frm ranch', /^farm(?!house)|^ranchland|^agricultur/],
   ['land', 'ld lnd vl vac ll', /^(vacant|unimproved|residential|improved|raw)?(land|lots?|acreage)/],
@@ -74,9 +87,9 @@ export const TYPES: Spellings<TypeSpelling> = [
   [
     'house',
     'sf sfr sfd sfh sfrd sfra de det ds house',
-    /single(fam|res)|^sfr|detached|cabin|stor(y|ies)|(split|tri|bi|multi)(level|entry)|sitebuilt|stickbuilt|freestanding|patio(home)?|gardenhome|modular|colonial|bungalow|capecod/,
+    /single(fam|res)|^sfr|detached|cabin|stor(y|ies)|(split|tri|bi|multi)(level|entry)|sitebuilt|stickbuilt|freestanding|patio(home)?|gardenhome|modular|colonial|bungalow|capecod|raisedranch|countryhome|^(log|resale)home/,
   ],
-  ['residential', 'res resi re', /^residential/],
+  ['residential', 'res resi re', /^residen/],
 ];
 
 export const SALE_CONDITIONS: [SaleCondition, RegExp][] = [

@@ -1,6 +1,6 @@
 import { addDays } from '@mls/core/calendar';
 import { Day } from '@mls/core/contracts';
-import { LRUCache } from 'lru-cache';
+
 import { squash } from './header-names';
 import { NO_VALUE, type Spellings } from './spellings';
 
@@ -11,19 +11,22 @@ const MOST_REMEMBERED = 10_000;
 
 /** A large file repeats its dates and codes many times over. */
 function remembered<Value>(parse: Parser<Value>): Parser<Value> {
-  const known = new LRUCache<string, { value: Value | undefined }>({
-    max: MOST_REMEMBERED,
-    memoMethod: (text) => ({ value: parse(text) }),
-  });
-  return (text) => known.memo(text).value;
+  const known = new Map<string, Value | undefined>();
+  return (text) => {
+    if (known.size > MOST_REMEMBERED) known.clear();
+    if (!known.has(text)) known.set(text, parse(text));
+    return known.get(text);
+  };
 }
+
+const MAY_NEED_CLEANING = /^[^\da-mo-sv-z]|\0/i;
 
 /** Text that the database can store, or empty where it says nothing. */
 export function cleanCell(cell: string) {
   const text = cell.trim();
-  if (text.length <= 'unknown'.length && NO_VALUE.test(text)) return '';
+  if (!MAY_NEED_CLEANING.test(text)) return text;
   // A spreadsheet's guard against losing leading zeros: ="01760"
-  return text.startsWith('="') ? text.slice(2, -1) : text.replaceAll('\0', '');
+  return NO_VALUE.test(text) ? '' : text.replace(/^="(.*)"$/, '$1').replaceAll('\0', '');
 }
 
 export const spelledAs = <Meaning>(spellings: Spellings<Meaning>) =>
@@ -63,7 +66,10 @@ export function parseCount(text: string) {
 }
 
 /** For prices, areas and years, where MLSs write 0 for unknown. */
-export const parseMeasure = (text: string) => (parseAmount(text) === 0 ? null : parseAmount(text));
+export function parseMeasure(text: string) {
+  const value = parseAmount(text);
+  return value === 0 ? null : value;
+}
 
 const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
 const monthNumber = (name: string) => MONTHS.indexOf(name.slice(0, 3).toLowerCase()) + 1;
@@ -74,6 +80,8 @@ export function parsePair(text: string): [number, number] | undefined {
   if (month && monthNumber(month) && (day ?? year)) return [monthNumber(month), Number(day ?? year)];
   const [, cellYear, cellMonth, cellDay] = /^(\d{4})-(\d\d)-(\d\d)$/.exec(text) ?? [];
   if (cellYear) return [Number(cellMonth), cellYear === '2000' ? 0 : Number(cellDay)];
+  const [, shownMonth, shownDay] = /^(\d\d?)\/(\d\d?)\/20[1-9]\d$/.exec(text) ?? [];
+  if (shownMonth) return [Number(shownMonth), Number(shownDay)];
   const [first, second, ...more] = text.split(/[/|]/).map((part) => parseAmount(part.trim()));
   return first === undefined || second === undefined || more.length > 0 ? undefined : [first, second];
 }
@@ -111,9 +119,10 @@ export const parseDayFirst = dayParser(/^(?<day>\d\d?)[-/. ](?<month>\d\d?)[-/. 
 
 /** A moment needs its zone; without one only the day is known. */
 export function parseMoment(text: string, parseDay: Parser<Day>) {
-  const day = parseDay(text);
-  const moment = new Date(/T.+(Z|[-+]\d\d:\d\d)$/.test(text) ? text : `${day}T12:00:00Z`);
-  return day && !Number.isNaN(+moment) ? moment.toISOString() : undefined;
+  const hasZone = /^\d{4}-.+T.+(Z|[-+]\d\d:\d\d)$/.test(text);
+  const day = parseDay(hasZone ? text.slice(0, text.indexOf('T')) : text);
+  if (!day) return undefined;
+  return hasZone && Date.parse(text) ? text : `${day}T12:00:00Z`;
 }
 
 /** Five digits, with the leading zeros that a spreadsheet drops. */

@@ -81,7 +81,7 @@ export async function listingTarget(context: TargetContext): Promise<Target> {
       const skipped = results.flatMap(({ key, result }) => ('reason' in result ? [{ key, ...result }] : []));
       const unread = skipped.filter(({ unwanted }) => !unwanted);
       for (const { key, reason } of unread) context.warnings.add(`skipped, since ${reason}`, quoted(key));
-      const { changed } = await loader.store(
+      const changed = await loader.store(
         results.flatMap(({ result }) => ('listing' in result ? [result] : [])),
       );
       // An older copy of a record that can no longer be read would go on showing as active.
@@ -94,6 +94,7 @@ export async function listingTarget(context: TargetContext): Promise<Target> {
   };
 }
 
+const DERIVED_HERE: (keyof ListingUpdate)[] = ['approximateLocation', 'conditionScore'];
 const LISTING_FIELDS = Object.keys(LISTING_HEADERS) as ListingField[];
 
 function readArrival(arrival: Arrival, context: TargetContext) {
@@ -115,7 +116,9 @@ function asWhole({ listing, parties }: ReadListing, photoUrls: string[]): ReadLi
   const { propertyType = 'house', saleConditions = [] } = listing;
   return {
     listing: {
-      ...(mapValues(listing, (value) => value ?? null) as ListingUpdate),
+      ...(mapValues(listing, (value, field) =>
+        DERIVED_HERE.includes(field) ? value : (value ?? null),
+      ) as ListingUpdate),
       propertyType,
       saleConditions,
       photoUrls,

@@ -32,7 +32,9 @@ export function useFeeds(server: TestServer) {
   // The server's own schedule would take a test's lease on the quarter hour.
   beforeAll(async () => {
     await server.db.execute(sql`delete from pgboss.schedule where name = ${syncFeedsJob.name}`);
-    await server.db.execute(sql`delete from pgboss.job where name in (${syncFeedsJob.name}, '__pgboss__send-it')`);
+    await server.db.execute(
+      sql`delete from pgboss.job where name in (${syncFeedsJob.name}, '__pgboss__send-it')`,
+    );
   });
   afterEach(async () => {
     await server.db.delete(feeds);

@@ -38,7 +38,7 @@ class Register {
 }
 
 /** Gives each agent and office on a listing an id and a name, so that rankings and My listings work without a roster. */
-export class Directory {
+export class PartyIds {
   private constructor(
     private readonly mls: Mls,
     private readonly registers: Record<Party['kind'], Register>,
@@ -54,7 +54,7 @@ export class Directory {
       .select({ id: offices.officeId, name: offices.name })
       .from(offices)
       .where(mls.owns(offices));
-    return new Directory(mls, { agent: new Register(agents), office: new Register(firms) });
+    return new PartyIds(mls, { agent: new Register(agents), office: new Register(firms) });
   }
 
   idOf(party: Party) {
