@@ -1,5 +1,5 @@
 export { exclusionReason } from './arms-length';
-export { findCandidates, isOwnSale, milesApart, type SaleSource } from './candidates';
+export { byText, findCandidates, isOwnSale, milesApart, type SaleSource } from './candidates';
 export { compsCard } from './card';
 export { differencesOf } from './differences';
 export * from './labels';

@@ -10,7 +10,8 @@ const OUTLIER_SPREADS = 2;
 /** Wide enough that the neighbors alone decide their area's level. */
 const LEVEL_VARIANCE = 10;
 
-const TUNING_STEPS = [3, 1.7];
+const TUNING_STEP = 2.2;
+const LONGEST_WALK = 4;
 /** A step must make the sales this much less surprising, so that chance does not move the kernel. */
 const LEAST_GAIN = 6;
 
@@ -73,22 +74,29 @@ function surprise(kernel: Kernel, sales: Evidence[]) {
   return (sales.length - 1) * Math.log(misfit) + logDeterminant;
 }
 
-/** Tunes the kernel to sample neighborhoods, one value at a time, in ever smaller steps. */
+interface Scored {
+  kernel: Kernel;
+  score: number;
+}
+
+/** Tunes the kernel to sample neighborhoods, one value at a time. */
 export function tuneKernel(neighborhoods: Evidence[][]): Kernel {
-  const scored = (kernel: Kernel) => ({
+  const scored = (kernel: Kernel): Scored => ({
     kernel,
     score: sumOf(neighborhoods, (sales) => surprise(kernel, sales)),
   });
+  /** Scales one value again and again, for as long as that helps. */
+  function walk(from: Scored, name: keyof Kernel, factor: number, left = LONGEST_WALK): Scored {
+    if (left === 0) return from;
+    const tried = scored({ ...from.kernel, [name]: from.kernel[name] * factor });
+    return tried.score < from.score - LEAST_GAIN ? walk(tried, name, factor, left - 1) : from;
+  }
+
   let best = scored(FIRST_KERNEL);
-  for (const step of TUNING_STEPS) {
-    for (const name of Object.keys(FIRST_KERNEL) as (keyof Kernel)[]) {
-      for (const factor of [step, 1 / step]) {
-        const tried = scored({ ...best.kernel, [name]: best.kernel[name] * factor });
-        if (tried.score > best.score - LEAST_GAIN) continue;
-        best = tried;
-        break;
-      }
-    }
+  for (const name of Object.keys(FIRST_KERNEL) as (keyof Kernel)[]) {
+    const before = best;
+    best = walk(best, name, TUNING_STEP);
+    if (best === before) best = walk(best, name, 1 / TUNING_STEP);
   }
   return best.kernel;
 }

@@ -1,7 +1,7 @@
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
 import { clamp, groupBy } from './numbers';
-import { type Evidence, type Site } from './site';
+import type { Evidence, Site } from './site';
 
 /** More neighbors price a little better, and a market of few sales can afford them. */
 const NEIGHBORS = { least: 50, most: 100, perFit: 400_000 };

@@ -1,6 +1,7 @@
 import { linearRegression, linearRegressionLine, median } from 'simple-statistics';
 import { type HomeIdentity, onePerHome } from '../addresses';
-import { PLAUSIBLE_SALE_TO_LIST } from '../comps';
+import { addMonths } from '../calendar';
+import { byText, PLAUSIBLE_SALE_TO_LIST } from '../comps';
 import { type Day, DWELLING_TYPES, type Listing } from '../contracts';
 import { byFact, FACT_NAMES, type FactName, FACTS, type Home, readFacts } from './facts';
 import { trimmed } from './numbers';
@@ -22,6 +23,8 @@ export interface Reading {
   rated: FactName[];
 }
 
+/** Older sales say little, and one mistyped year would stretch the market index over a century. */
+const HISTORY_MONTHS = 120;
 const LEAST_PRICE = 1000;
 /** A price per square foot this many times above or below the market's is a slip or a token transfer. */
 const WILDEST_PRICE_RATIO = 15;
@@ -42,16 +45,17 @@ export function usableSales(sales: readonly RecordedSale[]) {
   const sound = sales
     .filter((sale) => isDwelling(sale) && isArmsLength(sale))
     .filter((sale) => sale.closePrice >= LEAST_PRICE && FACTS.size.read(sale) !== null)
-    .sort((a, b) => compare(a.closeDate, b.closeDate) || compare(a.listingKey, b.listingKey));
-  if (sound.length === 0) return [];
+    .sort((a, b) => byText(a.closeDate, b.closeDate) || byText(a.listingKey, b.listingKey));
+  const newest = sound.at(-1);
+  if (!newest) return [];
+  const since = addMonths(newest.closeDate, -HISTORY_MONTHS);
+  const recent = sound.slice(sound.findIndex((sale) => sale.closeDate >= since));
 
   const logRate = (sale: Sale) => Math.log(sale.closePrice) - (FACTS.size.read(sale) ?? 0);
-  const usual = median(sound.map(logRate));
-  const plausible = sound.filter((sale) => Math.abs(logRate(sale) - usual) < Math.log(WILDEST_PRICE_RATIO));
+  const usual = median(recent.map(logRate));
+  const plausible = recent.filter((sale) => Math.abs(logRate(sale) - usual) < Math.log(WILDEST_PRICE_RATIO));
   return onePerHome(plausible.reverse()).reverse();
 }
-
-const compare = (a: string, b: string) => Number(a > b) - Number(a < b);
 
 export function chooseReading(sales: readonly Sale[]): Reading {
   const latitudes = sales.flatMap((sale) => sale.lat ?? []);

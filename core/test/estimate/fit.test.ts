@@ -45,6 +45,7 @@ test("only a home's latest sale at arm's length is used", () => {
     variant('far under list', { listPrice: 3 * sale.closePrice }),
     variant('token price', { closePrice: 5000 }),
     variant('extra zeros', { closePrice: 100 * sale.closePrice }),
+    variant('mistyped year', { closeDate: '1926-01-01' }),
     variant('no size', { livingSqft: null }),
     variant('lease', { propertyType: 'lease' }),
     sale,
