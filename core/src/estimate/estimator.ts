@@ -1,38 +1,17 @@
 import { daysBetween } from '../calendar';
-import type { Day, EstimateResult, NoEstimateReason } from '../contracts';
+import type { EstimateResult, NoEstimateReason } from '../contracts';
 import { adjustmentLines, type Side } from './adjustments';
-import { type Home, readFacts } from './facts';
+import { readFacts } from './facts';
 import type { PriceModel } from './fit';
 import { gapCauses } from './gap';
 import { krige } from './kriging';
 import { CLOSE_NEIGHBORS, type FindNeighbors, LEAST_NEIGHBORS, neighborFinder } from './neighbors';
-import { isDwelling, type Sale } from './sales';
+import type { EstimateComp, EstimateRequest, Estimator } from './request';
+import { isDwelling } from './sales';
 import { dayNumber, DAYS_PER_YEAR, DAYS_TO_CLOSE, type Evidence, placeOf, type Site } from './site';
 import { type Survey, surveyor } from './survey';
 import { valueSite } from './valuation';
 import { type LinedComp, weigh } from './weighing';
-
-export interface EstimateComp extends Sale {
-  included: boolean;
-  /** The agent's own dollars, on this comp alone. */
-  adjustment?: number;
-}
-
-export interface EstimateRequest {
-  subject: Home;
-  comps: EstimateComp[];
-  /** The listing keys of the subject's own records, which are history and never evidence. */
-  ownSales: readonly string[];
-  /** The agent's own dollars on the subject. */
-  adjustment: number;
-  /** The middle of the suggested range. */
-  suggestedPrice: number | null;
-  today: Day;
-}
-
-export interface Estimator {
-  estimate(request: EstimateRequest): EstimateResult;
-}
 
 type IsEvidence = (sale: Evidence) => boolean;
 

@@ -38,7 +38,8 @@ export interface PriceModel extends Market, Calibration {
 export const TESTED_DAYS = 60;
 const TESTED = { least: 400, most: 2000, largestShare: 0.25 };
 const TUNING_NEIGHBORHOODS = 60;
-const TREE_ROWS = { trial: 6000, final: 18_000 };
+/** Pricing each of these from its neighbors is most of a refit's work. */
+const TREE_ROWS = { trial: 4000, final: 12_000 };
 
 const CORRECTIONS = { trees: 250, depth: 6, learningRate: 0.055, leastLeafRows: 15, columnShare: 0.3 };
 const DIFFICULTY = { trees: 60, depth: 3, learningRate: 0.05, leastLeafRows: 50, columnShare: 0.4 };

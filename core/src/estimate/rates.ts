@@ -1,7 +1,7 @@
 import { quantileSorted } from 'simple-statistics';
 import { FACT_NAMES, type FactName, FACTS } from './facts';
 import { LeastSquares } from './least-squares';
-import { clamp, groupBy, huberWeight, meanOf, robustSpread, sumOf } from './numbers';
+import { clamp, evenSample, groupBy, huberWeight, meanOf, robustSpread, sumOf } from './numbers';
 import { DAYS_PER_YEAR, type Site, type SoldSite } from './site';
 
 /** The date as the rates see it: a trend, and two waves that make a yearly season. */
@@ -46,6 +46,8 @@ const HUBER_SPREADS = 0.6;
 
 const BLOCK_MILES = [0.3, 1];
 const LEAST_BLOCK_SALES = 5;
+/** Beyond about this many sales, a sample of the blocks gives the same rates sooner. */
+const ENOUGH_SALES = 25_000;
 
 function progress({ from, to, open }: Segment, value: number) {
   return clamp(
@@ -165,7 +167,9 @@ export function fitRates(sales: readonly SoldSite[]): Rates {
   let rates = [...FACT_NAMES.flatMap((name) => factSegments(sales, name)), ...timeSegments(sales)];
   const floors = rates.map(({ of }) => (!isClock(of) && FACTS[of].rises ? 0 : -Infinity));
   const latest = sales.at(-1)?.day ?? 0;
-  const rows = blocksOf(sales).flatMap((block) => contrasts(block, rates));
+  const blocks = blocksOf(sales);
+  const sampled = evenSample(blocks, Math.ceil((blocks.length * ENOUGH_SALES) / sales.length));
+  const rows = sampled.flatMap((block) => contrasts(block, rates));
 
   for (let round = 0; round < ROBUST_ROUNDS; round++) {
     const misses = rows.map(
