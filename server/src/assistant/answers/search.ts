@@ -8,7 +8,8 @@ import type { Answerer } from '../answer';
 import { listingsCard } from './listings-card';
 import { adviseLoosening } from './loosening';
 
-const SHOWN = 10;
+/** What a card keeps for reading offline. The app pages through the rest. */
+const KEPT = 10;
 
 /** Each order in words: ascending, then descending. */
 const ORDERS: Record<Sort['field'], [string, string]> = {
@@ -49,17 +50,12 @@ export const answerSearch: Answerer<SearchQuery> = async (query, { agent: { mls 
   }
 
   const sort = query.sort ?? newestFirst(criteria);
-  const { items } = await listMatches(mls, criteria, { sort, offset: 0, limit: query.limit ?? SHOWN });
+  const { items } = await listMatches(mls, criteria, { sort, offset: 0, limit: query.limit ?? KEPT });
   const order = `${ORDERS[sort.field][sort.descending ? 1 : 0]} first`;
-  const shown =
-    total > items.length
-      ? ` Here ${items.length === 1 ? 'is' : 'are'} ${items.length}, ${order}.`
-      : total > 1
-        ? ` ${capitalize(order)}.`
-        : '';
+  const sorted = total > 1 ? ` ${capitalize(order)}.` : '';
   return {
     outcome: 'answered',
-    text: `I found **${countOf(total, 'match', 'matches')}** for ${escapeMarkdown(scope)}${describePrices(lowest, highest)}.${shown}`,
+    text: `I found **${countOf(total, 'match', 'matches')}** for ${escapeMarkdown(scope)}${describePrices(lowest, highest)}.${sorted}`,
     cards: [listingsCard(mls, query, { listings: items, total, summary: capitalize(scope) })],
   };
 };
