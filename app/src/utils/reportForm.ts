@@ -23,5 +23,6 @@ export const priceText = (price: number | null) => (price === null ? '' : format
 
 export const EMPTY_FIELDS: ReportFields = {
   price: '',
+  visited: null,
   netSheet: Object.fromEntries(SELLER_COSTS.map(({ key }) => [key, ''])) as Record<SellerCost, string>,
 };

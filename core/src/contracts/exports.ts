@@ -36,8 +36,8 @@ export const ReportOptions = z
   .object({
     clientName: words(120),
     note: words(MAX_NOTE_LENGTH),
-    /** Whether the agent has seen the home. */
-    visited: z.boolean(),
+    /** Whether the agent has seen the home. Null leaves it unsaid. */
+    visited: z.boolean().nullable(),
     netSheet: NetSheetInput,
     omit: z.array(ReportSection).max(ReportSection.options.length),
   })

@@ -18,7 +18,7 @@ export function BrokeragePrompt() {
     <EmptyState
       icon="business-outline"
       title="Add your brokerage name"
-      text="Every page of a PDF carries it. Save it in Settings and you’ll come straight back here."
+      text="Every page of a PDF carries it. Save it in Settings, and the export goes on."
     >
       <Button label="Open Settings" onPress={() => navigation.navigate('Settings')} />
     </EmptyState>

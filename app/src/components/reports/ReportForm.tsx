@@ -29,7 +29,7 @@ const SECTIONS: { section: ReportSection; label: string }[] = [
 const VISITS = [
   { visited: true, label: 'Yes' },
   { visited: false, label: 'Not yet' },
-  { visited: undefined, label: 'Don’t say' },
+  { visited: null, label: 'Don’t say' },
 ];
 
 export function ReportForm({ address, card }: { address: CardAddress; card: CompsCard }) {
@@ -78,6 +78,9 @@ export function ReportForm({ address, card }: { address: CardAddress; card: Comp
               : undefined
           }
         />
+        <Text variant="caption" tone="secondary">
+          {card.data.compSet.notice}
+        </Text>
         <FormField form={form} name="note" label="Note to your client" multiline />
         <Stack>
           <Text variant="label">Have you visited the home?</Text>

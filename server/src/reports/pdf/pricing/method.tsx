@@ -49,7 +49,7 @@ function purpose(report: PricingContent): Sentence[] {
   const author = authorOf(report);
   return [
     `This comparative market analysis is for ${options.clientName || 'the client who receives it'} alone, to help choose a price. It rests on ${letterhead.mlsName} data as of ${formatDay(letterhead.dataDate)}.`,
-    options.visited === undefined
+    typeof options.visited !== 'boolean'
       ? 'It is not based on an inspection.'
       : `${author} has ${options.visited ? '' : 'not '}visited the home.`,
     `${author} may seek, or already hold, this listing, and would be paid on a sale.`,
