@@ -1,6 +1,6 @@
 import type { Query } from '../contracts';
 import type { ReadingContext } from './context';
-import { screenQuestion } from './fair-housing/screen-question';
+import { screenMessage } from './fair-housing/screen-question';
 import { account } from './queries/account';
 import { completeWith, pickCandidate } from './queries/choices';
 import { buildCompsEdit, readEdits } from './queries/comp-edits';
@@ -16,6 +16,13 @@ import type { Reading } from './types';
 
 /** A quick action's blank, left unfilled. */
 const BLANK = /\[(address|city or ZIP)\]/;
+
+/** More than any question has, even one of 2,000 characters. */
+const MOST_WORDS = 550;
+const MOST_NUMBERS = 80;
+
+const isOverloaded = ({ tokens }: Message) =>
+  tokens.length > MOST_WORDS || tokens.filter(({ number }) => number).length > MOST_NUMBERS;
 
 function coversPeriod(query: Query | null | undefined) {
   if (query?.kind !== 'search') return query != null && 'criteria' in query;
@@ -36,25 +43,21 @@ function settingOf({ today, vocabulary, previous }: ReadingContext): Setting {
   };
 }
 
-const messageOf = (text: string, { vocabulary }: ReadingContext) =>
-  new Message(text, (word) => vocabulary.words.has(word));
-
 const isWaitingForFacts = ({ previous }: ReadingContext) =>
   previous?.query?.kind === 'comps' && previous.outcome === 'clarify';
 
-function readChoice(text: string, context: ReadingContext): Reading | undefined {
+function readChoice(message: Message, context: ReadingContext): Reading | undefined {
   const { query, candidates = [] } = context.previous ?? {};
-  const chosen = query && pickCandidate(messageOf(text, context), candidates);
+  const chosen = query && pickCandidate(message, candidates);
   return chosen
     ? { kind: 'query', query: completeWith(query, chosen, candidates), unread: [], notes: [] }
     : undefined;
 }
 
-function readCompsEdit(text: string, context: ReadingContext): Reading | undefined {
+function readCompsEdit(message: Message, context: ReadingContext): Reading | undefined {
   const setting = settingOf(context);
-  const isInHand = setting.isAboutHome || /\b(comps?|subject)\b/i.test(text);
+  const isInHand = setting.isAboutHome || /\b(comps?|subject)\b/i.test(message.text);
   if (!context.hasCompSet || !isInHand || isWaitingForFacts(context)) return undefined;
-  const message = messageOf(text, context);
   const edits = readEdits(message);
   const clues = readClues(message, setting);
   const draft = buildCompsEdit(edits, clues);
@@ -68,8 +71,8 @@ function aroundHome(clues: Clues, { previous }: ReadingContext): Clues {
   return isAround && home && 'address' in home ? { ...clues, center: { address: home.address } } : clues;
 }
 
-function readRequest(text: string, context: ReadingContext): Reading {
-  const clues = aroundHome(readClues(messageOf(text, context), settingOf(context)), context);
+function readRequest(message: Message, context: ReadingContext): Reading {
+  const clues = aroundHome(readClues(message, settingOf(context)), context);
   const latest = context.previous?.query;
   const found =
     (latest?.kind === 'comps' && isWaitingForFacts(context) ? supplyFacts(latest, clues) : undefined) ??
@@ -82,9 +85,14 @@ function readRequest(text: string, context: ReadingContext): Reading {
 
 /** Reads one message of a conversation into the Query that it asks, or into a reply where it asks none. */
 export function readQuestion(text: string, context: ReadingContext): Reading {
-  const screening = screenQuestion(text, context.vocabulary);
+  const message = Message.of(text, context.vocabulary.words);
+  const screening = screenMessage(message.afresh(), context.vocabulary);
   if (screening.verdict === 'refuse') return reply('refused', screening.text);
+  if (isOverloaded(message))
+    return reply('clarify', 'That is too much to read as one question. Ask it in parts.');
   const blank = BLANK.exec(text)?.[1];
   if (blank) return reply('clarify', `Type the ${blank} in place of the brackets.`);
-  return readChoice(text, context) ?? readCompsEdit(text, context) ?? readRequest(text, context);
+  return (
+    readChoice(message, context) ?? readCompsEdit(message.afresh(), context) ?? readRequest(message, context)
+  );
 }

@@ -20,7 +20,7 @@ const HOME = phrases('home | family room');
 
 /** The phrases in marketing copy or remarks that fair housing rules out, as they are written. */
 export function screenCopy(text: string): string[] {
-  const message = new Message(text, () => true);
+  const message = Message.verbatim(text);
   const stock = message.take(UNFAIR);
   const described = message.find(PROTECTED).flatMap((mention) => {
     const noun = mention.value === 'household' ? undefined : message.after(mention, DESCRIBED);

@@ -1,6 +1,6 @@
 import type { Vocabulary } from '../names/vocabulary';
 import { findNames } from '../readers/names';
-import { lengthOf, Message } from '../text/message';
+import { lengthOf, Message, type Span } from '../text/message';
 import type { Screening } from '../types';
 import { PROTECTED } from './protected';
 import { screenCopy } from './screen-copy';
@@ -14,21 +14,25 @@ const REFUSAL =
 
 /** Sets aside the MLS's own names, such as White Oak, unless they are the very words of steering. */
 function skipNames(message: Message, vocabulary: Vocabulary) {
-  const names = findNames(message, vocabulary).filter((name) => !name.isGuess && lengthOf(name) > 1);
-  const isInnocent = ({ from, to }: { from: number; to: number }) =>
-    !message.at(PROTECTED, from) || !(message.at(PROTECTED, from)?.to === to || message.at(AREA, from + 1));
-  message.claim(...names.filter(isInnocent));
+  const names = findNames(message, vocabulary, 0).filter((name) => lengthOf(name) > 1);
+  const isLoaded = ({ from, to }: Span) => {
+    const mention = message.at(PROTECTED, from);
+    return mention !== undefined && (mention.to === to || message.at(AREA, mention.to)?.to === to);
+  };
+  message.claim(...names.filter((name) => !isLoaded(name)));
 }
 
 /**
  * Refuses what sorts homes, places or people by a protected trait. Words alone do not decide it: a wheelchair user's
  * needs, a family's size and Indian Hills all pass.
  */
-export function screenQuestion(text: string, vocabulary?: Vocabulary): Screening {
-  const message = new Message(text, (word) => vocabulary?.words.has(word) ?? false);
-  if (vocabulary) skipNames(message, vocabulary);
-  const asksUnfairCopy = message.has(COPY) && screenCopy(text).length > 0;
+export function screenMessage(message: Message, vocabulary?: Vocabulary): Screening {
+  if (vocabulary && message.has(PROTECTED)) skipNames(message, vocabulary);
+  const asksUnfairCopy = message.has(COPY) && screenCopy(message.text).length > 0;
   if (asksUnfairCopy || isSteering(message)) return { verdict: 'refuse', text: REFUSAL };
   const notes = new Set(findUnrated(message).map(({ note }) => note));
   return notes.size > 0 ? { verdict: 'redirect', text: [...notes].join(' ') } : { verdict: 'pass' };
 }
+
+export const screenQuestion = (text: string, vocabulary?: Vocabulary) =>
+  screenMessage(Message.of(text, vocabulary?.words), vocabulary);

@@ -28,7 +28,7 @@ export const standardWord = (word: string) => SHORT_FORMS.get(word) ?? word;
 
 export const wordsOfName = (name: string) =>
   foldNumbers(splitTokens(name), name)
-    .map(({ word }) => standardWord(word))
+    .map(({ typed }) => standardWord(typed))
     .filter((word) => /[\p{L}\d]/u.test(word));
 
 /** Last words that people leave off. */

@@ -83,10 +83,14 @@ export function createVocabulary(names: MlsNames): Vocabulary {
 const LONG_KEY = 9;
 
 /** What a misspelled name means. */
-export function guessMeanings({ meanings, nearMisses }: Vocabulary, key: string): Meanings | undefined {
+export function guessMeanings(
+  { meanings, nearMisses }: Vocabulary,
+  key: string,
+  mostSlips = 2,
+): Meanings | undefined {
   if (key.length < SHORTEST_FUZZY_KEY) return undefined;
   const found = nearMisses
-    .closestTo(key, key.length < LONG_KEY ? 1 : 2)
+    .closestTo(key, key.length < LONG_KEY ? 1 : mostSlips)
     .flatMap((near) => meanings.get(near) ?? []);
   if (found.length === 0) return undefined;
   return { full: found.flatMap(({ full }) => full), short: found.flatMap(({ short }) => short) };

@@ -17,6 +17,7 @@ export interface HomeMention extends Span {
 }
 
 const LONGEST_STREET = 5;
+const MOST_GUESSES = 10;
 export const LONGEST_ADDRESS = 200;
 
 /** Suffixes that are rarely anything else, unlike Ridge or Point. */
@@ -37,7 +38,7 @@ class AddressReader {
     vocabulary: Vocabulary,
     private readonly expectsAddress: boolean,
   ) {
-    this.names = new NameReader(message, vocabulary);
+    this.names = new NameReader(message, vocabulary, MOST_GUESSES);
   }
 
   private placeAt(at: number) {

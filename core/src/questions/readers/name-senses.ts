@@ -4,6 +4,7 @@ import { phrases, TRADE_WORDS, wordSet } from '../text/phrases';
 import { isSmallTalk } from '../text/small-words';
 import { isEnglishWord, isEverydayWord } from '../text/spelling';
 import { FEATURES } from './features';
+import { UNITS } from './units';
 
 const ARTICLE = wordSet('the');
 const INDEFINITE = phrases('a | an | no | with');
@@ -39,11 +40,15 @@ function isPlace(message: Message, span: Span) {
   const isOurWords =
     tokens.every(({ word, number }) => number ?? isSmallTalk(word)) ||
     (message.at(FEATURES, name.from)?.to ?? 0) >= span.to ||
+    (message.numberAt(name.from) && message.at(UNITS, name.from + 1)) ||
     (tokens.length === 1 && TRADE_WORDS.has(last));
   if (isOurWords) return isLed && isProper;
   // "With a lake view" is a feature, even where there is a Lake View.
   if (tokens.length > 1) return isProper || !(isIndefinite && TRADE_WORDS.has(last));
   if (!isEnglishWord(last)) return true;
+  // "Temple Beth El" is not Temple.
+  const next = message.tokens[span.to];
+  if (isProper && next?.proper && !message.endsClause(span) && !TRADE_WORDS.has(next.word)) return false;
   return isLed || isProper || standsAlone(message, span) || (!isEverydayWord(last) && !isIndefinite);
 }
 

@@ -16,7 +16,7 @@ export interface NameMention extends Span {
 const LONGEST_NAME = 7;
 const LONGEST_MISSPELLED_NAME = 3;
 /** Looking up a misspelling is the slow step, so a message gets only so many. */
-const MOST_GUESSES = 40;
+const MOST_GUESSES = 24;
 
 const PREFERENCE: NameKind[] = ['zip', 'city', 'subdivision', 'county', 'office', 'agent'];
 
@@ -31,16 +31,23 @@ const isOdd = (word: string) => !TRADE_WORDS.has(word) && !isEnglishWord(word);
 
 /** Finds the places, agents and offices of the MLS, the longest name first. */
 export class NameReader {
-  private guesses = 0;
+  private readonly letters: string[];
 
   constructor(
     private readonly message: Message,
     private readonly vocabulary: Vocabulary,
-  ) {}
+    private guessesLeft = MOST_GUESSES,
+  ) {
+    this.letters = message.tokens.map(({ typed }) => standardWord(typed));
+  }
 
   private keyOf(span: Span) {
-    const words = this.message.tokensOf(span).map(({ typed }) => standardWord(typed));
-    return words.join('');
+    return this.letters.slice(span.from, span.to).join('');
+  }
+
+  private isNameWord(at: number) {
+    const { word = '', typed = '' } = this.message.tokens[at] ?? {};
+    return this.vocabulary.words.has(standardWord(typed)) || this.vocabulary.words.has(word);
   }
 
   private mentionOf(span: Span, meanings: Meanings | undefined): NameMention | undefined {
@@ -71,10 +78,11 @@ export class NameReader {
   private looksMisspelled(span: Span) {
     const { message, vocabulary } = this;
     const words = message.tokensOf(span).map(({ typed }) => typed);
-    const canEndName = (at: number) =>
+    const canBeInName = (at: number) =>
       !message.tokens[at]?.number &&
       (!SMALL_WORDS.has(message.tokens[at]?.typed ?? '') || message.word(at) === 'w');
-    if (!canEndName(span.from) || !canEndName(span.to - 1)) return false;
+    if (!words.every((_, step) => canBeInName(span.from + step))) return false;
+    if (words.filter((word) => TRADE_WORDS.has(word)).length > 1) return false;
     if (words.length === 1) return isOdd(message.word(span.from));
 
     // "Lakemont area" is a name spelled right and another word.
@@ -89,15 +97,19 @@ export class NameReader {
   }
 
   private guess(span: Span) {
-    if (
-      lengthOf(span) > LONGEST_MISSPELLED_NAME ||
-      this.guesses >= MOST_GUESSES ||
-      !this.looksMisspelled(span)
-    )
+    if (lengthOf(span) > LONGEST_MISSPELLED_NAME || this.guessesLeft === 0 || !this.looksMisspelled(span))
       return undefined;
-    this.guesses++;
-    const mention = this.mentionOf(span, guessMeanings(this.vocabulary, this.keyOf(span)));
-    return mention && { ...mention, isGuess: true };
+    this.guessesLeft--;
+    const hasOddWord = this.message.tokensOf(span).some(({ typed }) => isOdd(typed));
+    const mention = this.mentionOf(
+      span,
+      guessMeanings(this.vocabulary, this.keyOf(span), hasOddWord ? 2 : 1),
+    );
+    // Among 40,000 agents, some name is close to almost any two words.
+    const isRash =
+      mention?.kind === 'agent' &&
+      this.message.tokensOf(span).some(({ typed, proper }) => TRADE_WORDS.has(typed) && !proper);
+    return mention && !isRash ? { ...mention, isGuess: true } : undefined;
   }
 
   /** A ZIP that the MLS lacks is still a criterion: it matches nothing. */
@@ -112,7 +124,9 @@ export class NameReader {
   }
 
   at(from: number): NameMention | undefined {
-    const longest = this.message.runFrom(from, (at) => at >= from + LONGEST_NAME);
+    const isBeyond = (at: number) =>
+      at >= from + LONGEST_NAME || (at >= from + LONGEST_MISSPELLED_NAME && !this.isNameWord(at));
+    const longest = this.message.runFrom(from, isBeyond);
     for (let to = longest.to; to > from; to--) {
       const mention = this.exact({ from, to }) ?? this.guess({ from, to });
       if (mention) return mention;
@@ -122,7 +136,7 @@ export class NameReader {
 }
 
 /** Every name in the free words. It claims nothing. */
-export function findNames(message: Message, vocabulary: Vocabulary) {
-  const reader = new NameReader(message, vocabulary);
+export function findNames(message: Message, vocabulary: Vocabulary, mostGuesses?: number) {
+  const reader = new NameReader(message, vocabulary, mostGuesses);
   return message.scan((at) => reader.at(at));
 }

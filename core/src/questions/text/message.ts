@@ -35,15 +35,28 @@ export function cover(first: Span, ...others: (Span | undefined)[]): Span {
  * those still free, so no word counts twice and whatever is left at the end was not understood.
  */
 export class Message {
-  readonly tokens: readonly Token[];
   private readonly claimed: boolean[];
 
-  constructor(
+  private constructor(
     readonly text: string,
-    isName: (word: string) => boolean = () => false,
+    readonly tokens: readonly Token[],
   ) {
-    this.tokens = foldNumbers(correctSpelling(splitTokens(text), isName), text);
-    this.claimed = this.tokens.map(() => false);
+    this.claimed = tokens.map(() => false);
+  }
+
+  /** Words of `names` are never taken for typos. */
+  static of(text: string, names: Words = new Set()) {
+    return new Message(text, foldNumbers(correctSpelling(splitTokens(text), names), text));
+  }
+
+  /** With no typo corrected. */
+  static verbatim(text: string) {
+    return new Message(text, foldNumbers(splitTokens(text), text));
+  }
+
+  /** The same message with nothing claimed, for another way of reading it. */
+  afresh() {
+    return new Message(this.text, this.tokens);
   }
 
   word(at: number) {
@@ -104,6 +117,7 @@ export class Message {
 
   /** The longest free phrase that starts at a position, within its clause. */
   at<Value>(phrases: Phrases<Value>, from: number, limit = Infinity): Match<Value> | undefined {
+    if (!phrases.next.has(this.word(from))) return undefined;
     let match: Match<Value> | undefined;
     let node: Phrases<Value> | undefined = phrases;
     for (let at = from; node && at < limit && this.isFree(at) && this.sameClause(from, at); at++) {

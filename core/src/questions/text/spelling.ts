@@ -42,6 +42,8 @@ export class NearMisses {
 
 const SHORTEST_CORRECTED = 4;
 const LONG_WORD = 8;
+/** More unknown words than this are not typos, and looking them up would be slow. */
+const MOST_LOOKUPS = 40;
 
 /** Slips that are too short to look up, or that make another word. */
 const SLIPS = new Map(
@@ -86,7 +88,6 @@ const likelihood = (typed: string, word: string) =>
   Number(word[0] === typed[0]);
 
 function correct(typed: string) {
-  if (typed.length < SHORTEST_CORRECTED || ENGLISH.has(typed) || TRADE_WORDS.has(typed)) return undefined;
   // The tables are complete only once every module has loaded.
   tradeWords ??= new NearMisses([...TRADE_WORDS].filter((word) => /^[a-z]{3,}$/.test(word)));
   return tradeWords
@@ -95,9 +96,14 @@ function correct(typed: string) {
 }
 
 /** Corrects typos of the trade's words. A capitalized word is left alone, as it is probably a name. */
-export const correctSpelling = (tokens: Token[], isName: (word: string) => boolean): Token[] =>
-  tokens.map((token) => {
+export function correctSpelling(tokens: Token[], names: ReadonlySet<string>): Token[] {
+  let lookups = 0;
+  return tokens.map((token) => {
+    const { word: typed } = token;
     if (token.number || (token.proper && /\p{Ll}/u.test(token.raw))) return token;
-    const word = SLIPS.get(token.word) ?? (isName(token.word) ? undefined : correct(token.word));
+    const isSuspect =
+      typed.length >= SHORTEST_CORRECTED && ![ENGLISH, TRADE_WORDS, names].some((known) => known.has(typed));
+    const word = SLIPS.get(typed) ?? (isSuspect && lookups++ < MOST_LOOKUPS ? correct(typed) : undefined);
     return word ? { ...token, word } : token;
   });
+}

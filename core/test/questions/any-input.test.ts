@@ -1,0 +1,76 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { MAX_MESSAGE_LENGTH } from '../../src/contracts';
+import { resolveName } from '../../src/questions';
+import { TRADE_WORDS } from '../../src/questions/text/phrases';
+import { describeQuery } from '../../src/wording';
+import { converse, NAMES, vocabulary } from './support';
+
+const NUMBERS = [
+  '0',
+  '1',
+  '2',
+  '3/2',
+  '2.5',
+  '31',
+  '450',
+  '2030',
+  '9999',
+  '55011',
+  '$1.2M',
+  '400k',
+  '2/30/2031',
+  '9'.repeat(40),
+  '5th',
+  '-',
+  ',',
+];
+const PHRASES = [
+  'comps 72 Birch Ln',
+  'median price',
+  'top agents',
+  'sold',
+  'last',
+  'since',
+  'between',
+  'drop',
+  'add',
+  'Sam Ortiz',
+  '"',
+];
+const word = fc.oneof(
+  fc.constantFrom(...TRADE_WORDS),
+  fc.constantFrom(...NUMBERS),
+  fc.constantFrom(...PHRASES, ...NAMES.cities, ...NAMES.subdivisions),
+);
+const message = fc.oneof(
+  { weight: 9, arbitrary: fc.array(word, { maxLength: 12 }).map((words) => words.join(' ')) },
+  { weight: 1, arbitrary: fc.string({ unit: 'binary', maxLength: MAX_MESSAGE_LENGTH }) },
+);
+
+it('reads any conversation into a valid Query or a reply', () => {
+  const property = fc.property(fc.array(message, { minLength: 1, maxLength: 3 }), (messages) => {
+    const reading = converse(...messages);
+    expect(reading.kind === 'query' ? describeQuery(reading.query) : reading.text).not.toHaveLength(0);
+  });
+  fc.assert(property, { seed: 7, numRuns: 1000 });
+}, 120_000);
+
+it.each([
+  ['help', 'answered'],
+  ['thanks!', 'answered'],
+  ['what are mortgage rates this week', 'unsupported'],
+  ['best tacos in Millbrook', 'unsupported'],
+  ['write me a limerick', 'unsupported'],
+])('replies to “%s” without a search', (text, outcome) =>
+  expect(converse(text)).toMatchObject({ kind: 'reply', outcome }),
+);
+
+it('resolves a spoken name within its kind', () => {
+  const values = (kind, spoken) => resolveName(vocabulary, kind, spoken).map(({ value }) => value);
+  expect(values('city', 'saint croix')).toEqual(['St. Croix']);
+  expect(values('county', 'Pike County')).toEqual(['Pike']);
+  expect(values('office', 'copperlef')).toEqual(['B2']);
+  expect(values('agent', 'sam ortiz')).toEqual(['M3', 'M4']);
+  expect(values('subdivision', 'None')).toEqual([]);
+});
