@@ -76,13 +76,13 @@ describe('the phone’s storage', () => {
     signIn('dana');
   });
 
-  test('keeps the newest part of a thread that is too long for one row', async () => {
+  test('keeps the newest part of a thread that is too long to keep whole', async () => {
     await threadCache.write('long', long('abcd', THREAD_CHARACTERS / 2.5));
     const saved = await threadCache.read('long');
     expect([idsOf(saved.messages), saved.trimmed]).toEqual(['cd', true]);
   });
 
-  test('makes room by dropping the thread that was used longest ago', async () => {
+  test('makes room by dropping the thread that was saved longest ago', async () => {
     for (const id of ['first', 'second', 'third', 'first', 'fourth'])
       await threadCache.write(id, long('a', TOTAL_CHARACTERS / 3.5));
     const kept = await Promise.all(['first', 'second', 'third', 'fourth'].map(threadCache.read));

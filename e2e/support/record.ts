@@ -27,7 +27,9 @@ async function record(agent: Account) {
     const { items } = await keep('GET', `/conversations/${await agent.converse(question)}/messages`);
     answers[type] = items.at(-1);
   }
-  await keep('POST', '/listings/search', { query: answers['listings'].cards[0].queryParams });
+  const matches = await keep('POST', '/listings/search', { query: answers['listings'].cards[0].queryParams });
+  // A replay knows no cursors, so this page must be the last.
+  matches.nextCursor = null;
 
   const [{ listingKey }] = (await keep('GET', '/my-listings?status=active')).items;
   const listing = await keep('GET', `/listings/${listingKey}`);

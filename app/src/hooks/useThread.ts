@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { replaceEqualDeep, useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { getMessages } from '@/api/conversations';
 import { hasCode } from '@/api/errors';
@@ -11,8 +11,9 @@ import { withNewestPage, withOlderPage } from '@/utils/thread';
 async function refresh(id: string, signal: AbortSignal) {
   const { restore, commit } = useThreadStore.getState();
   try {
-    const [page] = await Promise.all([getMessages(id), restore(id)]);
-    if (!signal.aborted) commit(id, (thread) => withNewestPage(thread, page));
+    const page = await getMessages(id);
+    await restore(id);
+    if (!signal.aborted) commit(id, (thread) => replaceEqualDeep(thread, withNewestPage(thread, page)));
     return null;
   } catch (error) {
     if (hasCode(error, 'notFound')) forgetConversation(id);

@@ -27,8 +27,11 @@ export const useThreadStore = create<ThreadState>()((set, get) => {
     },
     change: (id, change) => put(id, change(threadOf(id))),
     commit: (id, change) => {
-      get().change(id, change);
-      void threadCache.write(id, threadOf(id));
+      const before = get().threads[id];
+      const thread = change(threadOf(id));
+      if (thread === before) return;
+      put(id, thread);
+      void threadCache.write(id, thread);
     },
     replaceCard: ({ id, conversationId }, index, card) => {
       const message = threadOf(conversationId).messages.find((candidate) => candidate.id === id);

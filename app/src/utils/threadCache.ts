@@ -2,44 +2,56 @@ import { userCache } from './cache';
 import type { Thread } from './thread';
 
 // Android's AsyncStorage reads at most 2 MB a row and holds 6 MB in all; a browser holds about 5 million characters.
-export const THREAD_CHARACTERS = 1_500_000;
+const ROW_CHARACTERS = 1_000_000;
+export const THREAD_CHARACTERS = 3_000_000;
 export const TOTAL_CHARACTERS = 4_000_000;
 
 const INDEX = 'threads';
-const keyOf = (id: string) => `thread:${id}`;
 
-/** The saved threads and their lengths, most recently saved first. */
-type Index = [id: string, length: number][];
+/** A saved thread and the length of its text. The index lists the most recently saved first. */
+type Entry = [id: string, length: number];
+
+const readIndex = async () => JSON.parse((await userCache.getItem(INDEX)) ?? '[]') as Entry[];
+
+const rowsOf = ([id, length]: Entry) =>
+  Array.from({ length: Math.ceil(length / ROW_CHARACTERS) }, (_, row) => `thread:${id}:${row}`);
 
 function serialize(thread: Thread): string {
   const text = JSON.stringify(thread);
   if (text.length <= THREAD_CHARACTERS) return text;
-  const newerPart = thread.messages.slice(Math.ceil(thread.messages.length / 4));
-  return serialize({ messages: newerPart, olderCursor: null, trimmed: true });
+  const newerHalf = thread.messages.slice(Math.ceil(thread.messages.length / 2));
+  return serialize({ messages: newerHalf, olderCursor: null, trimmed: true });
 }
 
-/** Makes room by dropping the threads that were used longest ago. With no text, it removes the thread. */
-async function store(id: string, text: string | null) {
-  const others = (JSON.parse((await userCache.getItem(INDEX)) ?? '[]') as Index).filter(
-    ([other]) => other !== id,
-  );
-  const kept: Index = text === null ? [] : [[id, text.length]];
-  let total = text?.length ?? 0;
-  for (const [other, length] of others) {
-    total += length;
-    if (total <= TOTAL_CHARACTERS) kept.push([other, length]);
-    else await userCache.removeItem(keyOf(other));
+async function read(id: string) {
+  const entry = (await readIndex()).find(([saved]) => saved === id);
+  if (!entry) return null;
+  const text = (await Promise.all(rowsOf(entry).map(userCache.getItem))).join('');
+  // A write that was cut short leaves rows missing.
+  return text.length === entry[1] ? (JSON.parse(text) as Thread) : null;
+}
+
+/** Makes room by dropping the threads that were saved longest ago. An empty text removes the thread. */
+async function store(id: string, text: string) {
+  const entry: Entry = [id, text.length];
+  const kept = text ? [entry] : [];
+  let total = text.length;
+  for (const other of await readIndex()) {
+    if (other[0] !== id && (total += other[1]) <= TOTAL_CHARACTERS) kept.push(other);
+    else await Promise.all(rowsOf(other).map(userCache.removeItem));
   }
   await userCache.setItem(INDEX, JSON.stringify(kept));
-  await (text === null ? userCache.removeItem(keyOf(id)) : userCache.setItem(keyOf(id), text));
+  await Promise.all(
+    rowsOf(entry).map((key, row) => userCache.setItem(key, text.slice(row * ROW_CHARACTERS, (row + 1) * ROW_CHARACTERS))),
+  );
 }
 
-// Writes take turns, because each rewrites the index.
-let writing = Promise.resolve();
-const inTurn = (write: () => Promise<void>) => (writing = writing.then(write, write));
+// Reads and writes take turns, because each goes through the index.
+let last: Promise<unknown> = Promise.resolve();
+const inTurn = <Result>(task: () => Promise<Result>) => (last = last.then(task, task)) as Promise<Result>;
 
 export const threadCache = {
-  read: async (id: string) => JSON.parse((await userCache.getItem(keyOf(id))) ?? 'null') as Thread | null,
+  read: (id: string) => inTurn(() => read(id)),
   write: (id: string, thread: Thread) => inTurn(() => store(id, serialize(thread))),
-  remove: (id: string) => inTurn(() => store(id, null)),
+  remove: (id: string) => inTurn(() => store(id, '')),
 };
