@@ -51,7 +51,7 @@ function strongestPulls(photos: UsablePhoto[], score: number, direction: 1 | -1)
 }
 
 /** Averages the photos of each kind of room, then weights the kinds seen. Null when no photo is usable. */
-export function homeCondition(photos: readonly GradedPhoto[]): HomeCondition | null {
+export function homeCondition(photos: readonly Pick<GradedPhoto, keyof UsablePhoto>[]): HomeCondition | null {
   const usable = photos.flatMap(({ url, room, condition }) =>
     room === null || condition === null ? [] : [{ url, room, condition }],
   );

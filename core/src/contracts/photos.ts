@@ -32,6 +32,8 @@ export const GradedPhoto = z.object({
   room: Room.nullable(),
   condition: Score.nullable(),
   unusable: UnusableReason.nullable(),
+  /** A fault of the photography, which is kept out of the score. */
+  dark: z.boolean(),
 });
 export type GradedPhoto = z.infer<typeof GradedPhoto>;
 
@@ -51,7 +53,7 @@ export type HomeCondition = z.infer<typeof HomeCondition>;
 
 /** `GET /listings/:key/condition`: the evidence behind a listing's `conditionScore`. */
 export const ListingCondition = z.object({
-  /** `unavailable`: the server has no photo model. `invented`: the demo's made-up score. */
+  /** `unavailable`: there is no photo model, or the photos could not be fetched. `invented`: the demo's made-up score. */
   status: z.enum(['scored', 'pending', 'noPhotos', 'unavailable', 'invented']),
   score: Score.nullable(),
   /** Null unless the status is `scored` and a photo was usable. */

@@ -45,6 +45,7 @@ export const KIND_DESCRIPTIONS: Record<PictureKind, string[]> = {
     'a company logo',
     'a sign that says photo coming soon',
     'a page of text',
+    'a white logo and lettering on a colored background',
     'a screenshot',
     'a blank image',
     'a QR code',

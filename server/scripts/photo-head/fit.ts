@@ -92,11 +92,15 @@ export function fitHead(homes: Home[], descriptions: Description[]): Head {
   return {
     kinds: calibrateKinds(descriptions, named, labeledRooms),
     rooms: labeledRooms.map((kind) => {
-      const examples = named.map(({ embedding, room }) => ({
-        embedding,
-        target: Number(room === kind),
-        weight: 1,
-      }));
+      // Most photos of damage are of exteriors, and would teach that a ruined kitchen is one.
+      const examples = sound
+        .flatMap((home) => home.photos)
+        .filter(({ room }) => room !== null)
+        .map(({ embedding, room }) => ({
+          embedding,
+          target: Number(room === kind),
+          weight: 1,
+        }));
       return { kind, ...fitRidge(examples, penalty('rooms')) };
     }),
     damage: fitLogistic([...asClass(damaged, 1), ...asClass(sound, 0)], penalty('damage')),

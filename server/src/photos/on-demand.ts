@@ -88,6 +88,7 @@ export async function listingCondition(
   const { db } = photos.platform;
   const [entry] = await db.select().from(listingPhotos).where(isEntry(listing));
   if (entry && isDeepStrictEqual(entry.urls, listing.photoUrls)) {
+    if (entry.score === null && entry.failure !== null) return { ...bare, status: 'unavailable' };
     const graded = gradedPhotos(entry);
     return { status: 'scored', score: entry.score, condition: homeCondition(graded), photos: graded };
   }

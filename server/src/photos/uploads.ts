@@ -7,7 +7,7 @@ import { AppError, found } from '../platform/errors';
 import { LinkSignature } from '../platform/links';
 import { digestOf, toStoredJpeg } from './images';
 import type { Grader } from './model/grader';
-import type { Reading } from './model/reading';
+import { UNGRADED } from './model/reading';
 import { withRepeatsMarked } from './repeats';
 import { subjectPhotos } from './schema';
 import type { Platform } from './service';
@@ -15,7 +15,6 @@ import type { Platform } from './service';
 export const UPLOADS_PATH = '/subject-photos/';
 
 const HOUR_SECONDS = 3600;
-const UNGRADED: Reading = { room: null, condition: null, unusable: null, fingerprint: null };
 
 export interface Subject {
   conversationId: string;

@@ -69,3 +69,56 @@ export function houseDrawing(seed = 0) {
     <rect x="365" y="350" width="70" height="130" fill="#853" stroke="black" stroke-width="4"/>${times(2, window)}`,
   );
 }
+
+const FINISHES = {
+  renovated: {
+    wall: '#e9e7e2',
+    door: '#f7f7f5',
+    counter: '#dcdcda',
+    floor: '#8a7662',
+    steel: '#a9adb0',
+    grime: 0,
+  },
+  worn: {
+    wall: '#b3a378',
+    door: '#6e4520',
+    counter: '#b89b4a',
+    floor: '#77683f',
+    steel: '#cfc39b',
+    grime: 0.45,
+  },
+};
+
+/** A kitchen with enough shading, texture and grain to pass for a photo. */
+export async function kitchen(finish: keyof typeof FINISHES, seed = 0) {
+  const { wall, door, counter, floor, steel, grime } = FINISHES[finish];
+  const box = (x, y, width, height, fill, more = '') =>
+    `<rect x="${x}" y="${y}" width="${width}" height="${height}" fill="${fill}" ${more}/>`;
+  const solid = (x, y, width, height, fill) =>
+    box(x, y, width, height, fill, 'filter="url(#shadow)"') + box(x, y, width, height, 'url(#sheen)');
+  const cabinet = (x, y, height, handleY) =>
+    solid(x, y, 86, height, door) +
+    box(x + 11, y + 11, 64, height - 22, 'none', 'stroke="#0003" stroke-width="3"') +
+    box(x + 78, handleY, 4, 30, '#555');
+  const texture = (id, frequency, alpha) => `<filter id="${id}">
+    <feTurbulence type="fractalNoise" baseFrequency="${frequency}" numOctaves="5" seed="${seed}"/>
+    <feColorMatrix values="0 0 0 0 .1  0 0 0 0 .07  0 0 0 0 .03  ${alpha}"/></filter>`;
+  const scene = `<defs>
+      <filter id="shadow" x="-30%" y="-30%" width="160%" height="170%"><feDropShadow dx="3" dy="9" stdDeviation="7" flood-opacity=".45"/></filter>
+      <linearGradient id="sheen" y2=".6"><stop stop-color="#fff" stop-opacity=".2"/><stop offset="1" stop-opacity=".2"/></linearGradient>
+      <radialGradient id="light" r=".75"><stop offset=".3" stop-opacity="0"/><stop offset="1" stop-opacity=".4"/></radialGradient>
+      ${texture('grain', '.004 .2', '1.4 0 0 0 -.45')}${texture('stains', '.014', '3.4 0 0 0 -1.65')}${texture('speckle', '.25', '1 0 0 0 -.4')}
+    </defs>
+    <g transform="translate(${-40 - seed * 23} ${-70 + seed * 9}) scale(1.18) skewY(${3 - (seed % 3) * 2})">
+    ${box(0, 470, 900, 300, floor)}${box(0, 470, 900, 300, '#000', 'filter="url(#grain)"')}
+    ${times(60, (tile) => box(30 + (tile % 15) * 38, 250 + Math.floor(tile / 15) * 20, 38, 20, 'none', 'stroke="#0002"'))}
+    ${[40, 128, 216, 426, 514].map((x) => cabinet(x, 95, 150, 205) + cabinet(x, 350, 135, 362)).join('')}
+    ${solid(30, 326, 575, 22, counter)}${box(30, 326, 575, 22, '#000', 'filter="url(#speckle)"')}
+    ${solid(306, 170, 116, 72, steel)}${box(314, 180, 80, 52, '#16181a')}${cabinet(320, 95, 70, 125)}
+    ${solid(306, 305, 116, 182, steel)}${box(306, 324, 116, 14, '#111')}${box(320, 385, 88, 62, '#16181a')}${box(314, 366, 100, 6, '#eee')}
+    ${times(5, (knob) => `<circle cx="${322 + knob * 21}" cy="350" r="5" fill="#222"/>`)}
+    ${solid(608, 130, 140, 362, steel)}${box(676, 130, 3, 362, '#333')}${box(662, 220, 6, 130, '#eee')}${box(688, 220, 6, 130, '#eee')}
+    <path d="M160 328v-44a16 16 0 0 1 32 0v8" fill="none" stroke="#666" stroke-width="5"/>${box(115, 326, 100, 9, '#777')}
+    </g>${box(0, 0, WIDTH, HEIGHT, '#000', `filter="url(#stains)" opacity="${grime}"`)}${box(0, 0, WIDTH, HEIGHT, 'url(#light)')}`;
+  return render(wall, scene);
+}

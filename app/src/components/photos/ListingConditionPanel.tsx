@@ -20,8 +20,12 @@ const NO_GRADE: Record<ListingCondition['status'], string> = {
 
 function Evidence({ status, score, condition, photos }: ListingCondition) {
   const [showAll, setShowAll] = useState(false);
-  if (status === 'invented' && score !== null) {
-    return <GradeScale score={score} basis="Invented for the demo: no model graded these drawings" />;
+  if (score !== null && !condition) {
+    const basis =
+      status === 'invented'
+        ? 'Invented for the demo: no model graded these drawings'
+        : 'No photos are on record for this grade';
+    return <GradeScale score={score} basis={basis} />;
   }
   const telling = photos.filter((photo) => effectOf(photo, condition));
   const shown = showAll ? photos : telling;

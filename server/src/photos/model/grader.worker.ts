@@ -4,7 +4,7 @@ import { UnreadablePhoto } from '../images';
 import { fingerprintOf } from './fingerprint';
 import { loadHead, readEmbedding } from './head';
 import { loadImageEncoder } from './image-encoder';
-import { expose, toSquare } from './pixels';
+import { expose, isDark, toSquare } from './pixels';
 import { type Reading, UNREADABLE } from './reading';
 
 const [weightsFile = '', threads] = process.argv.slice(2);
@@ -18,7 +18,7 @@ async function read(bytes: Uint8Array): Promise<Reading> {
   try {
     const square = await toSquare(bytes);
     const fingerprint = await fingerprintOf(square);
-    return { ...readEmbedding(head, await encode(expose(square))), fingerprint };
+    return { ...readEmbedding(head, await encode(expose(square))), dark: isDark(square), fingerprint };
   } catch (error) {
     if (error instanceof UnreadablePhoto) return UNREADABLE;
     throw error;

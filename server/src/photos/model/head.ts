@@ -60,7 +60,10 @@ function conditionOf(head: Head, embedding: readonly number[]) {
 
 const isRoom = (kind: PictureKind): kind is Room => Room.safeParse(kind).success;
 
-export function readEmbedding(head: Head, embedding: readonly number[]): Omit<Reading, 'fingerprint'> {
+export function readEmbedding(
+  head: Head,
+  embedding: readonly number[],
+): Omit<Reading, 'dark' | 'fingerprint'> {
   const { kind } = strongest(head.kinds, embedding);
   if (!isRoom(kind)) return { room: null, condition: null, unusable: kind };
   const room = head.rooms.some((fitted) => fitted.kind === kind)

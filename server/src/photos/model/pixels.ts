@@ -10,6 +10,8 @@ const MIDTONE = 0.55;
 /** Limits that keep a nearly black photo from becoming noise. */
 const LOWEST_WHITE = 0.2;
 const LOWEST_GAMMA = 0.4;
+/** About 3 in 100 listing photos are darker than this. */
+const DARK_MEDIAN = 0.3;
 
 /** The whole photo, squeezed square: a crop would lose the counters and fixtures at its sides. */
 export const toSquare = (bytes: Uint8Array) =>
@@ -17,10 +19,21 @@ export const toSquare = (bytes: Uint8Array) =>
     photo.resize(INPUT_SIDE, INPUT_SIDE, { fit: 'fill', kernel: 'cubic' }).raw().toBuffer(),
   );
 
+/** A function from a quantile to the brightness there, from 0 to 1. */
+function quantilesOf(square: Uint8Array) {
+  const counts = new Uint32Array(LEVELS);
+  for (const level of square) counts[level] = (counts[level] ?? 0) + 1;
+  return (quantile: number) => {
+    let below = 0;
+    return counts.findIndex((count) => (below += count) > quantile * square.length) / (LEVELS - 1);
+  };
+}
+
+export const isDark = (square: Uint8Array) => quantilesOf(square)(0.5) < DARK_MEDIAN;
+
 /** Evens out exposure, so that a dark photo of a good kitchen is not read as a poor kitchen. */
 export function expose(square: Uint8Array) {
-  const sorted = square.toSorted();
-  const levelAt = (quantile: number) => (sorted[Math.floor(quantile * sorted.length)] ?? 0) / (LEVELS - 1);
+  const levelAt = quantilesOf(square);
   const white = Math.max(levelAt(WHITE_QUANTILE), LOWEST_WHITE);
   const median = levelAt(0.5) / white;
   const gamma = median < MIDTONE ? Math.max(Math.log(MIDTONE) / Math.log(median), LOWEST_GAMMA) : 1;
@@ -28,5 +41,7 @@ export function expose(square: Uint8Array) {
     { length: LEVELS },
     (_, level) => Math.min(level / (LEVELS - 1) / white, 1) ** gamma,
   );
-  return new Float32Array(square).map((level) => curve[level] ?? 0);
+  const pixels = new Float32Array(square.length);
+  square.forEach((level, index) => (pixels[index] = curve[level] ?? 0));
+  return pixels;
 }

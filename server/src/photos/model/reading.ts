@@ -6,4 +6,12 @@ export interface Reading extends Omit<GradedPhoto, 'url'> {
   fingerprint: string | null;
 }
 
-export const UNREADABLE: Reading = { room: null, condition: null, unusable: 'unreadable', fingerprint: null };
+export const UNGRADED: Reading = {
+  room: null,
+  condition: null,
+  unusable: null,
+  dark: false,
+  fingerprint: null,
+};
+
+export const UNREADABLE: Reading = { ...UNGRADED, unusable: 'unreadable' };
