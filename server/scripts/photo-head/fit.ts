@@ -15,7 +15,7 @@ const PENALTIES = {
   rooms: { size: 0.2, drift: 0.5 },
   damage: { size: 0.005, drift: 0.005 },
   ifDamaged: { size: 0.2, drift: 0.1 },
-  ifSound: { size: 0.01, drift: 0.6 },
+  ifSound: { size: 0.01, drift: 0.9 },
 };
 
 /** The share of labeled photos that a kind without labeled examples may wrongly claim. */

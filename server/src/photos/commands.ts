@@ -13,6 +13,7 @@ import { queueMlses } from './jobs';
 import { Grader } from './model/grader';
 import { UNREADABLE } from './model/reading';
 import { obtain, WEIGHTS } from './model/weights';
+import { pruneCopies } from './prune';
 import { queueFailed, queueProgress } from './queue';
 import { withRepeatsMarked } from './repeats';
 import { scoreQueued } from './scoring';
@@ -101,6 +102,15 @@ export function addPhotoCommands(program: Command) {
     .command('catch-up')
     .description('score every waiting listing now, and fetch failed photos again')
     .action(() => withServices(catchUp));
+
+  photos
+    .command('prune')
+    .description('delete the stored copies of photos that no listing uses any more')
+    .action(() =>
+      withServices(async (services) =>
+        console.log(`Deleted ${countOf(await pruneCopies(services), 'photo')}`),
+      ),
+    );
 
   photos
     .command('download')

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, readFile, rename, stat, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { mkdir, readdir, readFile, rename, rm, stat, utimes, writeFile } from 'node:fs/promises';
+import { basename, dirname, join } from 'node:path';
 import { MAX_PHOTO_BYTES, PHOTO_TOO_LARGE } from '@mls/core/contracts';
 import { AppError, codeOf, found } from '../platform/errors';
 import { digestOf, toStoredJpeg } from './images';
@@ -22,27 +22,41 @@ export class Copies {
 
   /** Returns the copy's URL, which is the same for the same image. */
   async store(original: Uint8Array) {
-    const digest = digestOf(original);
-    const path = this.pathOf(digest);
-    if (!existsSync(path)) {
+    const url = `/photos/${digestOf(original)}.jpg`;
+    const path = this.pathOf(url);
+    if (existsSync(path)) {
+      await utimes(path, new Date(), new Date());
+    } else {
       const jpeg = await toStoredJpeg(original);
       const draft = `${path}.${randomUUID()}.part`;
       await mkdir(dirname(path), { recursive: true });
       await writeFile(draft, jpeg);
       await rename(draft, path);
     }
-    return `/photos/${digest}.jpg`;
+    return url;
   }
 
   async read(url: string) {
-    const digest = found(COPY_URL.exec(url)?.[1], 'photo');
-    return readFile(this.pathOf(digest)).catch((error: unknown) => {
+    return readFile(this.pathOf(url)).catch((error: unknown) => {
       if (codeOf(error) === 'ENOENT') return found<Buffer>(null, 'photo');
       throw error;
     });
   }
 
-  private pathOf(digest: string) {
+  async list() {
+    const files = existsSync(this.folder) ? await readdir(this.folder, { recursive: true }) : [];
+    return files.map((file) => `/photos/${basename(file)}`).filter(isCopy);
+  }
+
+  /** Removes a copy that was last stored before `time`, and returns whether it did. */
+  async removeIfOlder(url: string, time: number) {
+    const isOlder = (await stat(this.pathOf(url))).mtimeMs < time;
+    if (isOlder) await rm(this.pathOf(url));
+    return isOlder;
+  }
+
+  private pathOf(url: string) {
+    const digest = found(COPY_URL.exec(url)?.[1], 'photo');
     return join(this.folder, digest.slice(0, 2), `${digest}.jpg`);
   }
 }

@@ -115,7 +115,7 @@ export async function scoreQueued(services: Services, signal: AbortSignal) {
 
   const underWay: UnderWay = new Map();
   async function work() {
-    while (!signal.aborted) {
+    while (!signal.aborted && services.photos.grader.available) {
       const entry = await takeNext(services.db);
       if (!entry) return;
       if (await scoreListing(services, entry, underWay)) changed.add(entry.mlsId);

@@ -5,6 +5,7 @@ import sharp from 'sharp';
 import { afterAll, afterEach, describe, expect, it, vi } from 'vitest';
 import { afterDataLoad } from '../../src/listings/after-load';
 import { storeListings } from '../../src/listings/store';
+import { pruneCopies } from '../../src/photos/prune';
 import { queueFirst, queueUnscored, takeNext } from '../../src/photos/queue';
 import { listingPhotos } from '../../src/photos/schema';
 import { runCli } from '../support/cli';
@@ -169,6 +170,15 @@ describe('without the model', () => {
     expect((await sharp(await photos.read(webp)).metadata()).format).toBe('jpeg');
     for (const url of [feed.serve(), feed.serve(Buffer.from('<svg/>')), '/subject-photos/1'])
       expect(await photos.read(url)).toBeNull();
+  });
+
+  it('prunes the copies that no listing uses, once they are a day old', async () => {
+    const { photos } = server.services;
+    const [used, unused] = [await photos.copies.store(renovated), await photos.copies.store(worn)];
+    await server.addMls({ listings: [aSale({ photoUrls: [used] })] });
+    expect(await pruneCopies(server.services)).toBe(0);
+    expect(await pruneCopies(server.services, Date.now() + 25 * 3600_000)).toBe(1);
+    expect([await photos.read(used), await photos.read(unused)]).toEqual([expect.any(Buffer), null]);
   });
 
   it("queues an agent's candidates first, in their order, and then the latest sales", async () => {
