@@ -161,6 +161,18 @@ it.each([
     { Price: '1.250.000', Baths: '2,5' },
     { listPrice: 1_250_000, bathsTotal: 2.5 },
   ],
+  [
+    { Price: '781.000', 'Lot Size': '3.125' },
+    { listPrice: 781_000, lotSqft: 3125 },
+  ],
+  [
+    { Price: '781000.000', 'Lot Size': '3.125' },
+    { listPrice: 781_000, lotSqft: 136_125 },
+  ],
+  [
+    { 'MLS #': '7,009,145', Zip: '1760.0', YRBUILT: 1964 },
+    { mlsNumber: '7009145', zip: '01760', yearBuilt: 1964 },
+  ],
   [SOLD, { closePrice: 400_000, listPrice: undefined }],
   [
     { ...SOLD, 'Sold Price': 390_000 },

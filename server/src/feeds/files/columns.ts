@@ -5,6 +5,7 @@ import { headerMatcher } from '../records/header-names';
 import { LISTING_HEADERS, type ListingField } from '../records/headers';
 import { cleanCell } from '../records/values';
 import type { Mapping } from './mapping';
+import { isLabel, plainDigits } from './notation';
 import type { MatchHeader, Table } from './table';
 
 export interface Column<Field> {
@@ -12,6 +13,7 @@ export interface Column<Field> {
   header: string;
   field: Field;
   rank: number;
+  isLabel: boolean;
 }
 
 /** Fields in which every column has a say. */
@@ -56,7 +58,7 @@ export class Columns<Field extends string> {
           header,
           table.sample.flatMap((row) => row[index] || []),
         );
-      return found ? [{ ...found, header, index }] : [];
+      return found ? [{ ...found, header, index, isLabel: isLabel(found.field) }] : [];
     });
     this.used = [];
     for (const column of known.sort((a, b) => a.rank - b.rank)) {
@@ -74,8 +76,10 @@ export class Columns<Field extends string> {
   /** The cells that are read, by field. No other cell goes further than this. */
   pick(row: string[]) {
     const cells = { ...this.blank };
-    for (const { field, index } of this.used) {
-      const text = cleanCell(row[index] ?? '');
+    for (const column of this.used) {
+      const { field } = column;
+      const cell = cleanCell(row[column.index] ?? '');
+      const text = column.isLabel ? plainDigits(cell) : cell;
       const earlier = cells[field];
       cells[field] = earlier ? earlier + ALTERNATIVES + text : text;
     }

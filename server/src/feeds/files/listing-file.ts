@@ -5,7 +5,8 @@ import { type ReadListing, readListing } from '../records/listing';
 import { ListingRecord } from '../records/record';
 import { Columns, listingMatcher } from './columns';
 import { type Mapping, NO_MAPPING } from './mapping';
-import { type Survey, surveyTable, withDecimalPoint } from './survey';
+import { withDecimalPoint } from './notation';
+import { type Survey, surveyTable } from './survey';
 import { openTable, type Row, type Table, unreadable } from './table';
 
 /** A file must have one column of each of these groups. */

@@ -13,6 +13,7 @@ import {
 } from '../records/values';
 import type { Column, Columns } from './columns';
 import { type Mapping, toldMeanings } from './mapping';
+import { BATH_TOTALS, FIGURES, PRICES, withDecimalCommas, withDecimalPoint } from './notation';
 import { type Table, unreadable } from './table';
 
 const DATES: ListingField[] = [
@@ -24,40 +25,10 @@ const DATES: ListingField[] = [
   'ContractStatusChangeDate',
   'ModificationTimestamp',
 ];
-const PRICES: ListingField[] = ['ListPrice', 'OriginalListPrice', 'ClosePrice', 'CurrentPrice'];
-const WHOLE_FIGURES: ListingField[] = [
-  ...PRICES,
-  'LivingArea',
-  'AboveGradeFinishedArea',
-  'TotalSqft',
-  'LotSizeSquareFeet',
-];
-const BATH_TOTALS: ListingField[] = ['Baths', 'BathroomsTotalDecimal'];
-const FIGURES: ListingField[] = [
-  ...WHOLE_FIGURES,
-  ...BATH_TOTALS,
-  'Latitude',
-  'Longitude',
-  'LotSizeAcres',
-  'LotSizeArea',
-  'Stories',
-  'GarageSpaces',
-  'AssociationFee',
-  'AssociationFee2',
-  'MonthlyAssociationFee',
-  'ConcessionsAmount',
-  'BelowGradeFinishedArea',
-];
 
 const MOST_VALUES_KEPT = 2000;
 /** The typical lot is under this many acres, and over this many square feet. Between the two, the unit is unknown. */
 const TYPICAL_LOT = { mostAcres: 50, leastSqft: 500 };
-/** `2,5`, `0,200` or `1.250.000`: no figure with a decimal point looks like these. */
-const DECIMAL_COMMA = /^[-$ ]*(0,\d+|[\d. ]+,(\d\d?|\d{4,})|\d{1,3}(\.\d{3}){2,})[ $]*$/;
-const DOTTED_THOUSANDS = /^[$ ]*[1-9]\d{0,2}\.(?!000)\d{3}[ $]*$/;
-
-export const withDecimalPoint = (text: string) =>
-  text.includes('/') ? text : text.replaceAll('.', '').replace(',', '.');
 
 export interface Survey {
   rowCount: number;
@@ -67,12 +38,8 @@ export interface Survey {
   isPadded: boolean;
 }
 
-/** Reads a whole file before any of it is stored: to know that it can be read, and to learn its conventions. */
-export async function surveyTable(
-  table: Table,
-  columns: Columns<ListingField>,
-  mapping: Mapping,
-): Promise<Survey> {
+/** The different values of each column of dates or figures, and what shows only across a row. */
+async function scan(table: Table, columns: Columns<ListingField>) {
   const watched = columns.used
     .filter(({ field }) => DATES.includes(field) || FIGURES.includes(field))
     .map((column) => ({ ...column, values: new Set<string>() }));
@@ -99,9 +66,19 @@ export async function surveyTable(
   if (shape.isCutOff) throw unreadable(table.name, 'its last row is cut off');
 
   const seen = watched.map((column) => ({ ...column, values: [...column.values].filter(Boolean) }));
+  return { seen, shape, priceIsAsking };
+}
+
+/** Reads a whole file before any of it is stored: to know that it can be read, and to learn its conventions. */
+export async function surveyTable(
+  table: Table,
+  columns: Columns<ListingField>,
+  mapping: Mapping,
+): Promise<Survey> {
+  const { seen, shape, priceIsAsking } = await scan(table, columns);
   const valuesOf = (...fields: ListingField[]) =>
     seen.filter(({ field }) => fields.includes(field)).flatMap(({ values }) => values);
-  const decimalCommas = seen.filter(usesDecimalComma).map(({ field }) => field);
+  const decimalCommas = withDecimalCommas(seen);
   const figuresOf = (field: ListingField) =>
     valuesOf(field).map((text) => (decimalCommas.includes(field) ? withDecimalPoint(text) : text));
   const dayFirst = isDayFirst(table, valuesOf(...DATES));
@@ -162,13 +139,6 @@ const describeRivals = (one: Column<string>, other: Column<string>, row: number)
   (one.header === other.header
     ? '(rename or remove one)'
     : `(choose with --column ${quoted(`${one.header}=${one.field}`)})`);
-
-const usesDecimalComma = ({ field, values }: { field: ListingField; values: string[] }) =>
-  values.some(
-    (text) =>
-      DECIMAL_COMMA.test(text) ||
-      (WHOLE_FIGURES.includes(field) && field !== 'LotSizeSquareFeet' && DOTTED_THOUSANDS.test(text)),
-  );
 
 function isDayFirst(table: Table, dates: string[]) {
   const numeric = dates.filter((text) => NUMERIC_DATE.test(text));

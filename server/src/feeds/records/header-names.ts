@@ -62,6 +62,8 @@ const FILLER = new Set([
 const QUALIFIERS = new Set(['total', 'estimated', 'actual']);
 /** Puts a header that matches only without its qualifiers after every one that matches as it is. */
 const LOOSE_RANK = 100;
+const LONGEST_WORD = 16;
+const LONGEST_HEADER = 60;
 const COUNTED = new Set(['beds', 'baths', 'stories', 'spaces', 'stalls', 'fireplaces']);
 
 /** Text without its case, spaces and punctuation: `Active Under Contract` is `ActiveUnderContract`. */
@@ -103,6 +105,16 @@ export interface HeaderMatch<Field> {
   rank: number;
 }
 
+/** `YRBUILT` as `yr built`, where all of it is made of known words. */
+function spaced(squashed: string, words: Set<string>): string | undefined {
+  if (words.has(squashed)) return squashed;
+  for (let end = Math.min(squashed.length - 1, LONGEST_WORD); end > 1; end--) {
+    const rest = words.has(squashed.slice(0, end)) && spaced(squashed.slice(end), words);
+    if (rest) return `${squashed.slice(0, end)} ${rest}`;
+  }
+  return undefined;
+}
+
 /** Finds the field that a column's header names in one of the tables of headers. */
 export function headerMatcher<Field extends string>(table: Record<Field, string>) {
   const matches = new Map<string, HeaderMatch<Field>>();
@@ -111,10 +123,20 @@ export function headerMatcher<Field extends string>(table: Record<Field, string>
       for (const key of keysOf(name)) if (key && !matches.has(key)) matches.set(key, { field, rank });
     }
   }
+  const tableWords = [...matches.keys()].filter((key) => key.includes(' ')).flatMap((key) => key.split(' '));
+  const words = new Set(
+    [...tableWords, ...STANDARD_WORDS.keys(), ...FILLER].filter((word) => word.length > 1),
+  );
+
   return (header: string): HeaderMatch<Field> | undefined => {
-    const keys = [header, header.replace(/\s*\(\$\)$/, '')].flatMap(keysOf);
-    const exact = keys.map((key) => matches.get(key)).find(Boolean);
-    const loose = matches.get(withoutQualifiers(header));
+    if (header.length > LONGEST_HEADER) return undefined;
+    const bare = header.replace(/\s*\(\$\)$/, '');
+    const worded = (/^([a-z]+|[A-Z]+)$/.test(bare) && spaced(bare.toLowerCase(), words)) || bare;
+    const exact = [bare, worded]
+      .flatMap(keysOf)
+      .map((key) => matches.get(key))
+      .find(Boolean);
+    const loose = matches.get(withoutQualifiers(worded));
     return exact ?? (loose && { field: loose.field, rank: LOOSE_RANK + loose.rank });
   };
 }

@@ -9,6 +9,7 @@ import { readRooms } from './rooms';
 
 /** Longer text is no key or place name, and would not fit in an index. */
 const LONGEST_NAME = 255;
+const NOT_A_NUMBER = /^(#.*[!?]|nan|inf|none|totals?)$/i;
 /** What a spreadsheet makes of a long number: 4.26E+08. */
 const ROUNDED_NUMBER = /^\d(\.\d+)?E\+\d+$/i;
 
@@ -24,7 +25,7 @@ export interface ReadListing {
 export function readListing(record: ListingRecord): ReadListing | Skip {
   const { ListingKey, ListingId, Media } = record.cells;
   const listingKey = ListingKey || ListingId;
-  if (!listingKey) return skip('it has no MLS number');
+  if (!listingKey || NOT_A_NUMBER.test(listingKey)) return skip('it has no MLS number');
   if (ROUNDED_NUMBER.test(listingKey)) return skip('a spreadsheet has rounded its MLS number');
   const kind = classify(record);
   if ('reason' in kind) return kind;

@@ -1,3 +1,4 @@
+import { stripVTControlCharacters } from 'node:util';
 import { addDays } from '@mls/core/calendar';
 import { Day } from '@mls/core/contracts';
 
@@ -19,14 +20,19 @@ function remembered<Value>(parse: Parser<Value>): Parser<Value> {
   };
 }
 
-const MAY_NEED_CLEANING = /^[^\da-mo-sv-z]|\0/i;
+const MAY_NEED_CLEANING = /^[^\da-mo-sv-z]|[^ -~]/i;
 
 /** Text that the database can store, or empty where it says nothing. */
 export function cleanCell(cell: string) {
   const text = cell.trim();
   if (!MAY_NEED_CLEANING.test(text)) return text;
-  // A spreadsheet's guard against losing leading zeros: ="01760"
-  return NO_VALUE.test(text) ? '' : text.replace(/^="(.*)"$/, '$1').replaceAll('\0', '');
+  if (NO_VALUE.test(text)) return '';
+  return stripVTControlCharacters(text)
+    .replace(/^="(.*)"$/, '$1') // a spreadsheet's guard against losing leading zeros
+    .replaceAll(/[\uFF01-\uFF5E]/g, (fullWidth) => fullWidth.normalize('NFKC'))
+    .replaceAll(/[\0\u200B\uFEFF]/g, '')
+    .normalize()
+    .trim();
 }
 
 export const spelledAs = <Meaning>(spellings: Spellings<Meaning>) =>
