@@ -37,8 +37,11 @@ export function Navigation() {
         <View style={styles.beside}>
           {status === 'verified' && <Menu />}
           <View role="main" style={styles.fill}>
-            {/* Without a card that fills the window, a browser scrolls the document and lists draw every row. */}
-            <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: styles.fill }}>
+            {/* In a browser, a list draws all its rows if its screen is detached or its card does not fill the window. */}
+            <Stack.Navigator
+              detachInactiveScreens={false}
+              screenOptions={{ headerShown: false, cardStyle: styles.fill }}
+            >
               {reachableScreens(status).map((name) => (
                 <Stack.Screen key={name} name={name} component={SCREENS[name].component as ComponentType} />
               ))}

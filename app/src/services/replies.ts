@@ -11,7 +11,7 @@ import { useThreadStore } from '@/stores/threadStore';
 import { withMessage } from '@/utils/thread';
 
 /** Words are drawn in batches, which leaves the composer free to take keystrokes. */
-const DRAW_EVERY_MS = 80;
+const DRAW_EVERY_MS = 120;
 
 const ignore = () => undefined;
 

@@ -42,7 +42,9 @@ async function store(id: string, text: string) {
   }
   await userCache.setItem(INDEX, JSON.stringify(kept));
   await Promise.all(
-    rowsOf(entry).map((key, row) => userCache.setItem(key, text.slice(row * ROW_CHARACTERS, (row + 1) * ROW_CHARACTERS))),
+    rowsOf(entry).map((key, row) =>
+      userCache.setItem(key, text.slice(row * ROW_CHARACTERS, (row + 1) * ROW_CHARACTERS)),
+    ),
   );
 }
 

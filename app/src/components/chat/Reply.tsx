@@ -32,7 +32,12 @@ export const Reply = memo(function Reply({ message, latest }: Props) {
   return (
     <Stack testID={latest ? 'latest reply' : 'reply'} gap="md" style={styles.reply}>
       {readAs.length > 0 && <ReadAs key={`read as ${id}`} criteria={readAs} />}
-      {text !== '' && <ReplyText text={latest ? withoutListed(text, candidates) : text} />}
+      {text !== '' && (
+        <ReplyText
+          text={latest ? withoutListed(text, candidates) : text}
+          streaming={status === 'streaming'}
+        />
+      )}
       {cards.map((card, index) => (
         <CardView
           key={`${id} ${index}`}

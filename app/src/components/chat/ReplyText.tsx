@@ -1,12 +1,19 @@
 import Markdown from '@ronradtke/react-native-markdown-display';
+import { Stack } from '@/components/ui';
 import { radius, size, space, themedStyles, typography } from '@/theme';
 import { markdown } from '@/utils/markdown';
 
-export function ReplyText({ text }: { text: string }) {
+/** While a reply streams, each paragraph is drawn on its own, so that new words redraw only the last one. */
+export function ReplyText({ text, streaming }: { text: string; streaming: boolean }) {
+  const styles = useStyles();
   return (
-    <Markdown markdownit={markdown} style={useStyles()}>
-      {text}
-    </Markdown>
+    <Stack gap="sm">
+      {(streaming ? text.split('\n\n') : [text]).map((part, index) => (
+        <Markdown key={index} markdownit={markdown} style={styles}>
+          {part}
+        </Markdown>
+      ))}
+    </Stack>
   );
 }
 

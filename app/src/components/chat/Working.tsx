@@ -1,15 +1,19 @@
-import { useEffect } from 'react';
-import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-native-reanimated';
 import { motion, opacity, radius, space, themedStyles } from '@/theme';
+
+const BREATHING: CSSAnimationProperties = {
+  animationName: { to: { opacity: opacity.disabled } },
+  animationDuration: 2 * motion.calmMs,
+  animationDirection: 'alternate',
+  animationIterationCount: 'infinite',
+};
 
 /** A dot that breathes while a reply is on its way. */
 export function Working() {
-  const strength = useSharedValue(1);
-  useEffect(() => {
-    strength.set(withRepeat(withTiming(opacity.disabled, { duration: 2 * motion.calmMs }), -1, true));
-  }, [strength]);
-  const breathing = useAnimatedStyle(() => ({ opacity: strength.get() }));
-  return <Animated.View role="progressbar" aria-label="Answering" style={[useStyles().dot, breathing]} />;
+  const still = useReducedMotion();
+  return (
+    <Animated.View role="progressbar" aria-label="Answering" style={[useStyles().dot, !still && BREATHING]} />
+  );
 }
 
 const useStyles = themedStyles((colors) => ({
