@@ -3,7 +3,7 @@ import type { ReadingContext } from './context';
 import { screenMessage } from './fair-housing/screen-question';
 import { account } from './queries/account';
 import { completeWith, pickCandidate } from './queries/choices';
-import { buildCompsEdit, readEdits } from './queries/comp-edits';
+import { buildCompsEdit } from './queries/comp-edits';
 import { criteriaOf } from './queries/draft';
 import { hasPlace, says } from './queries/evidence';
 import { homeOf, readHomeQuestion } from './queries/home-question';
@@ -11,6 +11,7 @@ import { readMarketQuestion } from './queries/market-question';
 import { supplyFacts } from './queries/missing-facts';
 import { declineOffTopic, reply, smallTalk } from './queries/replies';
 import { type Clues, readClues, type Setting } from './readers/clues';
+import { readEdits } from './readers/edits';
 import { Message } from './text/message';
 import type { Reading } from './types';
 

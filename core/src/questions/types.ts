@@ -1,4 +1,4 @@
-import type { AddressCandidate, Day, Outcome, Query } from '../contracts';
+import type { AddressCandidate, Outcome, Query } from '../contracts';
 
 /** An agent or an office. `detail` tells namesakes apart: an agent's office, an office's city. */
 export interface Member {

@@ -35,7 +35,7 @@ function asModifier({ field, text }: CriterionWording, criteria: Criteria) {
   return text;
 }
 
-/** A noun phrase: "condos in Lakemont with 3+ beds under $500,000". */
+/** A noun phrase: "condos in Millbrook with 3+ beds under $500,000". */
 export function describeScope(criteria: Criteria, nameOf?: NameOf) {
   const { status, type, ...rest } = criteria;
   const entries = describeCriteria(rest, nameOf);

@@ -24,6 +24,10 @@ describe('numbers', () => {
     ['built in the last 3 years', { yearBuilt: { gte: 2028, lte: 2031 } }],
     ['no HOA under 450', { hoa: false, price: { lt: 450_000 } }],
     ['no HOA over $175', { hoaFee: { lte: 175 } }],
+    [
+      'price 300k to 420k beds 2 baths 1',
+      { price: { gte: 300_000, lte: 420_000 }, beds: { gte: 2 }, baths: { gte: 1 } },
+    ],
     ['listings older than 100 days', { dom: { gt: 100 } }],
   ]);
 });

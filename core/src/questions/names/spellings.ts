@@ -45,7 +45,7 @@ function shortenings(words: string[], tail: RegExp | undefined): string[][] {
   return shorter.length > 0 && tail?.test(words.at(-1) ?? '') ? [shorter, ...shortenings(shorter, tail)] : [];
 }
 
-/** The shorter ways to say a name: "Keystone" for Keystone Properties, "Priya" or "Raman" for Priya K. Raman. */
+/** The shorter ways to say a name: "Copperleaf" for Copperleaf Properties, "Joan" or "Avery" for Joan K. Avery. */
 export function shortFormsOf(kind: NameKind, words: string[]): string[][] {
   if (kind === 'agent') {
     const names = words.filter((word) => !/^(jr|sr|ii|iii|pa|llc)$/.test(word));

@@ -29,7 +29,7 @@ export function pickCandidate(message: Message, candidates: AddressCandidate[]) 
   );
   const isRuledOut = message.includes(NEGATIONS);
   const fitting = labels.filter((label) => words.every((word) => label.includes(word)) !== isRuledOut);
-  // "Lakemont" fits "West Lakemont" too, but names the shorter.
+  // "Millbrook" fits "West Millbrook" too, but names the shorter.
   const shortest = fitting.filter((label) =>
     fitting.every((other) => label.every((word) => /\d/.test(word) || other.includes(word))),
   );

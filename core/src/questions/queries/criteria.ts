@@ -1,46 +1,23 @@
-import { Criteria, type NumberRange, type Period, PLACE_FIELDS } from '../../contracts';
+import { Criteria, PLACE_FIELDS } from '../../contracts';
 import type { Clues } from '../readers/clues';
-import { EARLIEST_DAY } from '../readers/periods';
 import type { Quantity } from '../readers/quantities';
 import { NEARBY_MILES } from '../readers/radius';
 import type { Wish } from '../readers/wishes';
 import { isPlace, isWanted, says } from './evidence';
 import { compact, omit } from './objects';
+import { mergeRange, yearsOf } from './ranges';
 
 type ListField = keyof NonNullable<Criteria['not']>;
 type Lists = Partial<Record<ListField, string[]>>;
 
 const LONGEST_LIST = 50;
+const MEMBER_FIELDS = ['agent', 'office'] as const;
 
-export function yearsOf({ from, to }: Period): NumberRange {
-  const [gte, lte] = [from, to].map((day) => Number(day.slice(0, 4)));
-  return from === EARLIEST_DAY ? { lte } : { gte, lte };
-}
+const familyOf = (field: ListField) =>
+  isPlace(field) ? 'place' : MEMBER_FIELDS.some((member) => member === field) ? 'member' : field;
 
-const lowest = ({ gt, gte }: NumberRange) => gt ?? gte;
-const highest = ({ lt, lte }: NumberRange) => lt ?? lte;
-
-/** A new bound replaces the one on its side, and keeps the other unless they clash. */
-function mergeRange(earlier: NumberRange | undefined, { range, isAssumed }: Quantity): NumberRange {
-  if (!earlier) return range;
-  const [bound, ...others] = Object.keys(earlier);
-  const [value] = Object.values(range);
-  if (isAssumed)
-    return bound && others.length === 0 && (bound !== 'eq' || 'eq' in range)
-      ? { [bound]: value }
-      : 'lte' in range
-        ? mergeBounds(earlier, range)
-        : range;
-  return mergeBounds(earlier, range);
-}
-
-function mergeBounds(earlier: NumberRange, range: NumberRange): NumberRange {
-  if (range.eq !== undefined || earlier.eq !== undefined) return range;
-  const floor = lowest(range) === undefined ? earlier : range;
-  const ceiling = highest(range) === undefined ? earlier : range;
-  if ((lowest(floor) ?? -Infinity) >= (highest(ceiling) ?? Infinity)) return range;
-  return compact({ gt: floor.gt, gte: floor.gte, lt: ceiling.lt, lte: ceiling.lte });
-}
+const union = (list: string[] | undefined, values: string[]) =>
+  [...new Set([...(list ?? []), ...values])].slice(0, LONGEST_LIST);
 
 /** Applies one message's clues to the criteria so far. */
 class CriteriaDraft {
@@ -73,37 +50,39 @@ class CriteriaDraft {
     this.rest = omit(this.rest, 'near', 'anyPlace');
   }
 
-  private include(field: ListField, values: string[], wish: Wish) {
-    const family = isPlace(field) ? 'place' : field === 'agent' || field === 'office' ? 'member' : field;
-    const isAdded =
-      wish.stance === 'add' ||
-      (family === 'place' &&
-        says(this.clues, 'compare') &&
-        this.clues.wishes.filter(({ feature }) => isPlace(feature.field)).length === 1);
-    const isReplaced =
+  /** "Condos too" adds to the list, and so does the one place in "how does that compare with Millbrook?" */
+  private isAdded({ stance, feature }: Wish) {
+    const places = this.clues.wishes.filter((wish) => isPlace(wish.feature.field));
+    return stance === 'add' || (isPlace(feature.field) && places.length === 1 && says(this.clues, 'compare'));
+  }
+
+  /** A new value replaces its family's earlier ones, except that remarks pile up. */
+  private makeRoom(field: ListField, wish: Wish) {
+    const isFirst = !this.touched.has(familyOf(field));
+    const isReplacing =
       field === 'remarks'
-        ? says(this.clues, 'instead') && !this.touched.has(family)
-        : wish.isCorrection || !(isAdded || this.touched.has(family));
-    if (isReplaced && family === 'place') this.clearPlaces();
-    else if (isReplaced)
-      for (const each of family === 'member' ? (['agent', 'office'] as const) : [field])
-        this.lists[each] = undefined;
+        ? isFirst && says(this.clues, 'instead')
+        : wish.isCorrection || (isFirst && !this.isAdded(wish));
+    if (!isReplacing) return;
+    if (isPlace(field)) this.clearPlaces();
+    else
+      for (const each of familyOf(field) === 'member' ? MEMBER_FIELDS : [field]) this.lists[each] = undefined;
+  }
+
+  private include(field: ListField, values: string[], wish: Wish) {
+    const isAdded = this.isAdded(wish);
+    this.makeRoom(field, wish);
     if (field === 'status' && isAdded) this.lists.status ??= ['active'];
-    // With no type given every dwelling already counts, so "condos too" changes nothing.
-    const isCovered =
-      field === 'type' &&
-      isAdded &&
-      !this.lists.type &&
-      Object.keys(this.earlier).length > 0 &&
-      !values.includes('land');
-    const isRestored =
-      isAdded && !this.lists[field] && values.some((value) => this.excluded[field]?.includes(value));
-    this.strike(this.excluded, field, values);
-    if (isCovered || isRestored) return;
-    const hasOtherPlaces = PLACE_FIELDS.some((other) => other !== field && this.lists[other]);
-    if (family === 'place' && hasOtherPlaces && (isAdded || wish.isAlternative)) this.rest.anyPlace = true;
-    this.touched.add(family);
-    this.lists[field] = [...new Set([...(this.lists[field] ?? []), ...values])].slice(0, LONGEST_LIST);
+    const wasExcluded = this.strike(this.excluded, field, values);
+    // With no list, everything already counts: "condos too" must not narrow a search to condos.
+    const isDwelling = field === 'type' && !values.includes('land') && Object.keys(this.earlier).length > 0;
+    if (isAdded && !this.lists[field] && (wasExcluded || isDwelling)) return;
+
+    const hasOtherPlaces =
+      isPlace(field) && PLACE_FIELDS.some((other) => other !== field && this.lists[other]);
+    if (hasOtherPlaces && (isAdded || wish.isAlternative)) this.rest.anyPlace = true;
+    this.touched.add(familyOf(field));
+    this.lists[field] = union(this.lists[field], values);
   }
 
   /** Takes values off a list, and tells whether any was on it. */
@@ -114,33 +93,30 @@ class CriteriaDraft {
     return kept.length < before.length;
   }
 
-  private list(field: ListField, values: string[], wish: Wish) {
-    if (isWanted(wish)) return this.include(field, values, wish);
+  private exclude(field: ListField, values: string[], { stance }: Wish) {
     const wasListed = this.strike(this.lists, field, values);
-    if (wish.stance === 'waive') this.strike(this.excluded, field, values);
-    const isNarrowed = field !== 'remarks' && this.lists[field] !== undefined;
-    if (
-      wish.stance === 'waive' ||
-      (wasListed && wish.stance === 'remove') ||
-      isNarrowed ||
-      field === 'status'
-    )
-      return;
-    this.excluded[field] = [...new Set([...(this.excluded[field] ?? []), ...values])].slice(0, LONGEST_LIST);
+    if (stance === 'waive') this.strike(this.excluded, field, values);
+    const isUndone = stance === 'waive' || (wasListed && stance === 'remove');
+    // What remains on a list already leaves these out.
+    const isImplied = field === 'status' || (field !== 'remarks' && this.lists[field] !== undefined);
+    if (!isUndone && !isImplied) this.excluded[field] = union(this.excluded[field], values);
+  }
+
+  private flag(feature: Exclude<Wish['feature'], { values: string[] }>, wish: Wish) {
+    const fields = feature.field === 'hoa' ? (['hoa', 'hoaFee'] as const) : [feature.field];
+    const wasSet = fields.some((field) => this.rest[field] !== undefined);
+    if (wish.stance === 'waive' || (wish.stance === 'remove' && wasSet))
+      this.rest = omit(this.rest, ...fields);
+    else if (feature.field === 'garage')
+      this.rest.garage = isWanted(wish) ? (this.rest.garage ?? { gte: 1 }) : { eq: 0 };
+    else this.rest[feature.field] = isWanted(wish) !== (feature.isAbsent ?? false);
   }
 
   wish(wish: Wish) {
-    const { feature, stance } = wish;
-    if ('values' in feature) return this.list(feature.field, feature.values, wish);
-    const { field } = feature;
-    const wasSet = this.rest[field] !== undefined || (field === 'hoa' && this.rest.hoaFee !== undefined);
-    if (stance === 'waive' || (stance === 'remove' && wasSet)) {
-      this.rest = omit(this.rest, field, ...(field === 'hoa' ? (['hoaFee'] as const) : []));
-    } else if (feature.field === 'garage') {
-      this.rest.garage = isWanted(wish) ? (this.rest.garage ?? { gte: 1 }) : { eq: 0 };
-    } else {
-      this.rest[feature.field] = isWanted(wish) !== (feature.isAbsent ?? false);
-    }
+    const { feature } = wish;
+    if (!('values' in feature)) this.flag(feature, wish);
+    else if (isWanted(wish)) this.include(feature.field, feature.values, wish);
+    else this.exclude(feature.field, feature.values, wish);
   }
 
   quantity(quantity: Quantity) {

@@ -40,7 +40,7 @@ const CLIENTS = wordSet('buyer buyers client clients seller sellers investor inv
 const MEETINGS = wordSet('appointment appt presentation');
 const LONGEST_DESCRIPTION = 6;
 
-/** "My listings", also with words in between: "my pending Lakemont listings", "my solds". */
+/** "My listings", also with words in between: "my pending Millbrook listings", "my solds". */
 export function isMine(clues: Clues) {
   const { message, wishes, homes, streets } = clues;
   const statuses = wanted(clues, 'status');

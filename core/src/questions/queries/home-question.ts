@@ -58,7 +58,11 @@ function reviewFocus(clues: Clues, isOwn: boolean): Focus | undefined {
 }
 
 /** A question about one home that does not say which, or gives only its street or neighborhood. */
-function withoutAddress(clues: Clues, focus: Focus | undefined): Draft | ReplyReading | undefined {
+function withoutAddress(
+  clues: Clues,
+  focus: Focus | undefined,
+  isAfterComps: boolean,
+): Draft | ReplyReading | undefined {
   const { message, streets, wishes } = clues;
   const [named] = [...streets, ...wishes.filter(({ feature }) => isPlace(feature.field))];
   const home = named && { address: message.quote(named).slice(0, LONGEST_ADDRESS) };
@@ -73,8 +77,9 @@ function withoutAddress(clues: Clues, focus: Focus | undefined): Draft | ReplyRe
     return { query: compact({ kind: 'review', focus, home }), unused: [] };
   if (home && streets.length > 0 && says(clues, 'comps', 'worth'))
     return { query: { kind: 'comps', home }, unused: [] };
+  const isOtherTown = isAfterComps && named !== undefined && message.word(named.to) === '1';
   const isSearch = hasPlace(clues) && countDetails(clues) + clues.periods.length > 0;
-  return says(clues, 'comps') && !isSearch
+  return isOtherTown || (says(clues, 'comps') && !isSearch)
     ? reply('clarify', 'Which home? Give me its street address or MLS number.')
     : undefined;
 }
@@ -125,7 +130,7 @@ export function readHomeQuestion(clues: Clues, context: ReadingContext): Draft |
       clues.position !== undefined && !hasPlace(clues) && !says(clues, 'agents', 'offices', 'who');
     return isMissed
       ? reply('clarify', "That isn't among the homes shown. Which do you mean?")
-      : withoutAddress(clues, focus);
+      : withoutAddress(clues, focus, earlier?.kind === 'comps');
   }
 
   const hasMlsNumber = clues.homes.some(({ isMlsNumber }) => isMlsNumber);

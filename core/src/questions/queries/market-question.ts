@@ -68,7 +68,7 @@ const hasCriteria = (clues: Clues) =>
   says(clues, 'myOffice') ||
   isMine(clues);
 
-/** Words that we do not know about a place, such as "best pizza in Lakemont", are no search. */
+/** Words that we do not know about a place, such as "best pizza in Millbrook", are no search. */
 function isStray(clues: Clues, isFollowUp: boolean) {
   if (clues.unread.length === 0 || countDetails(clues) > 0 || says(clues, 'list', 'again')) return false;
   if (says(clues, 'chore')) return true;

@@ -13,10 +13,11 @@ import type { Clues } from '../readers/clues';
 import { EARLIEST_DAY, type PeriodMention } from '../readers/periods';
 import type { Span } from '../text/message';
 import { wordSet } from '../text/phrases';
-import { applyClues, yearsOf } from './criteria';
+import { applyClues } from './criteria';
 import { criteriaOf, DEFAULT_MONTHS, type Draft, type Turn } from './draft';
 import { hasStatus, isMine, says, valuesIn, wanted } from './evidence';
 import { compact, omit } from './objects';
+import { yearsOf } from './ranges';
 
 /** The date on which a listing took each status. */
 const DATE_OF = {

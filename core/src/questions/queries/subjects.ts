@@ -23,9 +23,9 @@ export const SUBJECTS: Partial<Record<Query['kind'], Subject>> = {
 };
 
 const asksVolume = (clues: Clues) =>
-  says(clues, 'production', 'sides') || clues.metrics.includes('closedVolume');
+  says(clues, 'production', 'sides') || clues.metrics.some((metric) => metric.startsWith('closed'));
 
-/** "Dana's numbers" are production, and "Dana's condos" a search. */
+/** "Joan's numbers" are production, and "Joan's condos" a search. */
 function asksMembersFigures(clues: Clues, before: Subject | undefined) {
   if (asksVolume(clues) || clues.metrics.length > 0) return true;
   if (

@@ -14,12 +14,15 @@ export interface QuantitySetting {
 /** A bare number changes an earlier criterion only if it is within this factor of it. */
 const MOST_CHANGE = 3;
 const LEAST_FULL_PRICE = 10_000;
+/** Square feet from which a size beside talk of a lot is the lot's. */
+const LEAST_LOT = 6000;
 const OLDEST_HOME = 1800;
 
 const CHANGE_LEAD = wordSet('it to try about say do that');
 const PAUSES = wordSet('then instead please and in with for or now');
 const OF_AGE = wordSet('old older newer younger');
 const OF_MARKET_TIME = wordSet('dom cdom adom market mkt');
+const OF_LOTS = wordSet('lot lots yard land');
 const OF_HOA = wordSet('hoa hoas dues');
 
 export const fits = (field: RangeField, value: number) =>
@@ -82,6 +85,7 @@ function unitField(message: Message, amount: Amount, { earlier }: QuantitySettin
         ? 'yearBuilt'
         : undefined;
     case 'sqft':
+      if (low.value >= LEAST_LOT && message.includes(OF_LOTS)) return 'lotSqft';
       return label?.value === 'lotSqft' ? 'lotSqft' : low.money && low.value < 1000 ? 'pricePerSqft' : 'sqft';
     case 'dom':
       return (bound ?? high) || label?.value === 'dom' || message.includes(OF_MARKET_TIME, amount)

@@ -37,12 +37,23 @@ const LABEL_BRIDGE = wordSet(`
   nothing up down around about like um uh only just now can go somewhere anywhere sometime
 `);
 
-/** In "500k HOA under 200" and "3/2 built 2010", the word after the number leads the next amount. */
-function leadsNext(message: Message, unit: Match<Unit>, { value }: Figure) {
-  const { field } = unit.value;
-  if ((field !== 'hoaFee' && field !== 'yearBuilt') || !message.at(LABELS, unit.from)) return false;
-  const [least, most] = PLAUSIBLE[field];
-  return value < least || value > most || message.after(unit, BOUND_BEFORE) !== undefined;
+/** In "500k HOA under 200" and "beds 3 baths 2", the word after the number leads the next amount. */
+function leadsNext(message: Message, number: Span, unit: Match<Unit>, { value, money }: Figure) {
+  const label = message.at(LABELS, unit.from);
+  if (!label) return false;
+  const [least, most] = PLAUSIBLE[label.value];
+  const isLabelFirst =
+    message.before(number, LABELS) !== undefined &&
+    message.numberAt(unit.to) !== undefined &&
+    !message.endsClause(unit);
+  const isBounded =
+    (label.value === 'hoaFee' || label.value === 'yearBuilt') &&
+    message.after(unit, BOUND_BEFORE) !== undefined;
+  const isOutOfRange =
+    label.value === unit.value.field &&
+    !unit.value.factor &&
+    (value > most || (value < least && label.value === 'yearBuilt'));
+  return isLabelFirst || isBounded || (isOutOfRange && (money || label.value !== 'sqft'));
 }
 
 /** A number with its unit, and a bound between them as in "3+ beds" or "3 or more beds". */
@@ -53,7 +64,7 @@ function measureAt(message: Message, at: number): Measure | undefined {
   const number = cover(spanAt(at), dollars);
   const inner = message.after(number, BOUND_AFTER);
   const found = message.after(number, UNITS) ?? (inner && message.after(inner, UNITS));
-  const unit = found && !leadsNext(message, found, figure) ? found : undefined;
+  const unit = found && !leadsNext(message, number, found, figure) ? found : undefined;
   const half = unit && message.after(unit, AND_A_HALF);
   return {
     ...cover(number, unit, half),

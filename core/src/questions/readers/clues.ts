@@ -5,13 +5,7 @@ import type { Message, Span } from '../text/message';
 import { phrases, table } from '../text/phrases';
 import { skipAsides, skipIdioms } from './asides';
 import { type Cue, findCues } from './cues';
-import {
-  type FeatureMention,
-  readNumberedFeatures,
-  readFeatures,
-  readLiteralRemarks,
-  takeLookalikes,
-} from './features';
+import { type FeatureMention, readNumberedFeatures, readFeatures, takeLookalikes } from './features';
 import { GROUPS, MEASURES, METRICS, OTHER_FIGURES } from './figures';
 import { type HomeMention, readHomes } from './homes';
 import { findLeftovers, type Leftover } from './leftovers';
@@ -20,6 +14,7 @@ import { type PeriodMention, readPeriods } from './periods';
 import { positionAt } from './positions';
 import { type Quantity, readQuantities } from './quantities';
 import { isNear, readRadius } from './radius';
+import { readLiteralRemarks } from './remarks';
 import { readLimit, readSort } from './sorts';
 import { readTopics } from './topics';
 import { readWishes, type Wish } from './wishes';
@@ -94,6 +89,8 @@ const HOME_CUES = new Set<Cue>([
   'marketing',
   'mine',
 ]);
+/** Cues after which a bare "3 years" is a period. */
+const PERIOD_CUES = new Set<Cue>(['trend', 'market', 'middle', 'mean', 'production', 'agents']);
 const FIGURE_CUES: Cue[] = ['agents', 'offices', 'who', 'middle', 'mean'];
 
 const valuesOf = <Value>(matches: { value: Value }[]) => [...new Set(matches.map(({ value }) => value))];
@@ -152,7 +149,11 @@ export function readClues(message: Message, setting: Setting): Clues {
   const metrics = valuesOf(message.take(METRICS));
   const [groupBy] = message.has(SORTING) ? [] : valuesOf(message.take(GROUPS));
   const numbered = readNumberedFeatures(message);
-  const { position, ...numbers } = readNumbers(message, setting, metrics.length > 0);
+  const { position, ...numbers } = readNumbers(
+    message,
+    setting,
+    metrics.length > 0 || findCues(message, PERIOD_CUES).length > 0,
+  );
 
   const listed = message.find(LISTED);
   const measures = message.find(MEASURES);

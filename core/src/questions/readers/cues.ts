@@ -47,7 +47,7 @@ const CUES = {
   ranking: `top | best | rank{,s,ed,ing,ings} | leaderboard | lead{,s,ing,er,ers} | {#,number,no} 1 | most | biggest | largest | busiest | highest | bigger
     | dominat{e,es,ing,nt} | market share | owns | heavy | refer | {killing,crushing} it | go to`,
   production:
-    'production | produc{e,ed,ing} | business | track record | market share | performance | gci | sides | deals | transactions | units sold | how much {business,did,has,have,does,volume,he,she,they}',
+    'production | produc{e,ed,ing} | business | track record | market share | performance | gci | sides | deals | transactions | how much {business,did,has,have,does,volume,he,she,they}',
   sides:
     'sides | deal{,s} | transaction{,s} | unit{,s} | {most,by} {sales,closings,homes,houses,listings} | busiest | ends',
   dollars: 'dollar{,s} | $ | money',
@@ -58,11 +58,11 @@ const CUES = {
   // The asker
   myOffice:
     '{my,our} {,own} {office,offices,brokerage,brokerages,firm,company,shop} | our {listings,actives,pendings}',
-  we: '{are,did,have,do} we | {vs,versus,against,to,with} us | our {production,numbers,volume,sides,market share}',
+  we: '{are,did,have,do} we | {vs,versus,against,to,with,compare} us | us {vs,versus,against} | our {production,numbers,volume,sides,market share}',
   ownFigures:
     'my {,own,total,personal} {,closed,sales,dollar} {production,numbers,volume,sides,stats,rank,ranking,market share,deals,transactions} | do i {rank,stand} | am i in the top',
   myself: `my {business,year} | {am,did,have} i | do i {stack,compare} | {ive,i have,i} {closed,sold,done,did}
-    | {me,myself,mine} {vs,versus,and,against,to,with} | {vs,versus,against,to,and,with,than,about,add} {me,mine,myself}`,
+    | {me,myself,mine} {vs,versus,and,against,to,with} | {vs,versus,against,to,and,with,than,about,add,compare} {me,mine,myself}`,
   mine: `my {,own,current,other,new} {listing,listings,stuff,pipeline,book} | {do,did,have} i {,currently,still} {have,got,list,listed} | {what,which,homes,houses,listings} {did,have} i
     | what i {have,got,sold,closed} | {i have,ive,ive got,i} listed | am i carrying | listed by me | mine`,
 

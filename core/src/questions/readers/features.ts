@@ -1,14 +1,7 @@
-import {
-  type Criteria,
-  type FieldOfKind,
-  fieldsOfKind,
-  type ListingStatus,
-  type PropertyType,
-} from '../../contracts';
+import { type FieldOfKind, type ListingStatus, type PropertyType } from '../../contracts';
 import type { Message, Span } from '../text/message';
-import { keyed, phrases, table, wordSet } from '../text/phrases';
-import { SMALL_WORDS } from '../text/small-words';
-import { DOM, HOA, HOA_FEE, PRICE_PER_SQFT, SQFT } from './units';
+import { phrases, table, wordSet } from '../text/phrases';
+import { HOA, HOA_FEE } from './units';
 
 export type Flag = FieldOfKind<'flag'>;
 
@@ -132,72 +125,8 @@ const LOOKALIKES = phrases(`
   | {low,cheap,reasonable,small,high} {hoa,hoas,dues} {,fee,fees,dues} | {some,with,of} land | unfinished basement | {sales,property} tax{,es} | closing cost{,s}
 `);
 
-/** The criteria by name, for "any price" and "drop the bedroom filter". */
-export const FIELD_NAMES = table<(keyof Criteria)[]>([
-  [['price'], '{,max,min} price {,range,cap,limit,point,ceiling} | budget | cap'],
-  [['pricePerSqft'], PRICE_PER_SQFT],
-  [['beds'], '{,number of} {bed,beds,bedroom,bedrooms} {,count}'],
-  [['baths'], '{,number of} {bath,baths,bathroom,bathrooms} {,count}'],
-  [['sqft'], `${SQFT} | size | footage`],
-  [['lotSqft'], 'lot {,size} | acreage | acre{,s}'],
-  [['yearBuilt'], 'year {,built} | age | {build,built} {year,date}'],
-  [['dom'], DOM],
-  [['stories'], 'story | stories | levels'],
-  [['type'], '{,property,home} type{,s} | kind of {home,property}'],
-  [
-    ['city', 'zip', 'subdivision', 'county', 'near'],
-    'city | cities | town | area{,s} | location | zip{,s} {,code} | subdivision{,s} | neighborhood{,s}',
-  ],
-  [['near'], 'radius | distance'],
-  [fieldsOfKind('days'), 'date{,s} {,range} | time {,frame,period} | timeframe'],
-  [['agent', 'office'], 'agent{,s} | office | brokerage'],
-]);
-
-const REMARKS_LEAD = keyed({
-  quote: `mention{,s,ing} | {remarks,description,descriptions,comments} {,that} {say,says,mention,mentions,mentioning,contain,contains,containing,include,includes}
-    | keyword{,s} | the {word,phrase} | {remarks,descriptions} for`,
-});
-const REMARKS_TRAIL = phrases('in {,the} {,public,listing} {remarks,description,descriptions,comments}');
-const LONGEST_REMARK = 4;
-
 export interface FeatureMention extends Span {
   feature: Feature;
-}
-
-/** Words that the agent wants found in the remarks just as typed: in quotes, or after "mentions". */
-export function readLiteralRemarks(message: Message): FeatureMention[] {
-  const { text, tokens } = message;
-  const indexAt = (offset: number) => tokens.filter(({ start }) => start < offset).length;
-  const quoted = [...text.matchAll(/["“][^"“”]{2,60}["”]/g)].map(({ 0: quote, index }) => ({
-    from: indexAt(index),
-    to: indexAt(index + quote.length),
-  }));
-  const endsPhrase = (at: number) => SMALL_WORDS.has(message.word(at)) || message.numberAt(at) !== undefined;
-  const leads = message.take(REMARKS_LEAD);
-  const trails = message.take(REMARKS_TRAIL);
-  const led = leads.map(({ to }) => {
-    const from = to + Number(/^(an?|the|of)$/.test(message.word(to)));
-    return message.runFrom(from, (at) => at >= from + LONGEST_REMARK || endsPhrase(at));
-  });
-  const trailed = trails.map(({ from: to }) => {
-    let from = to;
-    while (
-      to - from < LONGEST_REMARK &&
-      message.isFree(from - 1) &&
-      message.sameClause(to, from - 1) &&
-      !endsPhrase(from - 1)
-    )
-      from--;
-    return { from, to };
-  });
-  const spans =
-    leads.length + trails.length === 0 ? [] : quoted.length > 0 ? quoted : led.length > 0 ? led : trailed;
-  return spans
-    .filter((span) => span.to > span.from && message.at(FEATURES, span.from)?.value.field !== 'remarks')
-    .map((span) => {
-      message.claim(span);
-      return { ...span, feature: { field: 'remarks', values: [message.quote(span).slice(0, 200)] } };
-    });
 }
 
 export const takeLookalikes = (message: Message): Span[] => message.take(LOOKALIKES);
@@ -223,7 +152,7 @@ const SELL = table<Feature>([statuses(['closed'], 'sell | close')]);
 const DID = wordSet('did');
 
 export function readFeatures(message: Message): FeatureMention[] {
-  // "What did Dana sell?" asks for her closed sales, and "what did it sell for?" does not.
+  // "What did Joan sell?" asks for her closed sales, and "what did it sell for?" does not.
   const sold = message
     .find(SELL)
     .filter(

@@ -54,12 +54,12 @@ class AddressReader {
     );
   }
 
-  /** The "St" of St. Albans is no suffix. */
+  /** The "St" of St. Croix is no suffix. */
   private isPlainSuffix(at: number) {
     return this.message.is(at, PLAIN_SUFFIXES) && !this.placeAt(at);
   }
 
-  /** A street that ends in a lesser suffix or in none: "Sunset Ridge", "W 5th". */
+  /** A street that ends in a lesser suffix or in none: "Aspen Ridge", "W 5th". */
   private looseStreet(run: Span): Span {
     const { message } = this;
     let to = run.from;
@@ -90,7 +90,7 @@ class AddressReader {
       message.before(number, BOUND_BEFORE)?.value.startsWith('l')
     )
       return undefined;
-    // "450 Fox Run" may be a price and a subdivision.
+    // "450 Quail Run" may be a price and a subdivision.
     const isPlace = (this.names.at(run.from)?.to ?? 0) >= street.to;
     const isWritten = lengthOf(street) > 1 && STREET_SUFFIXES.has(message.word(street.to - 1)) && !isPlace;
     return isWritten || this.expectsAddress || message.before(number, CENTER_LEAD) ? street : undefined;
@@ -180,7 +180,7 @@ class AddressReader {
   }
 }
 
-/** Street addresses and MLS numbers. Without a suffix, "412 Maple" is one only where an address is expected. */
+/** Street addresses and MLS numbers. Without a suffix, "72 Birch" is one only where an address is expected. */
 export function readHomes(message: Message, vocabulary: Vocabulary, expectsAddress: boolean) {
   const reader = new AddressReader(message, vocabulary, expectsAddress);
   const homes = message.read((at): HomeMention | undefined => {
@@ -189,7 +189,7 @@ export function readHomes(message: Message, vocabulary: Vocabulary, expectsAddre
       ? { from: id.from, to: id.to, address: id.value, isMlsNumber: true, isPlaced: true }
       : reader.addressAt(at);
   });
-  /** Streets without a number, as in "my Fox Run Ct listing". */
+  /** Streets without a number, as in "my Quail Run Ct listing". */
   const streets = message.read((at) => reader.streetEndingAt(at));
   return { homes, streets };
 }

@@ -7,7 +7,7 @@ const UNLABELLED = /^(?!over|max|min|zip|sub)([a-z]{1,4}\d{5,}|#\d{6,})$/i;
 
 const LONGEST_RUN = 4;
 
-/** Tokens typed without a space between them: "4B", "ML900001". */
+/** Tokens typed without a space between them: "4B", "XK40021". */
 export const gluedRun = (message: Message, from: number): Span => ({
   from,
   to: message.runFrom(

@@ -22,7 +22,7 @@ const CLIENT_LEAD = phrases(
   '{client,buyer,seller,friend,investor}{,s} {,is,are,named} | mr | mrs | ms | {met,talked,spoke,phone} {,with,to}',
 );
 const CLIENT_TRAIL = phrases('want{,s} | need{,s} | {is,are} looking | would like | called | family');
-/** "Lakemont real estate market" is not Lakemont Real Estate Co. */
+/** "Millbrook real estate market" is not Millbrook Real Estate Co. */
 const MARKET_TRAIL = phrases('market | prices | trends | agents | offices | for sale');
 const LISTING = wordSet('and or add');
 

@@ -74,7 +74,7 @@ export class NameReader {
     return this.mentionOf(span, meanings.get(key)) ?? this.mentionOf(span, owner);
   }
 
-  /** Real words are taken for a slip only beside a word of some name, as in "cedar hallow". */
+  /** Real words are taken for a slip only beside a word of some name, as in "alder fails". */
   private looksMisspelled(span: Span) {
     const { message, vocabulary } = this;
     const words = message.tokensOf(span).map(({ typed }) => typed);
@@ -85,7 +85,7 @@ export class NameReader {
     if (words.filter((word) => TRADE_WORDS.has(word)).length > 1) return false;
     if (words.length === 1) return isOdd(message.word(span.from));
 
-    // "Lakemont area" is a name spelled right and another word.
+    // "Millbrook area" is a name spelled right and another word.
     const isPadded = (name: Span, other: number) =>
       Boolean(vocabulary.meanings.get(this.keyOf(name))?.full.length) && !isOdd(message.word(other));
     if (

@@ -47,7 +47,7 @@ const LEAD_OUT = wordSet(
 const LINKS = /^(or|nor|and|\/|the|a|an|in|any)$/;
 
 interface Subject extends Span {
-  /** Mentions of one family can share a stance across "and" or a comma: "skip Lakemont and 78710". */
+  /** Mentions of one family can share a stance across "and" or a comma: "skip Millbrook and 55020". */
   family: string;
 }
 
@@ -93,7 +93,7 @@ export function readStances<Mention extends Subject>(message: Message, mentions:
     const link = next && linkBetween(message, mention, next);
     return link === 'or' || mention.family === next?.family ? link : undefined;
   });
-  // "Not Lakemont, Cedar Hollow" is a correction, unless the list goes on.
+  // "Not Millbrook, Alder Falls" is a correction, unless the list goes on.
   const isListed = (at: number): boolean =>
     links[at] === 'or' || links[at] === 'and' || (links[at] === 'comma' && isListed(at + 1));
   const stances: Stance[] = [];

@@ -1,10 +1,11 @@
-import { type Criteria, PLACE_FIELDS } from '../../contracts';
-import type { Message, Span } from '../text/message';
-import { phrases, wordSet } from '../text/phrases';
-import { type Feature, type FeatureMention, FIELD_NAMES } from './features';
+import { type Criteria, fieldsOfKind, PLACE_FIELDS } from '../../contracts';
+import { inOrder, type Message, type Span } from '../text/message';
+import { phrases, table } from '../text/phrases';
+import type { Feature, FeatureMention } from './features';
 import type { NameMention } from './names';
 import type { Quantity } from './quantities';
 import { readStances, type Stance } from './stances';
+import { DOM, PRICE_PER_SQFT, SQFT } from './units';
 
 /** A place, person or feature, and what the agent wants done with it. */
 export interface Wish extends Span {
@@ -12,21 +13,81 @@ export interface Wish extends Span {
   stance: Stance;
   /** Joined to the mention before it by "or" or "and". */
   isAlternative: boolean;
-  /** Said in place of what came before: "Lakemont, no wait, Cedar Hollow". */
+  /** Said in place of what came before: "Millbrook, no wait, Alder Falls". */
   isCorrection: boolean;
 }
+
+/** Anything that the agent can take a stance on. */
+interface Mention extends Span {
+  family: string;
+  feature?: Feature;
+  quantity?: Quantity;
+  fields?: readonly (keyof Criteria)[];
+}
+
+/** The criteria by name, for "any price" and "drop the bedroom filter". */
+const FIELD_NAMES = table<(keyof Criteria)[]>([
+  [['price'], '{,max,min} price {,range,cap,limit,point,ceiling} | budget | cap'],
+  [['pricePerSqft'], PRICE_PER_SQFT],
+  [['beds'], '{,number of} {bed,beds,bedroom,bedrooms} {,count}'],
+  [['baths'], '{,number of} {bath,baths,bathroom,bathrooms} {,count}'],
+  [['sqft'], `${SQFT} | size | footage`],
+  [['lotSqft'], 'lot {,size} | acreage | acre{,s}'],
+  [['yearBuilt'], 'year {,built} | age | {build,built} {year,date}'],
+  [['dom'], DOM],
+  [['stories'], '{,number of} {story,stories,levels,floors}'],
+  [['type'], '{,property,home} type{,s} | kind of {home,property}'],
+  [
+    ['city', 'zip', 'subdivision', 'county', 'near'],
+    'city | cities | town | area{,s} | location | zip{,s} {,code} | subdivision{,s} | neighborhood{,s}',
+  ],
+  [['near'], 'radius | distance'],
+  [fieldsOfKind('days'), 'date{,s} {,range} | time {,frame,period} | timeframe'],
+  [['agent', 'office'], 'agent{,s} | office | brokerage'],
+]);
 
 const ANY = phrases('any | all | whatever | every');
 const CORRECTION =
   /\b(no,? wait|wait,? no|i meant?|scratch that|make that|or rather|actually|sorry)\W+(make (it|that) |in |an? )?$/i;
-const ARTICLE = wordSet('the');
+const CORRECTION_REACH = 30;
 
-const familyOf = ({ field }: Feature) =>
-  PLACE_FIELDS.some((place) => place === field)
-    ? 'place'
-    : field === 'type' || field === 'status'
-      ? field
-      : 'feature';
+function familyOf({ field }: Feature) {
+  if (PLACE_FIELDS.some((place) => place === field)) return 'place';
+  return field === 'type' || field === 'status' ? field : 'feature';
+}
+
+function listMentions(
+  message: Message,
+  names: NameMention[],
+  features: FeatureMention[],
+  quantities: Quantity[],
+): Mention[] {
+  const named = names.map(({ kind, names: found, from, to }): FeatureMention => ({
+    from,
+    to,
+    feature: { field: kind, values: found.map(({ value }) => value) },
+  }));
+  // Only "drop the 3 bed" and "no two story" take a stance on a number: "drop it to 400" sets one.
+  const counted = quantities.filter(
+    ({ from, field }) => message.word(from - 1) === 'the' || field === 'stories',
+  );
+  return [
+    ...[...named, ...features].map((mention) => ({ ...mention, family: familyOf(mention.feature) })),
+    ...counted.map((quantity) => ({
+      from: quantity.from,
+      to: quantity.to,
+      family: 'field',
+      quantity,
+      fields: [quantity.field],
+    })),
+    ...message.find(FIELD_NAMES).map(({ value, ...span }) => ({ ...span, family: 'field', fields: value })),
+  ].sort(inOrder);
+}
+
+function isCorrection({ text, tokens }: Message, { from }: Span) {
+  const start = tokens[from]?.start ?? 0;
+  return CORRECTION.test(text.slice(Math.max(0, start - CORRECTION_REACH), start));
+}
 
 /** Settles what is wanted, unwanted or no longer of interest. */
 export function readWishes(
@@ -35,63 +96,19 @@ export function readWishes(
   features: FeatureMention[],
   quantities: Quantity[],
 ) {
-  const named = names.map(({ kind, names: found, ...span }): FeatureMention => ({
-    ...span,
-    feature: { field: kind, values: found.map(({ value }) => value) },
-  }));
-  // Only "drop the 3 bed" and "no two story" take a stance on a number: "drop it to 400" sets one.
-  const counted = quantities.filter(
-    ({ from, field }) => ARTICLE.has(message.word(from - 1)) || field === 'stories',
-  );
-  const fields = message.find(FIELD_NAMES);
-  const mentions = readStances(
-    message,
-    [
-      ...[...named, ...features].map((mention) => ({
-        ...mention,
-        family: familyOf(mention.feature),
-        quantity: undefined,
-        fields: undefined,
-      })),
-      ...counted.map((quantity) => ({
-        from: quantity.from,
-        to: quantity.to,
-        family: 'field',
-        quantity,
-        feature: undefined,
-        fields: [quantity.field],
-      })),
-      ...fields.map(({ value, ...span }) => ({
-        ...span,
-        family: 'field',
-        fields: value,
-        feature: undefined,
-        quantity: undefined,
-      })),
-    ].sort((a, b) => a.from - b.from),
-  );
-
   const wishes: Wish[] = [];
   const waived: (keyof Criteria)[] = [];
   const changed = new Map<Quantity, Quantity[]>();
-  for (const { feature, quantity, fields: keys, stance, isAlternative, from, to } of mentions) {
-    const isUnwanted = stance !== 'want' && stance !== 'add';
+  for (const mention of readStances(message, listMentions(message, names, features, quantities))) {
+    const { from, to, feature, quantity, fields = [], stance, isAlternative } = mention;
     if (feature) {
-      const start = message.tokens[from]?.start ?? 0;
-      wishes.push({
-        from,
-        to,
-        feature,
-        stance,
-        isAlternative,
-        isCorrection: CORRECTION.test(message.text.slice(Math.max(0, start - 30), start)),
-      });
+      wishes.push({ from, to, feature, stance, isAlternative, isCorrection: isCorrection(message, mention) });
     } else if (quantity?.field === 'stories' && stance === 'reject') {
       const { eq = 2 } = quantity.range;
       changed.set(quantity, [{ ...quantity, range: eq === 1 ? { gt: 1 } : { lt: eq }, isAssumed: false }]);
-    } else if (isUnwanted || (!quantity && message.before({ from, to }, ANY))) {
-      message.claim({ from, to });
-      waived.push(...keys);
+    } else if ((stance !== 'want' && stance !== 'add') || (!quantity && message.before(mention, ANY))) {
+      message.claim(mention);
+      waived.push(...fields);
       if (quantity) changed.set(quantity, []);
     }
   }

@@ -79,7 +79,7 @@ class NumberReader {
       const digit = this.digit(to);
       const group = digit === undefined ? this.belowHundred(to) : { value: digit, to: to + 1 };
       if (!group || (digit === undefined && group.value < 10) || this.word(group.to) === 'hundred') break;
-      digits += group.value;
+      digits += String(group.value);
       to = group.to;
     }
     // "A three two" is beds and baths.

@@ -29,7 +29,7 @@ export const SHOP_TALK = wordSet(`
   mls market area areas town city neighborhood subdivision community zip code county side part
   price prices priced pricing budget dollars bucks range cost total number numbers data info figure figures time period
   whole entire overall located location size sized feature features include includes including included
-  fine good great nice perfect cool better best new next last first top far back kindly proper way lot bit little
+  fine good great nice perfect cool better best new next last first top care far back kindly proper way lot bit little
   required requirement requirements preferred mandatory negotiable non essential important priority bonus
   drop lower raise add change changed minds reverse approved capped down stretch open clear
   filter filters criteria limit set sell sells selling buy buying bought pay paying spend afford work works
