@@ -51,7 +51,7 @@ const GAPS: Record<PenaltyTerm, (gap: number) => string> = {
 
 /** "10% apart", "3 months" */
 export function formatGap({ term, difference }: Penalty) {
-  if (difference === null) return term === 'distance' ? 'unknown' : 'unknown, typical gap';
+  if (difference === null) return 'unknown, so assumed';
   return difference === 0 && term !== 'distance' && term !== 'recency' ? 'same' : GAPS[term](difference);
 }
 

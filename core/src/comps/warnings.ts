@@ -14,6 +14,8 @@ import { OPTIONAL_FACTS } from './similarity';
 type Evidence = Pick<CompSet, 'subject' | 'comps' | 'search'> & { included: Comp[] };
 type Check = (evidence: Evidence) => string | false;
 
+const STAND_IN = 'the other sales’ median penalty, if any, stands in';
+
 const RECORDED_TERMS = ['beds', 'baths', 'age'] as const;
 
 const someComps = (comps: Comp[], one: string, many: string) =>
@@ -44,7 +46,7 @@ function missingFacts({ subject, included }: Evidence) {
   const sentences = [
     dropped.length > 0 && `The scores leave out ${joinWords(dropped)}, which the subject’s facts lack.`,
     lacking.length > 0 &&
-      `${someComps(lacking, 'lacks', 'lack')} ${joinWords(filled, 'or')}, so a typical penalty stands in.`,
+      `${someComps(lacking, 'lacks', 'lack')} ${joinWords(filled, 'or')}, so ${STAND_IN}.`,
   ];
   return sentences.filter(Boolean).join(' ');
 }
@@ -55,7 +57,7 @@ function photosNotUsed({ subject, included }: Evidence) {
   const ungraded = included.filter((comp) => lacks(comp, 'condition'));
   return (
     ungraded.length > 0 &&
-    `Photos were not used for ${countOf(ungraded.length, 'comp')} with no condition grade, so a typical penalty stands in.`
+    `Photos were not used for ${countOf(ungraded.length, 'comp')} with no condition grade, so ${STAND_IN}.`
   );
 }
 
@@ -71,7 +73,7 @@ const CHECKS: Record<CompWarning['kind'], Check> = {
 
   widened: ({ search }) =>
     search.radiusMiles === WIDER_RADIUS_MILES &&
-    `Fewer than ${ENOUGH_COMPS} sales closed within ${countOf(RADIUS_MILES, 'mile')}, so the search was widened to ${WIDER_RADIUS_MILES} miles.`,
+    `Fewer than ${ENOUGH_COMPS} usable sales of this type closed within ${countOf(RADIUS_MILES, 'mile')}, so the search was widened to ${WIDER_RADIUS_MILES} miles.`,
 
   unknownDistance({ comps }) {
     const unmeasured = comps.filter(({ distanceMi }) => distanceMi === null);
@@ -82,7 +84,7 @@ const CHECKS: Record<CompWarning['kind'], Check> = {
   },
 
   approximatePlace({ subject, included }) {
-    if (subject.placement === 'street')
+    if (subject.placement === 'street' || subject.placement === 'addressPoint')
       return 'The subject’s place is approximate, worked out from its address. Move its pin if it is off.';
     const approximate = included.filter(({ approximateLocation }) => approximateLocation);
     return (

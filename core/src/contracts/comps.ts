@@ -70,7 +70,7 @@ export const ComparedListing = z.object({
 });
 export type ComparedListing = z.infer<typeof ComparedListing>;
 
-/** Where the subject's point came from. `street` is approximate, and `none` means that it has no point. */
+/** Where the subject's point came from. `addressPoint` and `street` are approximate, and `none` means that it has no point. */
 export const Placement = z.enum(['listing', 'addressPoint', 'street', 'agent', 'none']);
 export type Placement = z.infer<typeof Placement>;
 

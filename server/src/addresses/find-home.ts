@@ -62,7 +62,8 @@ async function listedAtNumber(mls: Mls, typed: TypedAddress, streetKeys: string[
 /** Settles on a listed home, or asks which. Undefined where none has the unit that was typed. */
 async function chooseListed(mls: Mls, matches: StreetMatch<House>[]) {
   const inUnit = matches.filter(({ known, unit }) => known.unit === unit).map(({ known }) => known);
-  const [first] = inUnit;
+  // A record with no town would pass for any of the others.
+  const first = inUnit.find(({ zip }) => zip) ?? inUnit.find(({ city }) => city) ?? inUnit[0];
   if (first && inUnit.every((other) => isSameHome(first, other)))
     return settled(found(await homeAt(mls, first), 'home'));
   if (first) return unclear('More than one home has that address. Which do you mean?', candidatesOf(inUnit));

@@ -1,3 +1,4 @@
+import { addressKeys } from '@mls/core/addresses';
 import type { AddressCandidate, CompsQuery, SubjectFacts } from '@mls/core/contracts';
 import { escapeMarkdown, joinWords } from '@mls/core/format';
 import { randomUUID } from 'node:crypto';
@@ -35,8 +36,8 @@ export const newSetOn = ({ messageId, conversationId }: Turn) => ({
 function askForFacts(home: Home, facts: SubjectFacts, candidates: AddressCandidate[]): Answer {
   const known = knownFacts(home.record, facts);
   const wanted = [
-    !known.propertyType && { question: 'is it a house, condo or townhouse', example: 'house' },
-    !known.livingSqft && { question: 'what is its living area', example: '1,850 sq ft' },
+    !known.propertyType && { name: 'its type', example: 'house' },
+    !known.livingSqft && { name: 'its living area', example: '1,850 sq ft' },
   ].filter((fact) => fact !== false);
   const example = [
     ...wanted.map((fact) => fact.example),
@@ -47,9 +48,15 @@ function askForFacts(home: Home, facts: SubjectFacts, candidates: AddressCandida
   const opening = home.record
     ? `The MLS record of ${label} is incomplete.`
     : `This MLS has never listed ${label}.`;
-  const question = `To price it: ${joinWords(wanted.map((fact) => fact.question))}? For example, “${example.join(', ')}”.`;
+  const question = `To price it I need ${joinWords(wanted.map((fact) => fact.name))}. Reply with, for example, “${example.join(', ')}”.`;
   const others = candidates.length > 0 && `Or did you mean one of these?\n\n${listCandidates(candidates)}`;
   return { outcome: 'clarify', text: paragraphs(`${opening} ${question}`, others), candidates };
+}
+
+/** A slip in the unit, street or ZIP makes a listed home look like a new one. */
+function lookalikeNote({ houseNumber }: Home, alternatives: AddressCandidate[]) {
+  const lookalike = alternatives.find(({ label }) => addressKeys(label).houseNumber === houseNumber);
+  return lookalike ? `If you meant ${escapeMarkdown(lookalike.label)}, ask for that address.` : '';
 }
 
 /** Ranks and saves a comp set for a home. Where there is one, it is the answer's only card. */
@@ -95,6 +102,7 @@ export async function pullComps(
     rangeSentence(compSet),
     estimateSentence(compSet),
     subjectSentence(compSet),
+    lookalikeNote(home, alternatives),
     warningList(compSet.warnings),
   );
   return { outcome: 'answered', text, cards: [card], query: card.queryParams };

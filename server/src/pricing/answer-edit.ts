@@ -8,11 +8,12 @@ import {
   RecommendedPrice,
 } from '@mls/core/contracts';
 import { escapeMarkdown, formatMoney, formatSignedMoney, formatStreet, joinWords } from '@mls/core/format';
+import { isDeepStrictEqual } from 'node:util';
 import type { z } from 'zod';
 import type { Answerer } from '../assistant/answer';
 import { AppError } from '../platform/errors';
 import { answerComps, contextOf, newSetOn } from './answer-comps';
-import { applyChange, type Change } from './changes';
+import { applyChange, type Change, type Draft } from './changes';
 import { cardOf, insertCompSet, latestCompSet } from './store';
 import { estimateSentence, paragraphs, rangeSentence, subjectSentence, warningList } from './wording';
 
@@ -26,7 +27,7 @@ function toggleOf(set: CompSet, reference: CompReference, included: boolean) {
   if (comp && others.length === 0) return { listingKey: comp.listingKey, included };
   const problem = comp
     ? `That could be ${streetsOf([comp, ...others], 'or')}.`
-    : `I found no such comp among these ${set.comps.length}.`;
+    : `I found no such comp among these ${set.comps.length}${included ? ', and another sale is added by its MLS number' : ''}.`;
   throw new AppError('invalid', `${problem} Ask again with its address or its number in the list.`);
 }
 
@@ -82,17 +83,22 @@ const improvementsNote = (improvements: string[]) =>
   improvements.length > 0 &&
   `I noted “${escapeMarkdown(joinWords(improvements))}”, but the MLS has no figure for it, so it moves neither price. To count it, grade the home’s condition in the comps sheet, or say what it adds, as in “add $15,000 for it”.`;
 
+/** Facts that follow a question which got no comps are about that home, not the one of an earlier set. */
+function unansweredQuery({ history }: Turn, latest: Draft | undefined) {
+  const { query, digests = [] } = history.findLast((message) => message.query !== null) ?? {};
+  if (query?.kind !== 'comps' || digests.length > 0) return undefined;
+  return latest && isDeepStrictEqual(query.home, cardOf(latest).queryParams.home) ? undefined : query;
+}
+
 /** A follow-up makes a new set on its own reply, so each card in the thread stays as the agent left it. */
 export const answerCompsEdit: Answerer<CompsEditQuery> = async (query, turn) => {
   const { db } = turn.services;
-  // Facts that follow a question about another home belong to that home, not to an earlier set.
-  const asked = turn.history.findLast((message) => message.query !== null);
-  if (query.facts && asked?.query?.kind === 'comps' && asked.digests.length === 0 && asked.outcome !== null) {
-    const completed = { ...asked.query, facts: { ...asked.query.facts, ...query.facts } };
+  const before = await latestCompSet(db, turn.conversationId);
+  const waiting = query.facts && unansweredQuery(turn, before);
+  if (waiting) {
+    const completed = { ...waiting, facts: { ...waiting.facts, ...query.facts } };
     return { query: completed, ...(await answerComps(completed, turn)) };
   }
-
-  const before = await latestCompSet(db, turn.conversationId);
   if (!before)
     return { outcome: 'clarify', text: 'There are no comps in this chat yet. Which address shall I price?' };
 

@@ -1,8 +1,10 @@
 import { formatGap, PERFECT_SCORE, TERM_LABELS } from '@mls/core/comps';
 import type { AdjustedSale, AdjustmentLine, Comp } from '@mls/core/contracts';
 import { ADJUSTMENT_LABELS, countOf, formatMoney, formatPercent, formatSignedMoney } from '@mls/core/format';
+import { StyleSheet } from 'react-native';
 import { GradeBadge } from '@/components/photos';
 import { Button, Inline, Panel, Stack, Tag, Text } from '@/components/ui';
+import { space } from '@/theme';
 import { joinFacts } from '@/utils/listingText';
 import { Ledger } from './Ledger';
 import type { TabProps } from './useCompSet';
@@ -19,7 +21,7 @@ export function CompDetail({ comp, editor, onOpenListing }: TabProps & { comp: C
   const adjusted =
     estimate.status === 'ready' && estimate.comps.find((sale) => sale.listingKey === listingKey);
   return (
-    <Panel>
+    <Panel style={styles.panel}>
       <Stack gap="xs">
         <Text variant="tag" tone="secondary">
           Against the subject
@@ -72,7 +74,7 @@ export function CompDetail({ comp, editor, onOpenListing }: TabProps & { comp: C
 function AdjustedLedger({ sale: { soldPrice, lines, adjustedPrice, weight } }: { sale: AdjustedSale }) {
   return (
     <Ledger
-      title="For the estimate"
+      title="Adjusted for every difference, for the estimate"
       lines={[{ label: 'Sold price', value: formatMoney(soldPrice) }, ...lines.map(dollarLine)]}
       total={{
         label: 'Indicates',
@@ -82,3 +84,5 @@ function AdjustedLedger({ sale: { soldPrice, lines, adjustedPrice, weight } }: {
     />
   );
 }
+
+const styles = StyleSheet.create({ panel: { gap: space.lg } });

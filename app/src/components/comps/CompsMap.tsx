@@ -19,6 +19,7 @@ const NUDGES = [
 const RIVALS = ['active', 'pending', 'expired'] as const;
 
 const PLACEMENT_NOTES: Partial<Record<CompSet['subject']['placement'], string>> = {
+  addressPoint: 'The subject’s place is approximate: it is the point on file for its address.',
   street: 'The subject’s place is approximate, worked out from its address.',
   none: 'The subject could not be placed. Give it a pin, and the comps are measured from there.',
 };
