@@ -166,11 +166,19 @@ export const formatChangeSize = (metric: Metric, { amount }: Change) =>
     ? `${(100 * Math.abs(amount)).toFixed(1)} points`
     : formatPercent(Math.abs(amount));
 
-/** "+4.1%" or "−0.8 pts" where the change is clear; otherwise a word in place of a number that would be noise. */
+export const isClear = (change?: Change | null): change is Change & { verdict: 'up' | 'down' } =>
+  change?.verdict === 'up' || change?.verdict === 'down';
+
+/** "+4.1%" or "−0.8 pts", whatever the verdict. */
+export function formatSignedChange(metric: Metric, change: Change) {
+  const size = formatChangeSize(metric, change).replace('points', 'pts');
+  return parseFloat(size) === 0 ? size : `${change.amount > 0 ? '+' : '−'}${size}`;
+}
+
+/** The change where it is clear; otherwise words in place of a number that may be noise. */
 export function formatChange(metric: Metric, change: Change) {
-  if (change.verdict === 'steady') return 'steady';
-  if (change.verdict === 'tooFew') return 'too few';
-  return `${change.verdict === 'up' ? '+' : '−'}${formatChangeSize(metric, change).replace('points', 'pts')}`;
+  if (change.verdict === 'steady') return 'no clear change';
+  return change.verdict === 'tooFew' ? 'too few' : formatSignedChange(metric, change);
 }
 
 /** "312 sales", or nothing where the figure is itself a count. */

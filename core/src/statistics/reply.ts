@@ -44,8 +44,8 @@ const paragraphs = (all: Note[][]) =>
 function story(card: StatsCard, voice: Voice): Note[][] {
   const { data } = card;
   return [
-    [leadSentence(data, voice), ...comparisonSentences(data, voice)],
-    [groupsSentence(data, voice), trendSentence(card, voice)],
+    [groupsSentence(data, voice)],
+    [leadSentence(data, voice), ...comparisonSentences(data, voice), trendSentence(card, voice)],
     [mixSentence(data), marketSentence(data, voice)],
   ];
 }

@@ -7,6 +7,7 @@ import {
   formatBasis,
   formatChangeSize,
   formatFigure,
+  isClear,
   isSmallSample,
   MARKET_LABELS,
   whoseMarket,
@@ -41,7 +42,10 @@ const STATEMENTS: Record<Metric, (homes: string, value: string) => string> = {
 };
 
 /** The answer, with its dates and its count. */
-export function leadSentence({ metric, scope, period, asOf, figures, counts }: StatsData, voice: Voice) {
+export function leadSentence(
+  { metric, scope, period, asOf, figures, counts, groups }: StatsData,
+  voice: Voice,
+) {
   const homes = voice.quote(scope);
   const dates = isSnapshot(metric) ? `as of ${formatDay(asOf)}` : `from ${formatPeriod(period)}`;
   if (figures[metric] === null) {
@@ -54,7 +58,7 @@ export function leadSentence({ metric, scope, period, asOf, figures, counts }: S
     metric === 'monthsOfSupply'
       ? `${countOf(counts.inventory, 'active listing')}, and ${countOf(counts[metric], 'sale')} in the last 6 months`
       : formatBasis(metric, counts[metric]);
-  return `${capitalize(statement)} ${dates}${basis ? ` (${basis})` : ''}.`;
+  return `${groups && groups.length > 1 ? `Overall, ${statement}` : capitalize(statement)} ${dates}${basis ? ` (${basis})` : ''}.`;
 }
 
 function changeSentence(metric: Metric, change: Change, then: string, voice: Voice) {
@@ -94,7 +98,7 @@ export function groupsSentence({ metric, groupBy, groups = [] }: StatsData, voic
   const named = ({ label, figures, count }: (typeof groups)[number]) =>
     `${voice.quote(label)} at ${voice.stress(voice.figure(metric, figures[metric]))}${isSmallSample(metric, count) ? ` (only ${formatBasis(metric, count) ?? ''})` : ''}`;
   const known = groups.filter(({ figures }) => figures[metric] !== null);
-  const by = `By ${GROUP_LABELS[groupBy]}`;
+  const by = `${FIGURES[metric].label} by ${GROUP_LABELS[groupBy]}`;
   if (known.length === 0) return null;
   if (known.length <= MOST_NAMED) return `${by}: ${joinWords(known.map(named))}.`;
   const solid = known.filter(({ count }) => !isSmallSample(metric, count));
@@ -103,9 +107,7 @@ export function groupsSentence({ metric, groupBy, groups = [] }: StatsData, voic
   );
   const [highest, lowest] = [ranked[0], ranked.at(-1)];
   const aside = ranked.length < known.length ? ', small samples aside' : '';
-  return (
-    highest && lowest && `${by}${aside}, the highest is ${named(highest)} and the lowest is ${named(lowest)}.`
-  );
+  return highest && lowest && `${by}${aside}: highest is ${named(highest)}, and lowest is ${named(lowest)}.`;
 }
 
 /** Where the line stands and where it has been, from whole months with enough behind them. */
@@ -123,13 +125,12 @@ export function trendSentence({ data: { metric, trend }, queryParams }: StatsCar
   return `${each}, it ranged from ${point(ranked[0]) ?? ''} to ${point(ranked.at(-1)) ?? ''}.`;
 }
 
-const isClear = ({ verdict }: Change) => verdict === 'up' || verdict === 'down';
-
 /** Whether prices moved, or only the mix of homes that sold: price per sq ft is the check. */
-export function mixSentence({ metric, changes, periods }: StatsData): Note {
+export function mixSentence({ metric, changes, periods, groupBy }: StatsData): Note {
   const [price, perSqft] = [changes[metric], changes.medianPricePerSqft];
   const isPrice = metric === 'medianPrice' || metric === 'averagePrice';
-  if (!isPrice || !price || !perSqft || periods.length > 1 || perSqft.verdict === 'tooFew') return null;
+  if (!isPrice || !price || !perSqft || periods.length > 1 || groupBy || perSqft.verdict === 'tooFew')
+    return null;
   const moved = `Price per sq ft is ${perSqft.verdict} ${formatChangeSize('medianPricePerSqft', perSqft)}`;
   if (!isClear(price))
     return (

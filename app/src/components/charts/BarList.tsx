@@ -1,6 +1,6 @@
 import { type DimensionValue, View } from 'react-native';
 import { Icon, Inline, Stack, Text, Touchable } from '@/components/ui';
-import { radius, size, space, themedStyles } from '@/theme';
+import { opacity, radius, size, space, themedStyles } from '@/theme';
 
 export interface Bar {
   key: string;
@@ -9,8 +9,10 @@ export interface Bar {
   /** The value as printed. */
   text: string;
   detail?: string;
-  /** Drawn pale: it rests on little, or is only there for comparison. */
+  /** Drawn pale: it rests on little. */
   muted?: boolean;
+  /** The accent unless given. */
+  color?: string;
   onPress?: () => void;
 }
 
@@ -30,7 +32,7 @@ export function BarList({ bars, par = 0 }: Props) {
   const span = Math.max(...values) - low || 1;
   return (
     <Stack>
-      {bars.map(({ key, label, value, text, detail, muted, onPress }) => {
+      {bars.map(({ key, label, value, text, detail, muted, color, onPress }) => {
         const end = value ?? par;
         const extent = {
           left: percent((Math.min(end, par) - low) / span),
@@ -58,7 +60,14 @@ export function BarList({ bars, par = 0 }: Props) {
               </Inline>
             </Inline>
             <View style={styles.track}>
-              <View style={[styles.bar, extent, muted && styles.muted]} />
+              <View
+                style={[
+                  styles.bar,
+                  extent,
+                  color !== undefined && { backgroundColor: color },
+                  muted && styles.muted,
+                ]}
+              />
               {par !== 0 && <View style={[styles.par, { left: percent((par - low) / span) }]} />}
             </View>
           </Box>
@@ -73,7 +82,7 @@ const useStyles = themedStyles((colors) => ({
   label: { flex: 1 },
   track: { height: space.sm, borderRadius: radius.pill, backgroundColor: colors.selected },
   bar: { position: 'absolute', height: '100%', borderRadius: radius.pill, backgroundColor: colors.accent },
-  muted: { backgroundColor: colors.outline },
+  muted: { opacity: opacity.disabled },
   par: {
     position: 'absolute',
     top: -space.xxs,

@@ -23,14 +23,13 @@ interface Props {
 /** The lines alone. Each unbroken run is a data set of its own, because the library bridges some gaps. */
 export const Lines = memo(function Lines({ series, width, height, start, spacing, heightOf }: Props) {
   const isAlone = series.filter(({ faint }) => !faint).length === 1;
-  const dataSet = series.flatMap(({ points, color, faint }) => {
+  const dataSet = [...series].reverse().flatMap(({ points, color, faint }) => {
     const runs = runsOf(points);
     const isWhole = points.every(({ value }) => value !== null);
     const data = points.map(({ value }) => ({ value: value === null ? 0 : heightOf(value) }));
     const fill = {
       data,
-      color,
-      thickness: 0,
+      color: 'transparent',
       areaChart: true,
       startFillColor: color,
       endFillColor: color,

@@ -18,7 +18,7 @@ interface Props {
   description: string;
   /** `YYYY-MM`, oldest first. */
   months: string[];
-  /** Drawn in order, so the main one comes last. */
+  /** The first is drawn on top. */
   series: Series[];
   /** The gridlines, lowest first. */
   ticks: number[];
@@ -54,7 +54,7 @@ export function MonthChart({
     onChoose(Math.min(Math.max(nearest, 0), months.length - 1));
   };
 
-  const dots = series.flatMap(({ label, points, color, faint }) =>
+  const dots = [...series].reverse().flatMap(({ label, points, color, faint }) =>
     points.map(({ value, tentative, unfinished }, index) => {
       const isAlone = (points[index - 1]?.value ?? points[index + 1]?.value ?? null) === null;
       const isHollow = Boolean(tentative) || Boolean(unfinished);

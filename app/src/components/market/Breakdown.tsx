@@ -5,10 +5,13 @@ import {
   formatBasis,
   formatChange,
   formatFigure,
+  isClear,
   isSmallSample,
   isSnapshot,
 } from '@mls/core/statistics';
 import { type Bar, BarList } from '@/components/charts/BarList';
+import { useTheme } from '@/theme';
+import { groupColor, hasGroupLines } from './trendSeries';
 import { useOpenEvidence } from './useOpenEvidence';
 
 function barOf({ data: { metric } }: StatsCard, { figures, count }: StatsGroup | StatsPeriod) {
@@ -19,13 +22,23 @@ function barOf({ data: { metric } }: StatsCard, { figures, count }: StatsGroup |
 /** A bar for each area, type, price range or bedroom count. Each opens its listings. */
 export function GroupBars({ card, limit }: { card: StatsCard; limit?: number }) {
   const open = useOpenEvidence(card);
+  const { colors } = useTheme();
   const { metric, groups = [] } = card.data;
-  const bars = groups.slice(0, limit).map((group): Bar => {
+  const bars = groups.slice(0, limit).map((group, place): Bar => {
     const { key, label, count, change } = group;
-    const isClear = change?.verdict === 'up' || change?.verdict === 'down';
-    const detail = [formatBasis(metric, count), isClear && `${formatChange(metric, change)} in a year`];
+    const detail = [
+      formatBasis(metric, count),
+      isClear(change) && `${formatChange(metric, change)} in a year`,
+    ];
     const onPress = count > 0 ? () => open({ groupKey: key }) : undefined;
-    return { ...barOf(card, group), key, label, detail: detail.filter(Boolean).join(' · '), onPress };
+    return {
+      ...barOf(card, group),
+      key,
+      label,
+      color: hasGroupLines(card) ? groupColor(colors, place) : undefined,
+      detail: detail.filter(Boolean).join(' · '),
+      onPress,
+    };
   });
   return <BarList bars={bars} par={FIGURES[metric].unit.par} />;
 }

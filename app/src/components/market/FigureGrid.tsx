@@ -1,9 +1,15 @@
-import type { Metric, StatsData } from '@mls/core/contracts';
-import { FIGURES, formatBasis, formatShortFigure, isSmallSample } from '@mls/core/statistics';
+import type { Change, Metric, StatsData } from '@mls/core/contracts';
+import {
+  FIGURES,
+  formatBasis,
+  formatChange,
+  isClear,
+  formatShortFigure,
+  isSmallSample,
+} from '@mls/core/statistics';
 import { StyleSheet, View } from 'react-native';
 import { Inline, Text, Touchable } from '@/components/ui';
 import { space } from '@/theme';
-import { ChangeText } from './ChangeText';
 
 interface Props {
   data: StatsData;
@@ -36,6 +42,16 @@ export function FigureGrid({ data: { figures, counts, changes }, metrics, onChoo
         </Tile>
       ))}
     </Inline>
+  );
+}
+
+/** Up is good news for a seller and bad for a buyer, so both directions share one color. */
+function ChangeText({ metric, change }: { metric: Metric; change?: Change }) {
+  if (!change || change.verdict === 'tooFew') return null;
+  return (
+    <Text variant={isClear(change) ? 'tag' : 'axis'} tone={isClear(change) ? 'accent' : 'secondary'}>
+      {formatChange(metric, change)}
+    </Text>
   );
 }
 

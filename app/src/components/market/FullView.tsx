@@ -20,7 +20,7 @@ const WINDOWS = [
   { value: 12, label: '12-month' },
 ] as const;
 
-const ABOUT_CHANGES = `Changes are against the same dates a year before. “Steady” means within what chance alone would give; none is claimed on fewer than ${SMALL_SAMPLE} listings.`;
+const ABOUT_CHANGES = `Changes are against the same dates a year before. One is clear only if it is beyond what chance alone would give, and both sides have at least ${SMALL_SAMPLE} listings.`;
 
 interface Props {
   card: StatsCard;

@@ -29,7 +29,7 @@ export function Headline({ data: { metric, figures, counts, changes, asOf } }: {
         {change && change.verdict !== 'tooFew' && (
           <Tag
             tone={change.verdict === 'steady' ? 'secondary' : 'accent'}
-            label={`${capitalize(formatChange(metric, change))} vs. a year ago`}
+            label={`${capitalize(formatChange(metric, change))} in a year`}
           />
         )}
         {isSmallSample(metric, counts[metric]) && <Tag tone="error" label="Small sample" />}

@@ -1,6 +1,14 @@
 import type { StatsCard } from '@mls/core/contracts';
 import { formatMonth, formatNumber } from '@mls/core/format';
-import { FIGURES, formatChange, formatFigure, isAboutSales, isSmallSample } from '@mls/core/statistics';
+import {
+  FIGURES,
+  formatChange,
+  formatSignedChange,
+  isClear,
+  formatFigure,
+  isAboutSales,
+  isSmallSample,
+} from '@mls/core/statistics';
 import { Icon, Inline, Stack, Text, Touchable } from '@/components/ui';
 import { size, space, themedStyles } from '@/theme';
 import { monthTitle } from './trendSeries';
@@ -35,12 +43,15 @@ export function MonthTable({ card }: { card: StatsCard }) {
       {[...trend].reverse().map((month) => {
         const { key, figures, count, change, partial, period } = month;
         const value = formatFigure(metric, figures[metric]);
-        const changed = change ? formatChange(metric, change) : formatFigure(metric, null);
+        const changed =
+          change && change.verdict !== 'tooFew'
+            ? formatSignedChange(metric, change)
+            : formatFigure(metric, null);
         const spoken = [
           monthTitle(card, month),
           value,
           showsSales && `${count} sold`,
-          change && `${changed} against a year ago`,
+          change && `against a year ago: ${formatChange(metric, change)}`,
         ];
         return (
           <Touchable
@@ -70,17 +81,16 @@ export function MonthTable({ card }: { card: StatsCard }) {
                 {formatNumber(count)}
               </Text>
             )}
-            <Text
-              variant="small"
-              tone={change?.verdict === 'up' || change?.verdict === 'down' ? 'accent' : 'secondary'}
-              style={styles.figure}
-            >
+            <Text variant="small" tone={isClear(change) ? 'accent' : 'secondary'} style={styles.figure}>
               {changed}
             </Text>
             <Icon name="chevron-forward" tone="faint" size={space.md} />
           </Touchable>
         );
       })}
+      <Text variant="axis" tone="secondary" style={styles.key}>
+        A change in gray is within what chance alone would give.
+      </Text>
     </Stack>
   );
 }
@@ -94,6 +104,7 @@ const useStyles = themedStyles((colors) => ({
     borderTopWidth: size.line,
     borderColor: colors.border,
   },
+  key: { paddingTop: space.sm },
   month: { flex: 3 },
   figure: { flex: 3.5, textAlign: 'right' },
   count: { flex: 2, textAlign: 'right' },

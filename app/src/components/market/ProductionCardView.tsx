@@ -55,13 +55,13 @@ export function ProductionCardView({ card }: CardProps<ProductionCard>) {
                 )}
                 {row.name}
               </Text>
-              <Text role="cell" variant="small" style={styles.narrow}>
+              <Text role="cell" variant="caption" style={styles.narrow}>
                 {formatNumber(row.sides)}
               </Text>
-              <Text role="cell" variant="small" style={styles.wide}>
+              <Text role="cell" variant="caption" style={styles.wide}>
                 {formatShortMoney(row.volume)}
               </Text>
-              <Text role="cell" variant="small" style={styles.narrow}>
+              <Text role="cell" variant="caption" style={styles.narrow}>
                 {formatPercent(row.marketShare ?? 0)}
               </Text>
             </Inline>
@@ -79,7 +79,7 @@ export function ProductionCardView({ card }: CardProps<ProductionCard>) {
 const useStyles = themedStyles((colors) => ({
   head: { paddingBottom: space.xs },
   row: { gap: space.xxs, paddingVertical: space.sm, borderTopWidth: size.line, borderColor: colors.border },
-  name: { flex: 5.5 },
-  narrow: { flex: 2, textAlign: 'right' },
-  wide: { flex: 3, textAlign: 'right' },
+  name: { flex: 7.5 },
+  narrow: { flex: 2.1, textAlign: 'right' },
+  wide: { flex: 3.4, textAlign: 'right' },
 }));

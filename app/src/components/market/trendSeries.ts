@@ -10,6 +10,8 @@ const MOST_MONTHS_WITH_YEAR_BEFORE = 18;
 export const hasGroupLines = ({ data: { groups = [] } }: StatsCard) =>
   groups.length > 1 && groups.every(({ line }) => line);
 
+export const groupColor = (colors: Colors, place: number) => colors.series[place - 1] ?? colors.accent;
+
 export const hasTrend = ({ data: { trend, metric } }: StatsCard) =>
   metric !== 'priceCutShare' && trend.some(({ figures }) => figures[metric] !== null);
 
@@ -27,7 +29,7 @@ export function trendSeries(card: StatsCard, colors: Colors): Series[] {
   if (hasGroupLines(card)) {
     return groups.map(({ label, line = [] }, place) => ({
       label,
-      color: colors.series[place - 1] ?? colors.accent,
+      color: groupColor(colors, place),
       points: line.map(({ value, count }, index) => pointOf(value, count, index)),
     }));
   }
