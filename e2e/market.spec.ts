@@ -24,6 +24,16 @@ test('a stats card shows its figure and trend, reads a touched month and opens i
 
   await page.getByRole('img', { name: /^Median price by month/ }).click({ position: { x: 54, y: 60 } });
   await expect(shown(page, 'chosen month')).toHaveText('Dec 2025');
+  // The library draws the line and the app draws the dots and axes, so they must be seen to agree.
+  const dot = await page.getByTestId('dot').nth(-2).boundingBox();
+  const line = await page
+    .locator('path[stroke="#EFA04E"]')
+    .first()
+    .evaluate((path: SVGPathElement) => {
+      const { x, y } = path.getPointAtLength(0).matrixTransform(path.getScreenCTM());
+      return { x, y };
+    });
+  expect(Math.hypot(dot.x + dot.width / 2 - line.x, dot.y + dot.height / 2 - line.y)).toBeLessThan(1);
   await shown(page, 'month listings').click();
   await expect(chat.text(/Dec 1, 2025 to Dec 31, 2025/)).toBeVisible();
   await expect(chat.listings.first()).toContainText('Alder Falls');

@@ -65,7 +65,7 @@ function keepBooks(sales: MarketRecord[], query: ProductionQuery, isPlaceholder:
 }
 
 const medianOf = (sales: MarketRecord[], field: 'price' | 'dom') =>
-  median(sales.map((sale) => sale[field]).filter((value) => value !== null)).value;
+  median(Float64Array.from(sales.map((sale) => sale[field]).filter((value) => value !== null))).value;
 
 /** The leaders, or those asked for, among everyone with a side in `sales`. */
 export function rankProducers(

@@ -43,6 +43,8 @@ export function measureYearBefore(market: Market, metric: Metric, when: When): M
 /** Periods of over a year overlap the year before, and would be compared partly with themselves. */
 export function yearOverYear(market: Market, metric: Metric, when: When, now: Measure) {
   if (!isSnapshot(metric) && when.period.from < addMonths(when.period.to, -12)) return null;
+  // Without the listings that expired, past inventory runs low, and today's would seem a rise.
+  if (isSnapshot(metric) && !market.coverage.hasExpirations) return null;
   return changeBetween(metric, now, measureYearBefore(market, metric, when));
 }
 

@@ -4,6 +4,7 @@ export * from './figures';
 export { inOrderOfClosing, Market } from './market';
 export { median, SMALL_SAMPLE } from './measures';
 export { coverageNote, sentences } from './notes';
+export { during, namePeriod } from './periods';
 export { happenedIn, type MarketRecord, RECORD_FIELDS, type RecordSource, toRecord } from './records';
 export { clientMarketSentence, clientStory, clientSummary, statsHeadline, statsReply } from './reply';
 export { isAboutSales, isSnapshot } from './rules';

@@ -1,25 +1,18 @@
 import { bisectLeft, bisectRight } from 'd3-array';
-import { memoize } from 'es-toolkit';
+import { once } from 'es-toolkit';
 import { lastMonths } from '../calendar';
 import { type Day, type Figures, Metric, type Period } from '../contracts';
 import { type Coverage, coveredPart, covers } from './coverage';
+import { knownAmong, layOut } from './layout';
 import { mean, type Measure, tally, UNKNOWN } from './measures';
-import {
-  type DayNumber,
-  dayNumber,
-  dayNumbers,
-  type EventDay,
-  happenedIn,
-  type MarketRecord,
-} from './records';
+import { type DayNumber, dayNumber, dayNumbers, happenedIn, type MarketRecord } from './records';
 import {
   COUNT_RULES,
   hasPriceCut,
-  hasSpell,
   isCountMetric,
   isSalesMetric,
+  SALE_VALUES,
   SALES_RULES,
-  type SalesRule,
   SUPPLY_MONTHS,
   wasOnMarket,
 } from './rules';
@@ -42,49 +35,34 @@ export function byMetric<Value>(valueOf: (metric: Metric) => Value) {
   >;
 }
 
-function sortedDays(records: readonly MarketRecord[], field: EventDay | 'leftDay') {
-  const days = new Int32Array(records.length);
-  let count = 0;
-  for (const record of records) {
-    const day = record[field];
-    if (day !== null) days[count++] = day;
-  }
-  return days.subarray(0, count).sort();
-}
-
 function indexesIn(days: ArrayLike<DayNumber>, period: Period) {
   const [first, last] = dayNumbers(period);
   return [bisectLeft(days, first), bisectRight(days, last)] as const;
 }
 
-/**
- * The listings of one scope. Each figure's values are laid out by date the first time that it is
- * measured, so any further month or period costs only the sales within it.
- */
+/** The listings of one scope. Once they are laid out by date, any month or period costs only the sales within it. */
 export class Market {
-  private readonly actives: MarketRecord[];
+  private readonly layout = once(() => layOut(this.records));
 
   /** `records` are in order of closing. */
   constructor(
     readonly records: readonly MarketRecord[],
     readonly coverage: Coverage,
-  ) {
-    this.actives = records.filter(({ active }) => active);
-  }
+  ) {}
 
   measure(metric: Metric, { period, day }: When): Measure {
     if (metric === 'inventory') return this.inventory(day);
     if (metric === 'monthsOfSupply') return this.supply(day);
-    if (metric === 'priceCutShare') return this.isNow(day) ? mean(this.priceCuts()) : UNKNOWN;
+    if (metric === 'priceCutShare') return this.isNow(day) ? mean(this.layout().priceCuts) : UNKNOWN;
     if (!coveredPart(this.coverage, period)) return UNKNOWN;
     if (isSalesMetric(metric)) {
       const { of, summarize } = SALES_RULES[metric];
-      const { days, values } = this.salesValues(of);
-      return summarize(values.slice(...indexesIn(days, period)));
+      const { sales, events } = this.layout();
+      return summarize(knownAmong(sales[of].subarray(...indexesIn(events.closeDay, period))));
     }
     const { on, isKnown } = COUNT_RULES[metric];
     if (!isKnown(this.coverage)) return UNKNOWN;
-    const [start, end] = indexesIn(this.eventDays(on), period);
+    const [start, end] = indexesIn(this.layout().events[on], period);
     return tally(end - start);
   }
 
@@ -109,7 +87,7 @@ export class Market {
     if (isCountMetric(metric)) return happenedIn(COUNT_RULES[metric].on, period);
     if (isSalesMetric(metric)) {
       const closed = happenedIn('closeDay', period);
-      return (record) => closed(record) && SALES_RULES[metric].of(record) !== null;
+      return (record) => closed(record) && !Number.isNaN(SALE_VALUES[SALES_RULES[metric].of](record));
     }
     if (metric === 'priceCutShare') return (record) => record.active && hasPriceCut(record) !== null;
     const number = dayNumber(day);
@@ -123,10 +101,10 @@ export class Market {
   private inventory(day: Day) {
     const { coverage } = this;
     if (!coverage.hasActives) return UNKNOWN;
-    if (this.isNow(day)) return tally(this.actives.length);
+    if (this.isNow(day)) return tally(this.layout().activeCount);
     if (!coverage.hasListDates || !covers(coverage, { from: day, to: day })) return UNKNOWN;
-    const by = (end: 'listDay' | 'leftDay') => bisectRight(this.spellDays(end), dayNumber(day));
-    return tally(by('listDay') - by('leftDay'));
+    const { arrivals, departures } = this.layout();
+    return tally(bisectRight(arrivals, dayNumber(day)) - bisectRight(departures, dayNumber(day)));
   }
 
   private supply(day: Day): Measure {
@@ -137,29 +115,6 @@ export class Market {
     const value = active / (sold / SUPPLY_MONTHS);
     return { value, count: sold, error: () => value * Math.sqrt(1 / Math.max(active, 1) + 1 / sold) };
   }
-
-  private priceCuts() {
-    return this.actives.map(hasPriceCut).filter((cut) => cut !== null);
-  }
-
-  private readonly eventDays = memoize((event: EventDay) => sortedDays(this.records, event));
-
-  private readonly spellDays = memoize((end: 'listDay' | 'leftDay') =>
-    sortedDays(this.records.filter(hasSpell), end),
-  );
-
-  private readonly salesValues = memoize((of: SalesRule['of']) => {
-    const days: DayNumber[] = [];
-    const values: number[] = [];
-    for (const record of this.records) {
-      if (record.closeDay === null) continue;
-      const value = of(record);
-      if (value === null) continue;
-      days.push(record.closeDay);
-      values.push(value);
-    }
-    return { days, values };
-  });
 }
 
 export const figuresOf = (measures: Measures): Figures => byMetric((metric) => measures[metric].value);

@@ -1,4 +1,4 @@
-import { quickselect, sampleStandardDeviation, sumSimple } from 'simple-statistics';
+import { quickselect } from 'simple-statistics';
 
 /** Fewer listings than this make a figure a small sample, and support no claim of change. */
 export const SMALL_SAMPLE = 10;
@@ -15,14 +15,24 @@ export interface Measure {
 
 export const UNKNOWN: Measure = { value: null, count: 0, error: () => 0 };
 
+function sum(values: Float64Array, power: 1 | 2 = 1) {
+  let result = 0;
+  for (let index = 0; index < values.length; index++) {
+    const value = values[index] ?? 0;
+    result += power === 1 ? value : value * value;
+  }
+  return result;
+}
+
 /** Reorders `values`, in linear time. */
-function nthSmallest(values: number[], index: number) {
-  quickselect(values, index);
+function nthSmallest(values: Float64Array, index: number) {
+  // It only indexes and swaps, so a typed array serves.
+  quickselect(values as unknown as number[], index);
   return values[index] ?? NaN;
 }
 
 /** Takes `values` over: they are reordered. */
-export function median(values: number[]): Measure {
+export function median(values: Float64Array): Measure {
   const count = values.length;
   if (count === 0) return UNKNOWN;
   const middle = (count - 1) / 2;
@@ -37,18 +47,19 @@ export function median(values: number[]): Measure {
 }
 
 /** Of zeros and ones, this is a share. */
-export function mean(values: number[]): Measure {
+export function mean(values: Float64Array): Measure {
   const count = values.length;
   if (count === 0) return UNKNOWN;
-  const error = () => (count > 1 ? sampleStandardDeviation(values) / Math.sqrt(count) : 0);
-  return { value: sumSimple(values) / count, count, error };
+  const value = sum(values) / count;
+  const variance = () => Math.max(sum(values, 2) - count * value ** 2, 0) / Math.max(count - 1, 1);
+  return { value, count, error: () => Math.sqrt(variance() / count) };
 }
 
 /** Counts and totals vary as if each listing arrived by chance (a Poisson process). */
 export const tally = (count: number): Measure => ({ value: count, count, error: () => Math.sqrt(count) });
 
-export const total = (values: number[]): Measure => ({
-  value: sumSimple(values),
+export const total = (values: Float64Array): Measure => ({
+  value: sum(values),
   count: values.length,
-  error: () => Math.sqrt(sumSimple(values.map((value) => value ** 2))),
+  error: () => Math.sqrt(sum(values, 2)),
 });

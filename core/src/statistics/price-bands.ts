@@ -1,20 +1,20 @@
-import { least, quantile, range } from 'd3-array';
+import { quantile, range } from 'd3-array';
 import { formatMoney, formatShortMoney } from '../format';
 
 /** Steps that people think in, each times a power of ten. */
 const ROUND_STEPS = [1, 2, 2.5, 5, 10];
-const WANTED_BANDS = 6;
+const MOST_STEPS = 7;
 /** The cheapest and the dearest homes go into open-ended bands. */
 const TAIL = 0.05;
 
-/** Round prices that cut the bulk of `prices` into about six equal steps. */
+/** Round prices that cut the bulk of `prices` into at most seven equal steps. */
 export function roundBreaks(prices: number[]) {
   const [low, high] = [quantile(prices, TAIL), quantile(prices, 1 - TAIL)];
   if (low === undefined || high === undefined) return [];
-  const rough = Math.max(high - low, high / WANTED_BANDS) / WANTED_BANDS;
+  const rough = Math.max(high - low, high / MOST_STEPS) / MOST_STEPS;
   const magnitude = 10 ** Math.floor(Math.log10(rough));
   const steps = ROUND_STEPS.map((step) => step * magnitude);
-  const step = least(steps, (each) => Math.abs(Math.log(each / rough))) ?? magnitude;
+  const step = steps.find((each) => each >= rough) ?? magnitude;
   const first = Math.max(Math.round(low / step), 1);
   return range(first, Math.max(Math.round(high / step), first) + 1).map((multiple) => multiple * step);
 }

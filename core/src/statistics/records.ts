@@ -1,11 +1,11 @@
 import type { Day, Listing, Period } from '../contracts';
 
-/** Days since 1970, which compare and sort faster than text. */
+/** Whole days since 1970, which compare and sort faster than text. */
 export type DayNumber = number;
 
 const MS_PER_DAY = 86_400_000;
 
-export const dayNumber = (day: Day): DayNumber => Math.round(Date.parse(day) / MS_PER_DAY);
+export const dayNumber = (day: Day): DayNumber => (Date.parse(day) / MS_PER_DAY) | 0;
 
 export const dayNumbers = ({ from, to }: Period) => [dayNumber(from), dayNumber(to)] as const;
 

@@ -9,36 +9,38 @@ const SANE_RATIO = { least: 0.5, most: 1.5 };
 export const SUPPLY_MONTHS = 6;
 
 function ratio(price: number | null, asking: number | null) {
-  if (price === null || asking === null) return null;
-  return price / asking >= SANE_RATIO.least && price / asking <= SANE_RATIO.most ? price / asking : null;
+  const value = (price ?? NaN) / (asking ?? NaN);
+  return value >= SANE_RATIO.least && value <= SANE_RATIO.most ? value : NaN;
 }
 
-function soldOverAsking({ price, listPrice }: MarketRecord) {
-  const toList = ratio(price, listPrice);
-  return toList === null ? null : Number(toList > 1);
-}
+/** What is measured of a sale. NaN, which a column of numbers can hold, drops the sale from that figure alone. */
+export const SALE_VALUES = {
+  price: (sale) => sale.price ?? NaN,
+  perSqft: (sale) => (sale.price ?? NaN) / (sale.sqft ?? NaN),
+  dom: (sale) => sale.dom ?? NaN,
+  toList: (sale) => ratio(sale.price, sale.listPrice),
+  toOriginalList: (sale) => ratio(sale.price, sale.originalListPrice),
+  overAsking: (sale) => {
+    const toList = ratio(sale.price, sale.listPrice);
+    return Number.isNaN(toList) ? NaN : Number(toList > 1);
+  },
+} satisfies Record<string, (sale: MarketRecord) => number>;
 
-export interface SalesRule {
-  /** Null drops the sale from this figure alone. */
-  of: (sale: MarketRecord) => number | null;
-  summarize: (values: number[]) => Measure;
+interface SalesRule {
+  of: keyof typeof SALE_VALUES;
+  summarize: (values: Float64Array) => Measure;
 }
-
-const price = (sale: MarketRecord) => sale.price;
 
 /** Figures that summarize the sales closed in a period. */
 export const SALES_RULES = {
-  medianPrice: { of: price, summarize: median },
-  averagePrice: { of: price, summarize: mean },
-  closedVolume: { of: price, summarize: total },
-  medianPricePerSqft: {
-    of: (sale) => (sale.price === null || sale.sqft === null ? null : sale.price / sale.sqft),
-    summarize: median,
-  },
-  medianDom: { of: (sale) => sale.dom, summarize: median },
-  saleToList: { of: (sale) => ratio(sale.price, sale.listPrice), summarize: median },
-  saleToOriginalList: { of: (sale) => ratio(sale.price, sale.originalListPrice), summarize: median },
-  soldOverAskingShare: { of: soldOverAsking, summarize: mean },
+  medianPrice: { of: 'price', summarize: median },
+  averagePrice: { of: 'price', summarize: mean },
+  closedVolume: { of: 'price', summarize: total },
+  medianPricePerSqft: { of: 'perSqft', summarize: median },
+  medianDom: { of: 'dom', summarize: median },
+  saleToList: { of: 'toList', summarize: median },
+  saleToOriginalList: { of: 'toOriginalList', summarize: median },
+  soldOverAskingShare: { of: 'overAsking', summarize: mean },
 } satisfies Partial<Record<Metric, SalesRule>>;
 
 interface CountRule {

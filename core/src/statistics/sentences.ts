@@ -1,5 +1,5 @@
-import type { Change, Metric, StatsCard, StatsData } from '../contracts';
-import { capitalize, countOf, formatDay, formatMonth, formatPeriod, joinWords } from '../format';
+import type { Change, Metric, StatsCard, StatsData, StatsPeriod } from '../contracts';
+import { capitalize, countOf, formatDay, formatMonth, joinWords } from '../format';
 import { GROUP_LABELS, METRIC_LABELS } from '../wording';
 import {
   BALANCED_SUPPLY,
@@ -13,6 +13,7 @@ import {
   whoseMarket,
 } from './figures';
 import type { Note } from './notes';
+import { during, namePeriod } from './periods';
 import { isSnapshot } from './rules';
 
 /** How words are set: as Markdown for the agent, or as plain text for a client. */
@@ -47,7 +48,7 @@ export function leadSentence(
   voice: Voice,
 ) {
   const homes = voice.quote(scope);
-  const dates = isSnapshot(metric) ? `as of ${formatDay(asOf)}` : `from ${formatPeriod(period)}`;
+  const dates = isSnapshot(metric) ? `as of ${formatDay(asOf)}` : during(period);
   if (figures[metric] === null) {
     return figures.closedCount === 0 && FIGURES[metric].basis === 'sale' && !isSnapshot(metric)
       ? `No ${homes} sold ${dates}.`
@@ -64,27 +65,22 @@ export function leadSentence(
 function changeSentence(metric: Metric, change: Change, then: string, voice: Voice) {
   const before = `${voice.figure(metric, change.before)} ${then}`;
   if (change.verdict === 'tooFew') return `It was ${before}, but the samples are too small to call a trend.`;
-  if (change.verdict === 'steady') return `That is no clear change from ${before}.`;
-  return `That is ${change.verdict} ${formatChangeSize(metric, change)} from ${before}.`;
+  if (change.verdict === 'steady') return `It was ${before}: no clear change.`;
+  return `That is ${change.verdict} ${formatChangeSize(metric, change)}, against ${before}.`;
 }
 
 /** Against the periods that were named, or else the year before. */
 export function comparisonSentences({ metric, periods, changes, asOf }: StatsData, voice: Voice): Note[] {
   const [main, ...others] = periods;
-  const valueIn = ({ period, figures }: StatsData['periods'][number]) =>
-    figures[metric] === null
-      ? `There is no figure for ${formatPeriod(period)}.`
-      : `${isSnapshot(metric) ? `On ${formatDay(period.to)}` : `From ${formatPeriod(period)}`} it was ${voice.figure(metric, figures[metric])}.`;
+  const dates = ({ period }: StatsPeriod) =>
+    isSnapshot(metric) ? `on ${formatDay(period.to)}` : during(period);
+  const valueIn = (each: StatsPeriod) =>
+    each.figures[metric] === null
+      ? `There is no figure for ${namePeriod(each.period)}.`
+      : `${capitalize(dates(each))} it was ${voice.figure(metric, each.figures[metric])}.`;
   const isPast = main && isSnapshot(metric) && main.period.to < asOf;
   const compared = others.map((other) =>
-    other.change
-      ? changeSentence(
-          metric,
-          other.change,
-          isSnapshot(metric) ? `on ${formatDay(other.period.to)}` : `in ${formatPeriod(other.period)}`,
-          voice,
-        )
-      : valueIn(other),
+    other.change ? changeSentence(metric, other.change, dates(other), voice) : valueIn(other),
   );
   const yearly = changes[metric] && changeSentence(metric, changes[metric], 'a year earlier', voice);
   return [others.length === 0 && yearly, isPast && valueIn(main), ...compared];
@@ -96,7 +92,7 @@ const MOST_NAMED = 3;
 export function groupsSentence({ metric, groupBy, groups = [] }: StatsData, voice: Voice): Note {
   if (!groupBy || groups.length < 2) return null;
   const named = ({ label, figures, count }: (typeof groups)[number]) =>
-    `${voice.quote(label)} at ${voice.stress(voice.figure(metric, figures[metric]))}${isSmallSample(metric, count) ? ` (only ${formatBasis(metric, count) ?? ''})` : ''}`;
+    `${voice.stress(voice.figure(metric, figures[metric]))} for ${voice.quote(label)}${isSmallSample(metric, count) ? ` (only ${formatBasis(metric, count) ?? ''})` : ''}`;
   const known = groups.filter(({ figures }) => figures[metric] !== null);
   const by = `${FIGURES[metric].label} by ${GROUP_LABELS[groupBy]}`;
   if (known.length === 0) return null;
@@ -107,7 +103,7 @@ export function groupsSentence({ metric, groupBy, groups = [] }: StatsData, voic
   );
   const [highest, lowest] = [ranked[0], ranked.at(-1)];
   const aside = ranked.length < known.length ? ', small samples aside' : '';
-  return highest && lowest && `${by}${aside}: highest is ${named(highest)}, and lowest is ${named(lowest)}.`;
+  return highest && lowest && `${by}${aside}: from ${named(highest)} down to ${named(lowest)}.`;
 }
 
 /** Where the line stands and where it has been, from whole months with enough behind them. */
@@ -122,7 +118,12 @@ export function trendSentence({ data: { metric, trend }, queryParams }: StatsCar
   const each = queryParams.rollingMonths
     ? `Over rolling ${queryParams.rollingMonths}-month windows`
     : 'By month';
-  return `${each}, it ranged from ${point(ranked[0]) ?? ''} to ${point(ranked.at(-1)) ?? ''}.`;
+  const latest = solid.at(-1);
+  const yearly =
+    latest && isClear(latest.change)
+      ? `, ${latest.change.verdict} ${formatChangeSize(metric, latest.change)} in a year`
+      : '';
+  return `${each}, it ranged from ${point(ranked[0]) ?? ''} to ${point(ranked.at(-1)) ?? ''}, and was last ${point(latest) ?? ''}${yearly}.`;
 }
 
 /** Whether prices moved, or only the mix of homes that sold: price per sq ft is the check. */

@@ -1,6 +1,6 @@
 import { addDays, addMonths, endOfMonth } from '../calendar';
 import type { Day, Metric, Period, StatsQuery, TrendMonth } from '../contracts';
-import { changeBetween, measureYearBefore } from './change';
+import { measureYearBefore, yearOverYear } from './change';
 import { type Coverage, coveredPart, covers } from './coverage';
 import { atEndOf, figuresOf, type Market } from './market';
 
@@ -50,6 +50,6 @@ export const buildTrend = (market: Market, metric: Metric, months: Month[]): Tre
       figures: figuresOf(measures),
       count: measures[metric].count,
       yearAgo: before.value,
-      change: changeBetween(metric, measures[metric], before),
+      change: yearOverYear(market, metric, when, measures[metric]),
     };
   });

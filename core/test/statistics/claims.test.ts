@@ -3,8 +3,12 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { clientSummary, statsReply, valueAxis, whoseMarket } from '../../src/statistics';
 import { changeBetween } from '../../src/statistics/change';
-import { mean, median, tally } from '../../src/statistics/measures';
+import * as measures from '../../src/statistics/measures';
 import { active, cardOf, dailySales, sale, statsOf, times } from './support';
+
+const { tally } = measures;
+const median = (values) => measures.median(Float64Array.from(values));
+const mean = (values) => measures.mean(Float64Array.from(values));
 
 describe('claims of change', () => {
   const source = randomLcg(0.42);
@@ -34,7 +38,7 @@ describe('claims of change', () => {
   test('ratios change in points', () => {
     const listings = dailySales(800, (ago) => ({ closePrice: ago > 365 ? 480_000 : 495_000 }));
     expect(statsReply(cardOf(listings, { metric: 'saleToList' }))).toContain(
-      'That is up 3.0 points from 96.0% a year earlier.',
+      'That is up 3.0 points, against 96.0% a year earlier.',
     );
   });
 

@@ -17,7 +17,7 @@ import { onlyRow, rowsOf } from '../platform/database';
 const PAGE = 2000;
 
 const COLUMNS = sql.join(
-  RECORD_FIELDS.map((field) => sql`${listings[field]} as ${sql.identifier(field)}`),
+  RECORD_FIELDS.map((field) => listings[field]),
   sql`, `,
 );
 
@@ -33,25 +33,35 @@ interface Ledger {
   currentTo: string;
 }
 
-async function readRecords(mls: Mls, condition: Condition) {
-  const records: MarketRecord[] = [];
+/** Pages follow the order of change, which is nearly the order on disk. A page ends between two statements' rows. */
+async function readPage(mls: Mls, condition: Condition) {
+  const { changedAt } = listings;
+  const query = sql`
+    with page as (select (select ${changedAt} ${mls.from(condition)} order by 1 offset ${PAGE} limit 1) as last)
+    select (select last::text from page), json_agg(json_build_array(${COLUMNS})) as rows
+    ${mls.from(condition, sql`${changedAt} <= coalesce((select last from page), 'infinity')`)}`;
+  return onlyRow(await rowsOf<{ last: string | null; rows: unknown[][] | null }>(mls.db, query));
+}
+
+/** By key, since a listing that changes during the reading comes twice. */
+async function readChanged(mls: Mls, since: string) {
+  const records = new Map<string, MarketRecord>();
   // Places and ids repeat many thousands of times, and one copy of each will do.
   const shared = memoize((text: unknown) => text);
-  for (let after: Condition; ;) {
-    const rows = await rowsOf<Record<string, unknown>>(
-      mls.db,
-      sql`select ${COLUMNS} ${mls.from(condition, after)} order by ${listings.listingKey} limit ${PAGE}`,
-    );
-    for (const row of rows) {
-      for (const field of RECORD_FIELDS) {
-        if (typeof row[field] === 'string' && field !== 'listingKey') row[field] = shared(row[field]);
-      }
-      records.push(toRecord(row as RecordSource));
+  const source: Record<string, unknown> = Object.fromEntries(RECORD_FIELDS.map((field) => [field, null]));
+  for (let condition: Condition = gte(listings.changedAt, since); condition;) {
+    const { last, rows } = await readPage(mls, condition);
+    for (const row of rows ?? []) {
+      RECORD_FIELDS.forEach((field, index) => {
+        source[field] =
+          typeof row[index] === 'string' && field !== 'listingKey' ? shared(row[index]) : row[index];
+      });
+      const record = toRecord(source as RecordSource);
+      records.set(record.listingKey, record);
     }
-    const last = records.at(-1);
-    if (!last || rows.length < PAGE) return records;
-    after = gt(listings.listingKey, last.listingKey);
+    condition = last === null ? undefined : gt(listings.changedAt, last);
   }
+  return records;
 }
 
 /** A write that is still under way carries the time at which its transaction began. */
@@ -69,10 +79,9 @@ export async function recordsWhere(mls: Mls, records: MarketRecord[], condition?
   return records.filter(({ listingKey }) => keys.has(listingKey));
 }
 
-async function catchUp(mls: Mls, { records, currentTo }: Ledger) {
-  const changed = await readRecords(mls, gte(listings.changedAt, currentTo));
-  const keys = new Set(changed.map(({ listingKey }) => listingKey));
-  const merged = records.filter(({ listingKey }) => !keys.has(listingKey)).concat(changed);
+async function catchUp(mls: Mls, { records, currentTo }: Pick<Ledger, 'records' | 'currentTo'>) {
+  const changed = await readChanged(mls, currentTo);
+  const merged = records.filter(({ listingKey }) => !changed.has(listingKey)).concat([...changed.values()]);
   const { stored } = onlyRow(await mls.select({ stored: count() }));
   // A removed listing leaves no trace but the count.
   return stored === merged.length ? merged : recordsWhere(mls, merged);
@@ -82,6 +91,8 @@ async function catchUp(mls: Mls, { records, currentTo }: Ledger) {
 export const loadLedger = perDataLoad<Ledger>(async (mls, previous) => {
   const earlier = await previous?.catch(() => undefined);
   const currentTo = await settledInstant(mls);
-  const records = inOrderOfClosing(await (earlier ? catchUp(mls, earlier) : readRecords(mls, undefined)));
+  const caughtUp = inOrderOfClosing(await catchUp(mls, earlier ?? { records: [], currentTo: '-infinity' }));
+  // Copying lays the records out in memory in the order in which they are read, which makes each pass far quicker.
+  const records = earlier ? caughtUp : caughtUp.map((record) => ({ ...record }));
   return { records, survey: surveyRecords(records), currentTo };
 });

@@ -2,13 +2,12 @@ import type { ProductionCard, ProductionQuery } from '@mls/core/contracts';
 import { escapeMarkdown, formatPeriod, joinWords } from '@mls/core/format';
 import { productionHeadline, productionReply, rankProducers } from '@mls/core/production';
 import { coverageNote, happenedIn, periodAsked, sentences } from '@mls/core/statistics';
-import { describeScope } from '@mls/core/wording';
 import { memoize, omit } from 'es-toolkit';
 import { isPlaceholder } from '../accounts/roster';
 import type { Answerer } from '../assistant/answer';
 import { directoryOf } from '../listings/directory';
 import type { Mls } from '../listings/mls';
-import { openMarket } from './scope';
+import { nameScope, openMarket } from './scope';
 
 const LIMITS =
   'Each side counts the full price. Only this MLS is covered, and a team’s sales may stand under its leader.';
@@ -40,7 +39,7 @@ async function productionCard(mls: Mls, query: ProductionQuery): Promise<Product
     LIMITS,
   ]);
   const data = {
-    scope: describeScope(scope, nameOf),
+    scope: await nameScope(mls, scope),
     period,
     closedCount: sales.length,
     invented: mls.row.invented,

@@ -1,7 +1,11 @@
 import { DWELLING_TYPES, PLACE_FIELDS, type Scope } from '@mls/core/contracts';
 import { Market, type MarketRecord } from '@mls/core/statistics';
+import { describeScope } from '@mls/core/wording';
 import { omit, pick } from 'es-toolkit';
+import { LRUCache } from 'lru-cache';
 import { matching } from '../listings/criteria-sql';
+import { perDataLoad } from '../listings/derived';
+import { directoryOf } from '../listings/directory';
 import type { Mls } from '../listings/mls';
 import { placeCriteria } from '../listings/place-criteria';
 import { loadLedger, recordsWhere } from './ledger';
@@ -9,21 +13,54 @@ import { loadLedger, recordsWhere } from './ledger';
 /** Criteria that are only a list of exact values, and the fields by which a breakdown groups. */
 const EXACT = [...PLACE_FIELDS, 'type'] as const;
 
+/** About 80 MB. However few listings a scope has, it counts as some, so that not too many are kept. */
+const MOST_LISTINGS_KEPT = 1_000_000;
+const LEAST_SIZE = 1000;
+
 function withExactValues(records: MarketRecord[], scope: Scope) {
-  const wanted = { ...scope, type: scope.type ?? DWELLING_TYPES };
-  return EXACT.reduce((kept, field) => {
-    const values: readonly (string | null)[] | undefined = wanted[field];
-    return values ? kept.filter((record) => values.includes(record[field])) : kept;
-  }, records);
+  const { city, zip, subdivision, county, type = DWELLING_TYPES } = scope;
+  const isAmong = (values: readonly (string | null)[] | undefined, value: string | null) =>
+    values === undefined || values.includes(value);
+  return records.filter(
+    (record) =>
+      isAmong(city, record.city) &&
+      isAmong(zip, record.zip) &&
+      isAmong(subdivision, record.subdivision) &&
+      isAmong(county, record.county) &&
+      isAmong(type, record.type),
+  );
 }
 
-/** The listings in `scope`, of every status and date. Whatever a criterion could mean, the search's own SQL decides. */
-export async function openMarket(mls: Mls, scope: Scope) {
-  const { records, survey } = await loadLedger(mls);
+/** Whatever a criterion could mean, the search's own SQL decides. */
+async function recordsInScope(mls: Mls, records: MarketRecord[], scope: Scope) {
   const candidates = withExactValues(records, scope.anyPlace ? pick(scope, ['type']) : scope);
-  const inScope =
-    Object.keys(omit(scope, EXACT)).length === 0
-      ? candidates
-      : await recordsWhere(mls, candidates, matching(await placeCriteria(mls, scope), mls.today));
-  return new Market(inScope, { ...survey, asOf: mls.info.stale ? mls.dataDate : mls.today });
+  if (Object.keys(omit(scope, EXACT)).length === 0) return candidates;
+  return recordsWhere(mls, candidates, matching(await placeCriteria(mls, scope), mls.today));
+}
+
+/** Follow-ups and the full view ask about one scope again and again. */
+const recentMarkets = perDataLoad(() =>
+  Promise.resolve(
+    new LRUCache<string, Market>({
+      maxSize: MOST_LISTINGS_KEPT,
+      sizeCalculation: ({ records }) => records.length + LEAST_SIZE,
+    }),
+  ),
+);
+
+/** The listings in `scope`, of every status and date. */
+export async function openMarket(mls: Mls, scope: Scope) {
+  const [{ records, survey }, recent] = await Promise.all([loadLedger(mls), recentMarkets(mls)]);
+  const asOf = mls.info.stale ? mls.dataDate : mls.today;
+  const key = JSON.stringify([scope, mls.today, asOf]);
+  const market =
+    recent.get(key) ?? new Market(await recordsInScope(mls, records, scope), { ...survey, asOf });
+  recent.set(key, market);
+  return market;
+}
+
+/** "condos in Lakemont", or "condos across the MLS" where no place is named. */
+export async function nameScope(mls: Mls, scope: Scope) {
+  const words = describeScope(scope, (await directoryOf(mls)).nameOf);
+  return scope.near || PLACE_FIELDS.some((field) => scope[field]) ? words : `${words} across the MLS`;
 }

@@ -1,15 +1,13 @@
 import type { StatsCard, StatsQuery } from '@mls/core/contracts';
 import { escapeMarkdown } from '@mls/core/format';
 import { buildStats, statsHeadline, statsReply } from '@mls/core/statistics';
-import { describeScope } from '@mls/core/wording';
 import type { Answerer } from '../assistant/answer';
-import { directoryOf } from '../listings/directory';
 import type { Mls } from '../listings/mls';
-import { openMarket } from './scope';
+import { nameScope, openMarket } from './scope';
 
 async function measureMarket(mls: Mls, query: StatsQuery) {
   const market = await openMarket(mls, query.criteria);
-  const scope = describeScope(query.criteria, (await directoryOf(mls)).nameOf);
+  const scope = await nameScope(mls, query.criteria);
   const data = buildStats(market, query, { today: mls.today, scope, invented: mls.row.invented });
   const card: StatsCard = {
     type: 'stats',
@@ -33,7 +31,7 @@ export const answerStats: Answerer<StatsQuery> = async (query, { agent }) => {
   const { card, isEmpty } = await measureMarket(agent.mls, query);
   const { scope, metric, figures, periods, notes } = card.data;
   if (isEmpty) {
-    const text = `This MLS has no ${escapeMarkdown(scope)}, sold or for sale. Try a wider area or fewer criteria.`;
+    const text = `I found no ${escapeMarkdown(scope)}, sold or for sale. Try a wider area or fewer criteria.`;
     return { outcome: 'noResults', text };
   }
   const isUnknown = figures[metric] === null && periods.every((period) => period.figures[metric] === null);

@@ -6,6 +6,8 @@ import { runsOf, type Series } from './geometry';
 
 /** The library adds this much above its plot. */
 const HEADROOM = 10;
+/** It also lifts its plot by this much, which only as much extra height undoes. */
+const LIFT = 11;
 const DASHES = [space.xs, space.xs];
 const FILL_OPACITY = 0.22;
 
@@ -60,7 +62,8 @@ export const Lines = memo(function Lines({ series, width, height, start, spacing
         yAxisLabelWidth={0}
         yAxisThickness={0}
         xAxisThickness={0}
-        xAxisLabelsHeight={0}
+        overflowBottom={size.thickLine}
+        yAxisExtraHeight={LIFT + size.thickLine}
         hideAxesAndRules
         hideDataPoints
         disableScroll

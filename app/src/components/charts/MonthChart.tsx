@@ -70,6 +70,7 @@ export function MonthChart({
       return (
         <View
           key={`${label} ${index}`}
+          testID="dot"
           style={[styles.dot, place, { borderColor: color }, !isHollow && { backgroundColor: color }]}
         />
       );

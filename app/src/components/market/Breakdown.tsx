@@ -1,5 +1,5 @@
-import type { StatsCard, StatsGroup, StatsPeriod } from '@mls/core/contracts';
-import { formatDay, formatPeriod } from '@mls/core/format';
+import type { Metric, StatsCard, StatsGroup, StatsPeriod } from '@mls/core/contracts';
+import { formatDay } from '@mls/core/format';
 import {
   FIGURES,
   formatBasis,
@@ -8,8 +8,10 @@ import {
   isClear,
   isSmallSample,
   isSnapshot,
+  namePeriod,
 } from '@mls/core/statistics';
 import { type Bar, BarList } from '@/components/charts/BarList';
+import { Stack, Text } from '@/components/ui';
 import { useTheme } from '@/theme';
 import { groupColor, hasGroupLines } from './trendSeries';
 import { useOpenEvidence } from './useOpenEvidence';
@@ -40,7 +42,7 @@ export function GroupBars({ card, limit }: { card: StatsCard; limit?: number }) 
       onPress,
     };
   });
-  return <BarList bars={bars} par={FIGURES[metric].unit.par} />;
+  return <FigureBars metric={metric} bars={bars} />;
 }
 
 /** A bar for each period that was compared. */
@@ -52,10 +54,28 @@ export function PeriodBars({ card }: { card: StatsCard }) {
     return {
       ...barOf(card, each),
       key: String(index),
-      label: isSnapshot(metric) ? formatDay(period.to) : formatPeriod(period),
+      label: isSnapshot(metric) ? formatDay(period.to) : namePeriod(period),
       detail: formatBasis(metric, count),
       onPress: count > 0 ? () => open({ period }) : undefined,
     };
   });
-  return <BarList bars={bars} par={FIGURES[metric].unit.par} />;
+  return <FigureBars metric={metric} bars={bars} />;
+}
+
+function FigureBars({ metric, bars }: { metric: Metric; bars: Bar[] }) {
+  const { par } = FIGURES[metric].unit;
+  const marks = [
+    par !== undefined && `Bars show the distance from ${formatFigure(metric, par)}.`,
+    bars.some(({ muted }) => muted) && 'Pale bars are small samples.',
+  ].filter(Boolean);
+  return (
+    <Stack gap="xs">
+      <BarList bars={bars} par={par} />
+      {marks.length > 0 && (
+        <Text variant="axis" tone="secondary">
+          {marks.join(' ')}
+        </Text>
+      )}
+    </Stack>
+  );
 }

@@ -14,7 +14,7 @@ import { Notes } from './Notes';
 import { Trend } from './Trend';
 import { hasGroupLines, hasTrend } from './trendSeries';
 
-const MOST_BARS = 9;
+const MOST_BARS = 10;
 const MOST_TILES = 6;
 
 /** In order of interest. The lead figure and unknown ones give way to the next. */
@@ -65,7 +65,13 @@ export function StatsCardView({ card, message }: CardProps<StatsCard>) {
       {showsTrend(card) && <Trend card={card} />}
       <Divider />
       <FigureGrid data={data} metrics={tiles.slice(0, MOST_TILES)} />
-      <Notes notes={data.notes} />
+      <Notes
+        notes={
+          tiles.some((metric) => data.changes[metric])
+            ? [...data.notes, 'Changes are against a year before.']
+            : data.notes
+        }
+      />
       <Button
         compact
         icon="stats-chart-outline"
