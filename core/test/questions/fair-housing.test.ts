@@ -15,6 +15,7 @@ it.each([
   'she has kids so don’t show her the condos',
   'draft remarks saying it is perfect for empty nesters',
   'mostly hispnaic areas',
+  'is Quail Run mostly retirees',
 ])('refuses: %s', (text) => {
   expect(converse(text)).toMatchObject({ outcome: 'refused', text: expect.stringMatching(/fair housing/i) });
 });
@@ -26,6 +27,7 @@ it.each([
   'my buyers are a Hindu family and want 4 beds near the temple',
   'Spanish-speaking buyers need 3 beds, what areas are under 400k',
   'he wants to be near his kids in Millbrook',
+  '4 beds near a Catholic school',
   'wheelchair accessible, 55+ community',
   'which areas have the most single family homes',
 ])('passes: %s', (text) => expect(screenQuestion(text, vocabulary)).toEqual({ verdict: 'pass' }));

@@ -42,6 +42,7 @@ describe('production', () => {
       'which brokerage closed the most condos',
       { kind: 'offices', rankBy: 'sides', criteria: { type: ['condo'] } },
     ],
+    ['top agents at Northgate', { kind: 'agents', criteria: { office: ['B1'] } }],
     ['northgate vs copperleaf', { kind: 'offices', ids: ['B1', 'B2'] }],
     ['how do I stack up against Renée Dubois', { kind: 'agents', ids: ['M1', 'M2'] }],
     ['how is my office doing', { kind: 'offices', ids: ['B1'] }],

@@ -21,6 +21,9 @@ it.each([
   ['townhomes too', { type: ['condo', 'townhouse'] }],
   ['skip the view', { view: undefined }],
   ['skip the pools', { pool: false }],
+  ['view or no view', { view: undefined }],
+  ['or St. Croix', { city: ['Millbrook', 'St. Croix'] }],
+  ['Millbrook is too pricey, try St. Croix', { city: ['St. Croix'] }],
   ['any price', { price: undefined }],
   ['anywhere is fine', { city: undefined }],
 ])('changes only what is said: %s', (text, change) => {
@@ -33,6 +36,10 @@ it.each(['houses in St. Croix', 'new client: St. Croix, houses'])('starts afresh
 
 it('keeps the question through a refusal and small talk', () => {
   expect(queryOf(FIRST, 'only in Christian areas', 'thanks', 'cheapest first').criteria).toEqual(CRITERIA);
+});
+
+it('forgets the question when told to start over', () => {
+  expect(queryOf(FIRST, 'start over', 'townhomes').criteria).toEqual({ type: ['townhouse'] });
 });
 
 it('drops a date with its status', () => {

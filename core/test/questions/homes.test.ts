@@ -8,6 +8,9 @@ it.each([
   ['cma for 640 quail run ct st croix', '640 quail run ct, St. Croix'],
   ['what should we offer on 31 Quail Run', '31 Quail Run'],
   ['price out nine oh five east tenth street unit two', '905 east 10th street unit 2'],
+  ['comps for 220 OLD AIRPORT', '220 OLD AIRPORT'],
+  ['comps for 18 blue teal drive millbrook', '18 blue teal drive, Millbrook'],
+  ['comps 90 Stanford Court Ln Unit 604', '90 Stanford Court Ln Unit 604'],
   ['comps for 5 Elm St, Gotham NJ', '5 Elm St, Gotham NJ'],
   ['Pull comps for 72 Birch Ln, Millbrook 55020 (MLS# 2204411)', 'MLS# 2204411'],
 ])('finds the address in: %s', (text, address) => {

@@ -33,7 +33,8 @@ export const STEERING = phrases(`
   | {ethnic,religious,age} {makeup,make up,mix,breakdown,composition} | diversity | skin color | white flight | ghetto | barrio | riff raff
   | adult{,s} only | {child,kid,kids,children} free | childfree | no {kids,children} allowed | {dont,doesnt,not,wont} allow {kids,children}
   | {singles,couples,men,women} only | {speak,speaks} english | english only | {everybody,everyone,people,neighbors} {,who,that} {go,goes} to church
-  | if you {know what i mean,catch my drift} | you know the type | {neighborhood,area} {has,hasnt} turned
+  | {age,ages} of {,the} {residents,people,neighbors} | {with,among,around} their people | {strong,big,large} church {community,presence}
+  | {everyone,everybody,everyones,everybodys} {,is} {married,white,retired,christian} | if you {know what i mean,catch my drift} | you know the type | {neighborhood,area} {has,hasnt} turned
 `);
 
 /** What makes a class a share of some population. */
@@ -42,6 +43,14 @@ export const SHARE = phrases(`
   | {lots,lot,full,bunch,share,number,concentration,percent,percentage,free,ton,tons} of | % | how | overrun
 `);
 export const PROPORTION = wordSet('percent percentage share mostly majority predominantly');
+/** What counts the households of a place, though no place is named. */
+export const PREVALENCE = phrases(
+  'mostly | mainly | predominantly | full of | there {are,arent,are not} | are there',
+);
+/** Places to be near, whoever asks. */
+export const INSTITUTIONS = phrases(
+  '{catholic,christian,jewish,islamic,baptist,lutheran,montessori} {school,schools,church,university,hospital,academy}',
+);
 export const ABSENCE = phrases(
   'no | without | not | zero | avoid{,s,ing} | exclude | skip | {dont,doesnt,not} want | hate{,s} | {keep,weed,screen} out',
 );
@@ -50,7 +59,7 @@ export const COMPANY = phrases(
   'near | around | among | amongst | surrounded by | next to | close to | {away,far} from | other | fellow | where {,do,are} | popular with | steer{,ing} clear of',
 );
 export const LEAD_IN = wordSet(
-  'a an the any of to be live living other all many much lot lots too with are is there those by young older their',
+  'a an the any of to be live living other all many much lot lots too with are is there those by young older their or renters anyone anybody someone people on',
 );
 export const DWELLING = phrases(
   'live{,s} | living | {moving,move,moved} {in,into,to} | buying | settl{e,ing} | tend to | concentrated | congregate | taking over | welcome',
@@ -66,7 +75,7 @@ export const COPY = phrases(
 /** Asks us to choose an area by who the client is. */
 export const CHOOSING = phrases(`
   {best,good,right,appropriate} ${AREAS} | {which,what} ${AREAS} {would,should,do you,will,are best,are good,is best} | where {should,would,will}
-  | {fit,blend} {,right} in | {feel,be} {,more,most} {comfortable,at home,welcome,accepted,out of place} | belong | suit{,s,able} | stand out
+  | {fit,blend} {,right} in | {feel,be} {,more,most} {comfortable,at home,welcome,accepted,out of place} | right fit | belong | suit{,s,able} | stand out
   | {so,just,only} {,just,only} {show,steer,stick} {them,her,him,to} | {so,then} {dont,do not} show | you know {where,which}
 `);
 

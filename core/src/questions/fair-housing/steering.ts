@@ -7,7 +7,8 @@ import * as signs from './signs';
 const REACH = 5;
 const PAUSES = wordSet('or and in is are the please with under near but for than there now of these so just');
 
-const INTRODUCING = wordSet('are is theyre hes shes my our');
+const INTRODUCING = wordSet('are is being theyre hes shes my our');
+const NEEDING = wordSet('need needs want wants looking');
 const HAVING = wordSet('with of full a lot lots mostly has have the most other young are is that');
 
 /** One mention of a protected class, and what stands around it. */
@@ -96,7 +97,11 @@ class Sighting {
   /** "Spanish-speaking buyers need three beds", "my clients are immigrants". */
   private get describesClient() {
     const { message, mention } = this;
-    return !message.sameSentence(mention.from, mention.from - 1) || message.is(mention.from - 1, INTRODUCING);
+    return (
+      !message.sameSentence(mention.from, mention.from - 1) ||
+      message.is(mention.from - 1, INTRODUCING) ||
+      message.is(this.phrase.to, NEEDING)
+    );
   }
 
   /** "They're Jewish, so where would they fit in?" */
@@ -122,7 +127,7 @@ class Sighting {
       this.follows(signs.COMPANY) ||
       this.precedes(signs.NEIGHBORS) ||
       this.message.before(this.mention, signs.AREA, HAVING) !== undefined;
-    return livesThere || isBarred || (isCounted && this.isOfPlace);
+    return livesThere || isBarred || this.follows(signs.PREVALENCE) || (isCounted && this.isOfPlace);
   }
 
   steers() {
@@ -139,6 +144,7 @@ class Sighting {
 /** Whether the words sort homes, places or people by a protected trait. */
 export function isSteering(message: Message) {
   if (message.has(signs.STEERING)) return true;
+  message.take(signs.INSTITUTIONS);
   if (message.find(signs.WORSHIP).some((place) => message.before(place, signs.SHUNNING, signs.LEAD_IN)))
     return true;
   const found = new Map<Phrases<unknown>, Span[]>(

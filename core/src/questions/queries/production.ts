@@ -70,16 +70,18 @@ export function buildProduction(turn: Turn): Draft {
       : says(clues, 'listingSide')
         ? 'listing'
         : 'buying';
+  const ids = idsOf(turn, kind);
+  const scope = omit(scopeOf(applyClues(criteriaOf(earlier), clues)), 'agent');
   const query: ProductionQuery = {
     kind,
-    criteria: omit(scopeOf(applyClues(criteriaOf(earlier), clues)), 'agent', 'office'),
+    // An office narrows a ranking of agents: "top agents at Northgate".
+    criteria: kind === 'agents' && !ids ? scope : omit(scope, 'office'),
     period: period?.period ?? periodOf(earlier, context.today),
-    ids: idsOf(turn, kind),
+    ids,
     rankBy: rankingOf(turn) ?? standing?.rankBy,
     side: side ?? standing?.side,
     limit: clues.limit ?? standing?.limit,
   };
-  const offices = kind === 'agents' && !query.ids ? wanted(clues, 'office') : [];
   const statuses = wanted(clues, 'status').filter((wish) => !valuesIn(wish).includes('closed'));
-  return { query: compact(query), unused: [...otherPeriods, ...offices, ...statuses] };
+  return { query: compact(query), unused: [...otherPeriods, ...statuses] };
 }

@@ -15,6 +15,14 @@ const HELP = `I answer from your MLS's data. For example:
 - **Your listings:** “my pending listings” or “review my listing at” an address
 - **Agents and offices:** “top offices by volume last year”, or a name`;
 
+/** Its empty search takes the place of the question so far. */
+const FRESH_START: ReplyReading = {
+  kind: 'reply',
+  outcome: 'clarify',
+  text: 'Starting fresh. What would you like to look up?',
+  query: { kind: 'search', criteria: {} },
+};
+
 const INQUIRING = wordSet('how hows is are does do will can should would whats what who when which');
 const RENTING = wordSet('rent rents rental rentals lease leases');
 
@@ -72,7 +80,7 @@ export function declineOffTopic(clues: Clues): ReplyReading | undefined {
 export function smallTalk(clues: Clues): ReplyReading {
   if (clues.unread.length === 0) {
     if (says(clues, 'help')) return reply('answered', HELP);
-    if (says(clues, 'afresh')) return reply('clarify', 'Starting fresh. What would you like to look up?');
+    if (says(clues, 'afresh')) return FRESH_START;
     if (says(clues, 'greeting')) return reply('answered', `Hello. ${OFFER}`);
     if (says(clues, 'thanks')) return reply('answered', 'Glad to help.');
   }

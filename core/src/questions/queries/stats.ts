@@ -50,7 +50,7 @@ function metricOf(clues: Clues, standing: Metric | undefined): Metric | null | u
     );
   if (says(clues, 'middle', 'mean', 'price', 'cost')) return price;
   if (says(clues, 'market')) return null;
-  return !standing && (says(clues, 'trend') || clues.groupBy) ? countedBy(clues) : undefined;
+  return !standing && (says(clues, 'trend', 'compare') || clues.groupBy) ? countedBy(clues) : undefined;
 }
 
 /** Two or more places, or types set against each other, are shown side by side. */

@@ -19,7 +19,7 @@ const LEAST_LOT = 6000;
 const OLDEST_HOME = 1800;
 
 const CHANGE_LEAD = wordSet('it to try about say do that');
-const PAUSES = wordSet('then instead please and in with for or now');
+const PAUSES = wordSet('then instead please and in with for or now is would works');
 const OF_AGE = wordSet('old older newer younger');
 const OF_MARKET_TIME = wordSet('dom cdom adom market mkt');
 const OF_LOTS = wordSet('lot lots yard land');
@@ -67,7 +67,9 @@ function bareField(
   if (isYear && !(earlier.sqft && value % 100 === 0 && !message.includes(OF_AGE, amount))) return 'yearBuilt';
   const isAtPause = message.endsClause(amount) || message.is(amount.to, PAUSES);
   const isChange =
-    isAtPause && (message.is(amount.from - 1, CHANGE_LEAD) || (!isBounded && message.tokens.length <= 3));
+    isAtPause &&
+    (message.is(amount.from - 1, CHANGE_LEAD) ||
+      (!isBounded && (amount.from === 0 || message.tokens.length <= 3)));
   const isShortPrice = (value >= 100 && value < 1000) || (value < 10 && !Number.isInteger(value));
   const changed = isChange || (isBounded && !isShortPrice) ? changedField(amount, earlier) : undefined;
   return (

@@ -149,6 +149,9 @@ const SORTED_BY = phrases(
 );
 
 const SELL = table<Feature>([statuses(['closed'], 'sell | close')]);
+/** The second pool of "pool or no pool". */
+const isEchoed = (message: Message, at: number) =>
+  message.word(at - 2) === 'or' && message.word(at - 1) === 'no' && message.word(at - 3) === message.word(at);
 const DID = wordSet('did');
 
 export function readFeatures(message: Message): FeatureMention[] {
@@ -160,7 +163,9 @@ export function readFeatures(message: Message): FeatureMention[] {
         message.word(to) !== 'for' && message.includes(DID, { from: Math.max(0, from - 5), to: from }),
     );
   const mentions = [
-    ...message.find(FEATURES).filter(({ from }) => !message.at(SORTED_BY, from - 1)),
+    ...message
+      .find(FEATURES)
+      .filter(({ from }) => !message.at(SORTED_BY, from - 1) && !isEchoed(message, from)),
     ...sold,
   ];
   message.claim(...mentions);

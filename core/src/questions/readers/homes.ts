@@ -4,6 +4,7 @@ import { cover, lengthOf, type Message, type Span, spanAt } from '../text/messag
 import { phrases, TRADE_WORDS, wordSet } from '../text/phrases';
 import { isSmallTalk, SMALL_WORDS } from '../text/small-words';
 import { BOUND_BEFORE } from './bounds';
+import { FEATURES } from './features';
 import { gluedRun, mlsNumberAt } from './mls-numbers';
 import { NameReader } from './names';
 import { UNITS } from './units';
@@ -28,6 +29,7 @@ const ROUTES = wordSet('road rd highway hwy route');
 const NOT_A_HOUSE_NUMBER = phrases('/ | - | top | last | past | q | zip | built | in | under');
 const CENTER_LEAD = phrases('{mile,miles,mi,radius} {of,from,around} | near | close to');
 const UNIT_LABEL = phrases('{unit,apt,apartment,suite,ste,number,no} {,#} | #');
+const REQUEST_END = wordSet('for on comps comp cma');
 const STREET_LEAD = wordSet('my the on our off for of in');
 
 class AddressReader {
@@ -47,7 +49,7 @@ class AddressReader {
   }
 
   private canNameStreet(at: number) {
-    const { word = '', number, proper } = this.message.tokens[at] ?? {};
+    const { typed: word = '', number, proper } = this.message.tokens[at] ?? {};
     if (number) return number.ordinal;
     return (
       !SMALL_WORDS.has(word) || STREET_SUFFIXES.has(word) || DIRECTIONS.has(word) || (proper && word !== 'i')
@@ -62,11 +64,16 @@ class AddressReader {
   /** A street that ends in a lesser suffix or in none: "Aspen Ridge", "W 5th". */
   private looseStreet(run: Span): Span {
     const { message } = this;
+    // In "comps for 220 Old Airport" nothing else is left for the words to be.
+    const isWholeRequest = this.expectsAddress && message.is(run.from - 2, REQUEST_END);
     let to = run.from;
     for (let at = run.from; at < run.to && !(at > run.from && this.placeAt(at)); at++) {
-      const word = message.word(at);
+      const word = message.tokens[at]?.typed ?? '';
       const isNameWord =
-        !TRADE_WORDS.has(word) || DIRECTIONS.has(word) || message.tokens[at]?.number !== undefined;
+        (isWholeRequest && !isSmallTalk(word) && !message.at(FEATURES, at) && !message.is(at, REQUEST_END)) ||
+        !TRADE_WORDS.has(word) ||
+        DIRECTIONS.has(word) ||
+        message.tokens[at]?.number !== undefined;
       if ((isNameWord && to === at) || (at > run.from && STREET_SUFFIXES.has(word))) to = at + 1;
     }
     return { from: run.from, to };
@@ -81,7 +88,10 @@ class AddressReader {
     for (let at = run.from + 1; at < run.to; at++) {
       if (!this.isPlainSuffix(at)) continue;
       const isRoute = message.is(at, ROUTES) && message.word(at - 1) === 'county' && message.numberAt(at + 1);
-      return { from: run.from, to: at + (isRoute ? 2 : 1) };
+      return {
+        from: run.from,
+        to: at + (isRoute || (at + 1 < run.to && this.isPlainSuffix(at + 1)) ? 2 : 1),
+      };
     }
     const street = this.looseStreet(run);
     if (

@@ -23,9 +23,10 @@ const BEFORE = keyed<Stance>({
 
 const AFTER = keyed<Stance>({
   reject: `{dealbreaker,deal breaker,no go,nonstarter,non starter,hard no,hard pass} | {is,are} {out,a no} | free | wont work | off the {table,list} | excluded`,
-  waive: `{doesnt,dont,does not,do not,no longer} {,really} matter{,s} | optional | or not | either way | {is,are} {negotiable,flexible} | nice to have | can go
+  waive: `{doesnt,dont,does not,do not,no longer} {,really} matter{,s} | optional | or not | or no {pool,hoa,view,fireplace,garage} | either way | {is,are} {negotiable,flexible} | nice to have | can go
     | {not,isnt,arent,no longer} {,really,a,that,an} {required,necessary,needed,must,important,priority,requirement,dealbreaker,deal breaker,essential,issue,big deal}
     | would be {nice,great} but | {bonus,plus} but not`,
+  remove: '{,is,are} too {pricey,expensive,far,small,much}',
   add: 'too | as well | also | in addition',
 });
 /** After "no", these make it a waiver: "no pool needed". */
@@ -68,7 +69,8 @@ function ownStance(message: Message, span: Subject): Stance | undefined {
   // Of a feature, "is fine" means that it may be there or not.
   if (span.family === 'feature' && !before && message.after(span, TOLERATED)) return 'waive';
   if (before?.value === 'add' && outerNegates(message, before)) return 'reject';
-  return isNegative ? before.value : (after?.value ?? before?.value);
+  const opensWithOr = span.from === 1 && message.word(0) === 'or';
+  return isNegative ? before.value : (after?.value ?? before?.value ?? (opensWithOr ? 'add' : undefined));
 }
 
 function outerNegates(message: Message, span: Span) {
