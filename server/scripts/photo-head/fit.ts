@@ -19,7 +19,7 @@ const PENALTIES = {
 };
 
 /** The share of labeled photos that a kind without labeled examples may wrongly claim. */
-const FALSE_CLAIMS = { room: 0.007, unusable: 0.001 };
+const FALSE_CLAIMS = { room: 0.007, unusable: 0 };
 
 export interface Description {
   kind: PictureKind;

@@ -17,7 +17,10 @@ export const notPublic = (host: string) =>
 /** Checks the very addresses that will be connected to, so a name cannot change its answer in between. */
 export const lookUpPublic: LookupFunction = (host, options, answer) => {
   lookup(host, options, (error, found, family) => {
-    if (error) return answer(error, []);
+    if (error) {
+      answer(error, []);
+      return;
+    }
     const addresses = typeof found === 'string' ? [found] : found.map(({ address }) => address);
     answer(addresses.every(isPublicAddress) ? null : notPublic(host), found, family);
   });

@@ -38,23 +38,20 @@ function enqueue(mls: Mls, which: SQL | undefined, rank: SQL) {
 }
 
 /** Queues every listing that lacks a score, or whose score came from another version of the model. */
-export async function queueUnscored(mls: Mls) {
-  for (let after: string | undefined = ''; after !== undefined;) {
-    const [last]: { key: string }[] = await mls
-      .select({ key: listings.listingKey }, gt(listings.listingKey, after))
-      .orderBy(listings.listingKey)
-      .offset(SLICE - 1)
-      .limit(1);
-    const from: string = after;
-    const inSlice = ({ listingKey }: typeof listings | typeof listingPhotos) =>
-      and(gt(listingKey, from), last && lte(listingKey, last.key));
-    await enqueue(mls, inSlice(listings), RECENCY);
-    await mls.db
-      .update(listingPhotos)
-      .set({ dueAt: NOW, failedAttempts: 0 })
-      .where(mls.owns(listingPhotos, inSlice(listingPhotos), isNull(dueAt), ne(model, modelVersion())));
-    after = last?.key;
-  }
+export async function queueUnscored(mls: Mls, after = ''): Promise<void> {
+  const [last] = await mls
+    .select({ key: listings.listingKey }, gt(listings.listingKey, after))
+    .orderBy(listings.listingKey)
+    .offset(SLICE - 1)
+    .limit(1);
+  const inSlice = ({ listingKey }: typeof listings | typeof listingPhotos) =>
+    and(gt(listingKey, after), last && lte(listingKey, last.key));
+  await enqueue(mls, inSlice(listings), RECENCY);
+  await mls.db
+    .update(listingPhotos)
+    .set({ dueAt: NOW, failedAttempts: 0 })
+    .where(mls.owns(listingPhotos, inSlice(listingPhotos), isNull(dueAt), ne(model, modelVersion())));
+  if (last) await queueUnscored(mls, last.key);
 }
 
 /** Puts listings at the head of the queue, in the order given. */

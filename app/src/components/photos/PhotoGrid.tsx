@@ -34,7 +34,7 @@ export function PhotoGrid<Item extends GradedPhoto>({ photos, condition, onRemov
         return (
           <Stack key={`${index} ${photo.url}`} gap="xs" style={styles.tile}>
             <Photo url={photo.url} style={[styles.photo, photo.unusable && styles.unused]} />
-            <Inline gap="xs" justify="space-between" wrap>
+            <Inline gap="sm" wrap>
               <Text variant="small">{nameOf(photo)}</Text>
               {photo.condition !== null && <Text variant="label">{photo.condition.toFixed(1)}</Text>}
               {photo.unusable && (
