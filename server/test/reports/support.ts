@@ -13,7 +13,7 @@ export const aPicture = (shade: number, width = 900, height = 600) =>
   sharp({ create: { width, height, channels: 3, background: { r: shade, g: 120, b: 90 } } });
 
 /** 12 Orchard Way and the sales around it, the best match first. `facts` changes the sale of a given rank. */
-export function neighborhood(sales = 6, facts = (_rank: number) => ({}), shared = {}) {
+export function neighborhood(sales = 6, facts: (rank: number) => object = () => ({}), shared = {}) {
   const subject = aSale({
     address: '12 Orchard Way',
     listDate: '2021-02-01',

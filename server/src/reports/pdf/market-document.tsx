@@ -7,7 +7,7 @@ import { chunk, uniq } from 'es-toolkit';
 import type { MarketContent } from '../content';
 import { Masthead, Pages, Report } from './frame';
 import { MarketFigures } from './market-figures';
-import { dotted, oneLine } from './parts';
+import { dotted, oneLine, Title } from './parts';
 import { Table } from './table';
 import { type } from './theme';
 import { TrendChart } from './trend-chart';
@@ -28,7 +28,6 @@ const TABLE_FIGURES: Metric[] = ['medianPrice', 'closedCount', 'medianDom', 'inv
 /** What fits on the one page. */
 const MOST_ROWS = 10;
 const CHART_HEIGHT = { alone: 235, withTable: 125 };
-const LONG_TITLE = 40;
 
 /** The groups of a breakdown, or else the periods compared. */
 function breakdownOf({ groupBy, groups = [], periods }: StatsData) {
@@ -70,14 +69,13 @@ function Breakdown({ lead, title, slices }: { lead: Metric } & NonNullable<Retur
 }
 
 export function MarketDocument({ report: { letterhead, market, story } }: { report: MarketContent }) {
-  const title = oneLine(capitalize(market.scope));
   const breakdown = breakdownOf(market);
   const metrics = uniq([market.metric, ...HEADLINES]).slice(0, FIGURES_ACROSS * (breakdown ? 1 : 2));
   return (
     <Report title={`Market report: ${market.scope}`} letterhead={letterhead}>
       <Pages letterhead={letterhead}>
         <Masthead letterhead={letterhead} kind="Market report" />
-        <Text style={[title.length > LONG_TITLE ? type.heading : type.title, { marginTop: 6 }]}>{title}</Text>
+        <Title text={capitalize(market.scope)} />
         <Text style={type.caption}>{dotted(letterhead.mlsName, formatPeriod(market.period))}</Text>
         <Text style={[breakdown ? type.body : type.lead, { marginTop: 8 }]}>{oneLine(story)}</Text>
         <View style={{ marginTop: 14, gap: 14 }}>

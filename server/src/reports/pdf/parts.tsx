@@ -10,6 +10,8 @@ export const UNKNOWN = '–';
 
 export const SECTION_GAP = 24;
 const HEADING_GAP = 12;
+/** A title of more characters is set smaller. */
+const LONG_TITLE = 40;
 
 export const oneLine = (text: string) => text.replaceAll(/\s+/g, ' ').trim();
 
@@ -27,6 +29,10 @@ export function Inline({ gap, style, children }: { gap?: number; style?: Style; 
       {children}
     </View>
   );
+}
+
+export function Title({ text }: { text: string }) {
+  return <Text style={text.length > LONG_TITLE ? type.heading : type.title}>{oneLine(text)}</Text>;
 }
 
 interface SectionProps {

@@ -2,7 +2,7 @@ import { formatMoney, formatSize } from '@mls/core/format';
 import type { EvidenceStrength } from '@mls/core/report';
 import { Circle, Image, Path, Svg, Text, View } from '@react-pdf/renderer';
 import { Masthead } from '../frame';
-import { dotted, Figures, Inline, oneLine, usePicture } from '../parts';
+import { dotted, Figures, Inline, oneLine, Title, usePicture } from '../parts';
 import { color, page, type } from '../theme';
 import { priceBasis, reasonsFor, type ReportProps } from './wording';
 
@@ -11,6 +11,8 @@ const EVIDENCE: Record<EvidenceStrength, { bars: number; text: string }> = {
   moderate: { bars: 2, text: 'Moderate evidence' },
   thin: { bars: 1, text: 'Thin evidence: few sales' },
 };
+
+const TOO_WIDE_PRICE = 100_000_000;
 
 const FILL = { position: 'absolute', top: 0, left: 0, width: '100%', height: '100%' } as const;
 
@@ -76,7 +78,9 @@ function Advice({ report }: ReportProps) {
     <Inline gap={16} style={{ marginTop: 16, marginBottom: 16, alignItems: 'flex-end' }}>
       <View style={{ flexGrow: 1, flexBasis: 0 }}>
         <Text style={[type.strong, { color: color.accentText }]}>Recommended list price</Text>
-        <Text style={[type.price, { marginBottom: 5 }]}>{formatMoney(price)}</Text>
+        <Text style={[price < TOO_WIDE_PRICE ? type.price : type.title, { marginBottom: 5 }]}>
+          {formatMoney(price)}
+        </Text>
         <Text style={type.body}>{oneLine(priceBasis(report))}</Text>
       </View>
       <View style={{ minWidth: (page.column - 16) / 2 }}>
@@ -97,7 +101,7 @@ export function Cover({ report }: ReportProps) {
       <Masthead letterhead={letterhead} kind="Pricing report" />
       <Picture url={photos.urls[0]} />
       <View wrap={false} style={{ marginTop: 16, gap: 2 }}>
-        <Text style={type.title}>{oneLine(address ?? compSet.subjectAddress)}</Text>
+        <Title text={address ?? compSet.subjectAddress} />
         <Text style={type.lead}>{dotted(place, formatSize(compSet.subject))}</Text>
         {options.clientName ? (
           <Text style={type.strong}>{oneLine(`Prepared for ${options.clientName}`)}</Text>

@@ -1,13 +1,15 @@
 import { countOf } from '@mls/core/format';
-import { pointOf } from '@mls/core/geo';
+import { freeSpot, pointOf, type Spot } from '@mls/core/geo';
 import { Circle, G, Line, Path, Rect, Svg } from '@react-pdf/renderer';
 import { ChartText, Legend, Section } from '../parts';
 import { color, page } from '../theme';
-import { frameMap, freeSpot, isOnMap, MAP, PIN_RADIUS, type Spot } from '../../map-layout';
+import { frameMap, isOnMap, MAP } from '../../map-layout';
 import type { ReportProps } from './wording';
 
 const SCALE_MILES = [100, 50, 20, 10, 5, 2, 1, 0.5, 0.25, 0.1];
 const LONGEST_SCALE = 110;
+const PIN_RADIUS = 7.5;
+const PIN_SPACING = 18;
 const HOME_SIDE = 2.6;
 
 const KEYS = [
@@ -58,7 +60,7 @@ export function CompMap({ report: { compSet, comps, neighbors } }: ReportProps) 
   const taken = [home];
   const pins = placed.map(({ number, point }) => {
     const at = view.spotOf(point);
-    const pin = freeSpot(at, taken);
+    const pin = freeSpot(at, taken, PIN_SPACING, (spot) => isOnMap(spot, PIN_RADIUS));
     taken.push(pin);
     return { number, at, pin };
   });

@@ -9,6 +9,8 @@ import type { ReportProps } from './wording';
 const NAMES_WIDTH = 140;
 const WIDTH = page.column - NAMES_WIDTH;
 const ROW = 15;
+/** What fits on a page. */
+const MOST_ROWS = 20;
 const TOP = 18;
 const AXIS = 16;
 const INSET = 18;
@@ -21,8 +23,9 @@ const KEYS = [
 ];
 
 /** Each comp's sold and adjusted price, against the suggested range and the recommended price. */
-export function PriceChart({ report: { comps, recommendation } }: ReportProps) {
-  const { price, low, high } = recommendation;
+export function PriceChart({ report }: ReportProps) {
+  const comps = report.comps.slice(0, MOST_ROWS);
+  const { price, low, high } = report.recommendation;
   const prices = [
     price,
     low,
@@ -104,6 +107,9 @@ export function PriceChart({ report: { comps, recommendation } }: ReportProps) {
         </Svg>
       </Inline>
       <Legend keys={KEYS} />
+      {report.comps.length > MOST_ROWS && (
+        <Text style={type.caption}>{`The ${MOST_ROWS} best matches are drawn.`}</Text>
+      )}
     </>
   );
 }
