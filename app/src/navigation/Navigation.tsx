@@ -8,6 +8,7 @@ import { useUserRefresh } from '@/hooks/useUserRefresh';
 import { useSessionStore } from '@/stores/sessionStore';
 import { useTheme } from '@/theme';
 import type { Routes } from './routes';
+import { ScreenLayer } from './ScreenLayer';
 import { reachableScreens, SCREENS } from './screens';
 
 const Stack = createStackNavigator<Routes>();
@@ -39,8 +40,8 @@ export function Navigation() {
           <View role="main" style={styles.fill}>
             {/* In a browser, a list draws all its rows if its screen is detached or its card does not fill the window. */}
             <Stack.Navigator
-              detachInactiveScreens={false}
-              screenOptions={{ headerShown: false, cardStyle: styles.fill }}
+              screenOptions={{ headerShown: false, detachPreviousScreen: false, cardStyle: styles.fill }}
+              screenLayout={({ children }) => <ScreenLayer>{children}</ScreenLayer>}
             >
               {reachableScreens(status).map((name) => (
                 <Stack.Screen key={name} name={name} component={SCREENS[name].component as ComponentType} />
