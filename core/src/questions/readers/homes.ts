@@ -29,7 +29,7 @@ const ROUTES = wordSet('road rd highway hwy route');
 const NOT_A_HOUSE_NUMBER = phrases('/ | - | top | last | past | q | zip | built | in | under');
 const CENTER_LEAD = phrases('{mile,miles,mi,radius} {of,from,around} | near | close to');
 const UNIT_LABEL = phrases('{unit,apt,apartment,suite,ste,number,no} {,#} | #');
-const REQUEST_END = wordSet('for on comps comp cma');
+const REQUEST_WORDS = wordSet('for on comps comp cma worth value');
 const STREET_LEAD = wordSet('my the on our off for of in');
 
 class AddressReader {
@@ -65,12 +65,15 @@ class AddressReader {
   private looseStreet(run: Span): Span {
     const { message } = this;
     // In "comps for 220 Old Airport" nothing else is left for the words to be.
-    const isWholeRequest = this.expectsAddress && message.is(run.from - 2, REQUEST_END);
+    const isWholeRequest = this.expectsAddress && message.is(run.from - 2, REQUEST_WORDS);
     let to = run.from;
     for (let at = run.from; at < run.to && !(at > run.from && this.placeAt(at)); at++) {
       const word = message.tokens[at]?.typed ?? '';
       const isNameWord =
-        (isWholeRequest && !isSmallTalk(word) && !message.at(FEATURES, at) && !message.is(at, REQUEST_END)) ||
+        (isWholeRequest &&
+          !isSmallTalk(word) &&
+          !message.at(FEATURES, at) &&
+          !message.is(at, REQUEST_WORDS)) ||
         !TRADE_WORDS.has(word) ||
         DIRECTIONS.has(word) ||
         message.tokens[at]?.number !== undefined;
