@@ -6,6 +6,6 @@ export * from './labels';
 export { type SuggestedRange, suggestedRange } from './range';
 export { compsMeantBy } from './references';
 export * from './rules';
-export { scorerFor } from './similarity';
+export { OPTIONAL_FACTS, scorerFor } from './similarity';
 export type { Candidate, FormulaSubject, Sale } from './types';
 export { hasLargeConcessions, warningsOf } from './warnings';

@@ -51,6 +51,8 @@ export function scorerFor(subject: FormulaSubject, candidates: Candidate[], toda
     settled(terms.reduce((sum, { points }) => sum + points(candidate), 0));
 
   return {
+    penaltyOf,
+
     /** The most similar first; then the nearer, the more recent, and by listing key. */
     best: (unranked: Candidate[], count: number) =>
       unranked

@@ -26,6 +26,8 @@ import { neighborsOf, unlistedHome } from './unlisted';
 
 const MLS_NUMBER_LABEL = /^(mls(?![\da-z])\s*)?(number|no\.?(?=\s))?[\s#:]*/i;
 
+const STARTS_AS_ADDRESS = /^\d+\s+\p{L}/u;
+
 const streetKeysOf = (matches: StreetMatch<KnownStreet>[]) => [
   ...new Set(matches.map(({ known }) => known.streetKey)),
 ];
@@ -166,7 +168,7 @@ export async function findHome(mls: Mls, reference: HomeReference): Promise<Find
     return settled(await homeOfRecord(mls, found(await findListing(mls, reference.listingKey), 'listing')));
   const { address } = reference;
   return (
-    (await findByNumber(mls, address)) ??
+    (STARTS_AS_ADDRESS.test(address) ? undefined : await findByNumber(mls, address)) ??
     (await findByAddress(mls, address)) ??
     unclear(
       `I could not find ${escapeMarkdown(address)} in this MLS. Check the address or MLS number. For a street that has never had a listing, add its ZIP.`,

@@ -139,6 +139,7 @@ export const listings = pgTable(
       table.closeDate,
       table.lat,
       table.lng,
+      table.livingSqft,
     ),
     index('listings_by_change').on(table.mlsId, table.changedAt),
     index('listings_by_number').on(table.mlsId, sql`upper(${table.mlsNumber})`),

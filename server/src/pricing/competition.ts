@@ -1,5 +1,5 @@
 import { addMonths } from '@mls/core/calendar';
-import { LARGE_SIZE_GAP, milesApart, RADIUS_MILES, WEIGHTS } from '@mls/core/comps';
+import { LARGE_SIZE_GAP, milesApart, RADIUS_MILES } from '@mls/core/comps';
 import type { Competitor, CompSearch } from '@mls/core/contracts';
 import { pointOf } from '@mls/core/geo';
 import { and, between, eq, gt, inArray, notInArray, sql } from 'drizzle-orm';
@@ -9,6 +9,7 @@ import { listings } from '../listings/schema';
 import { comparedColumns } from './compared';
 import type { PricedHome } from './formula';
 import { around, inAreaOf } from './sales';
+import { leastUnlikeness } from './shortlist';
 
 const STATUSES = ['active', 'pending', 'expired'] as const;
 const SHOWN_OF_EACH = 4;
@@ -20,7 +21,7 @@ export async function competitionOf(
   subject: PricedHome,
   search: CompSearch,
 ): Promise<Competitor[]> {
-  const { listingKey, status, propertyType, listPrice, livingSqft, beds, offMarketDate, listDate } = listings;
+  const { listingKey, status, propertyType, listPrice, livingSqft, offMarketDate, listDate } = listings;
   const center = pointOf(subject);
   const miles = search.radiusMiles ?? RADIUS_MILES;
   const nearby = center
@@ -28,17 +29,17 @@ export async function competitionOf(
     : inAreaOf(subject, search.area ?? 'zip');
   if (!nearby) return [];
 
-  const sizeGap = sql`abs(${livingSqft} / ${subject.livingSqft}::float8 - 1)`;
-  const unlikeness = sql`${100 * WEIGHTS.sqft}::float8 * ${sizeGap}
-    + ${WEIGHTS.beds}::float8 * coalesce(abs(${beds} - ${subject.beds}::integer), 0)
-    + ${WEIGHTS.distance}::float8 * ${center ? milesFrom(center) : sql`0`}`;
+  const [smallest, largest] = [1 - LARGE_SIZE_GAP, 1 + LARGE_SIZE_GAP].map((share) =>
+    Math.round(share * subject.livingSqft),
+  );
+  const unlikeness = leastUnlikeness(subject, center);
   const ended = sql`coalesce(${offMarketDate}, ${listDate})`;
   const similar = mls.from(
     inArray(status, STATUSES),
     eq(propertyType, subject.propertyType),
     nearby,
     gt(listPrice, 0),
-    sql`${sizeGap} <= ${LARGE_SIZE_GAP}`,
+    sql`${livingSqft} between ${smallest} and ${largest}`,
     sql`(${status} <> 'expired' or ${between(ended, addMonths(mls.today, -EXPIRED_WITHIN_MONTHS), mls.today)})`,
     sql`(${listDate} > ${mls.today}::date) is not true`,
     notInArray(listingKey, subject.ownSales),

@@ -10,11 +10,12 @@ import {
   scorerFor,
 } from '@mls/core/comps';
 import type { Comp, HomeFacts, HomePlace, Period, PropertyType } from '@mls/core/contracts';
-import { gt, inArray, lte } from 'drizzle-orm';
+import { eq, gt, inArray, lte } from 'drizzle-orm';
 import type { Mls } from '../listings/mls';
 import { listings } from '../listings/schema';
 import { comparedColumns } from './compared';
 import { saleSource, salesWhere } from './sales';
+import { shortlistedCandidates } from './shortlist';
 
 /** Condition can reorder sales that are otherwise close, so twice as many as are shown get their photos graded. */
 const GRADED_FIRST = 2 * COMPS_SHOWN;
@@ -33,7 +34,12 @@ const keysOf = (candidates: Candidate[]) => candidates.map(({ sale }) => sale.li
 async function addedCandidates(mls: Mls, subject: PricedHome, keys: string[], found: Candidate[]) {
   if (keys.length === 0) return [];
   const { listingKey, closePrice, livingSqft, closeDate } = listings;
-  const usable = [gt(closePrice, 0), gt(livingSqft, 0), lte(closeDate, mls.today)];
+  const usable = [
+    eq(listings.status, 'closed'),
+    gt(closePrice, 0),
+    gt(livingSqft, 0),
+    lte(closeDate, mls.today),
+  ];
   return (await salesWhere(mls, inArray(listingKey, keys), ...usable)).map((sale): Candidate => {
     const distanceMi = milesApart(subject, sale);
     return (
@@ -53,7 +59,9 @@ export async function formulaComps(
   period: Period,
   { added = [], grade }: Options = {},
 ) {
-  const { candidates, search } = await findCandidates(subject, period, saleSource(mls, subject, period));
+  const { candidates, search } =
+    (added.length === 0 ? await shortlistedCandidates(mls, subject, period) : null) ??
+    (await findCandidates(subject, period, saleSource(mls, subject, period)));
   const extra = await addedCandidates(mls, subject, added, candidates);
 
   if (grade && subject.conditionScore !== null) {

@@ -33,7 +33,7 @@ export async function salesWhere(mls: Mls, ...conditions: Condition[]) {
   const arrays = Object.fromEntries(
     FIELDS.map((field) => [field, sql<unknown[] | null>`to_json(array_agg(${SALE[field]}))`]),
   );
-  const columns = onlyRow(await mls.select(arrays, eq(listings.status, 'closed'), ...conditions));
+  const columns = onlyRow(await mls.select(arrays, ...conditions));
   return (columns.listingKey ?? []).map((_, index) => {
     const sale: Record<string, unknown> = {};
     for (const field of FIELDS) sale[field] = columns[field]?.[index];
@@ -41,15 +41,14 @@ export async function salesWhere(mls: Mls, ...conditions: Condition[]) {
   });
 }
 
-/** The square around a circle, in the terms of the index that serves it. */
-export function around(center: Point, miles: number) {
+export function inSquareAround(center: Point, miles: number) {
   const { south, north, west, east } = boxAround(center, miles);
-  return and(
-    inArray(cellOf(listings), cellsAround(center, miles)),
-    between(listings.lat, south, north),
-    between(listings.lng, west, east),
-  );
+  return and(between(listings.lat, south, north), between(listings.lng, west, east));
 }
+
+/** The same square, in the terms of the index that finds it. */
+export const around = (center: Point, miles: number) =>
+  and(inArray(cellOf(listings), cellsAround(center, miles)), inSquareAround(center, miles));
 
 /** Undefined where the home has no such area. Subdivisions of one name recur from town to town. */
 export function inAreaOf({ subdivision, zip, city }: HomePlace, area: 'subdivision' | 'zip') {
@@ -59,15 +58,19 @@ export function inAreaOf({ subdivision, zip, city }: HomePlace, area: 'subdivisi
   return subdivision === null ? undefined : and(eq(listings.subdivision, subdivision), inTown);
 }
 
+export const comparableTo = ({ propertyType }: { propertyType: PropertyType }, { from, to }: Period) =>
+  and(
+    eq(listings.status, 'closed'),
+    eq(listings.propertyType, propertyType),
+    between(listings.closeDate, from, to),
+  );
+
 export function saleSource(
   mls: Mls,
   subject: HomePlace & { propertyType: PropertyType },
   period: Period,
 ): SaleSource {
-  const comparable = and(
-    eq(listings.propertyType, subject.propertyType),
-    between(listings.closeDate, period.from, period.to),
-  );
+  const comparable = comparableTo(subject, period);
   return {
     around: (center, miles) => salesWhere(mls, comparable, around(center, miles)),
     async inArea(area) {
