@@ -338,7 +338,7 @@ CREATE INDEX "messages_in_order" ON "messages" USING btree ("conversation_id","p
 CREATE INDEX "listings_by_status" ON "listings" USING btree ("mls_id","status","city");--> statement-breakpoint
 CREATE INDEX "listings_by_address" ON "listings" USING btree ("mls_id","street_key","house_number");--> statement-breakpoint
 CREATE INDEX "listings_by_parcel" ON "listings" USING btree ("mls_id","parcel_number") WHERE "listings"."parcel_number" is not null;--> statement-breakpoint
-CREATE INDEX "listings_by_cell" ON "listings" USING btree ("mls_id","status",((floor("lat" * 50) * 20000 + floor("lng" * 50))::integer),"property_type","close_date","lat","lng");--> statement-breakpoint
+CREATE INDEX "listings_by_cell" ON "listings" USING btree ("mls_id","status",((floor("lat" * 50) * 20000 + floor("lng" * 50))::integer),"property_type","close_date","lat","lng","living_sqft");--> statement-breakpoint
 CREATE INDEX "listings_by_change" ON "listings" USING btree ("mls_id","changed_at");--> statement-breakpoint
 CREATE INDEX "listings_by_number" ON "listings" USING btree ("mls_id",upper("mls_number"));--> statement-breakpoint
 CREATE INDEX "listing_photos_queue" ON "listing_photos" USING btree ("priority") WHERE "listing_photos"."due_at" is not null;--> statement-breakpoint
