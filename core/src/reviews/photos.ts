@@ -40,6 +40,13 @@ function contentActions({ photos }: Evidence): Action[] {
       text: `**Change the lead photo.** It shows ${lead.room ? `a ${lead.room}` : 'no room or exterior'}. ${instead}`,
     });
   }
+  const dark = photos.flatMap((photo, index) => (photo.dark ? String(index + 1) : []));
+  if (dark.length > 0) {
+    actions.push({
+      effect: 45,
+      text: `**Reshoot ${countOf(dark.length, 'dark photo')}.** See number ${joinWords(dark)}.`,
+    });
+  }
   const repeats = photos.filter(({ unusable }) => unusable === 'repeat').length;
   if (repeats > 0) actions.push({ effect: 20, text: `**Remove ${countOf(repeats, 'repeated photo')}.**` });
   return actions;

@@ -59,6 +59,11 @@ test.each([
   [{ photoUrls: [] }, { photos: [] }, 'Add photos.'],
   [{}, { photos: [photo('exterior'), photo('bathroom')] }, 'Show the kitchen.'],
   [{}, { photos: [photo('bathroom'), photo('exterior'), photo('kitchen')] }, 'Change the lead photo.'],
+  [
+    {},
+    { photos: [photo('exterior'), { ...photo('kitchen'), dark: true }, photo('bathroom')] },
+    'Reshoot 1 dark photo.',
+  ],
   [{ conditionScore: 5 }, {}, 'Close the gap in condition, or price for it.'],
   [{ beds: 4 }, {}, 'Check the bedrooms.'],
   [{ yearBuilt: null }, {}, 'Fill in year built.'],
