@@ -5,4 +5,4 @@ export { type AddressKeys, addressKeys } from './street-line';
 export { streetKeyOf, wordsOf } from './streets';
 export { likelyDivision, readAddress, type TypedAddress } from './typed-address';
 export { DIRECTIONS, stateCode, STREET_SUFFIXES, UNIT_WORDS } from './vocabulary';
-export { writeStreetLine } from './writing';
+export { streetIn, writeStreetLine } from './writing';

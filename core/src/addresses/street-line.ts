@@ -10,6 +10,8 @@ export interface AddressKeys {
 
 const LONGEST_ADDRESS = 200;
 const HOUSE_NUMBER = /^(\d{1,6}(-\d{1,4})?[a-z]?|[nsew]\d+([nsew]\d+)?)$/;
+/** A house number that a spreadsheet wrote as 1,200 or 15.0. */
+const SPREADSHEET_NUMBER = /^(\d+)(?:,(\d{3}))?(?:\.0+)?(?= )/;
 
 /** 4B, 12 or C. */
 export const looksLikeUnit = (word: string) => /\d|^[a-z]$/.test(word);
@@ -41,7 +43,8 @@ function takeUnit(words: string[]) {
 
 /** The parts that can be read without knowing any street. `words` is what follows the house number. */
 export function splitAddress(text: string) {
-  const { remaining, unit, at } = takeUnit(wordsOf(text.slice(0, LONGEST_ADDRESS)));
+  const line = text.slice(0, LONGEST_ADDRESS).replace(SPREADSHEET_NUMBER, '$1$2');
+  const { remaining, unit, at } = takeUnit(wordsOf(line));
   const [first = '', second] = remaining;
   const taken = HOUSE_NUMBER.test(first) ? (second === '1/2' ? 2 : 1) : 0;
   const number = remaining.slice(0, taken).join(' ').replace(/^0+/, '');

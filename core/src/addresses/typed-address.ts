@@ -12,6 +12,7 @@ const OFTEN_MISSPELLED = 'street avenue drive court boulevard circle terrace par
 /** One way to divide an address. Only the known streets can tell whether "West" ends the street or starts the city. */
 export interface Division {
   street: Street;
+  streetWords: string[];
   unit: string | null;
   /** What is left for the city and state. */
   locality: string[];
@@ -42,6 +43,7 @@ export function readAddress(text: string): TypedAddress {
     const rest = isUnit ? later : words.slice(length);
     return spellingsOf(words.slice(0, length)).map((streetWords) => ({
       street: readStreet(streetWords),
+      streetWords,
       unit: isUnit ? unitKeyOf([next]) : unit,
       locality: rest.length > 1 && rest[0] === 'in' ? rest.slice(1) : rest,
     }));

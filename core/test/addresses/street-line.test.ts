@@ -13,6 +13,7 @@ test.each([
   ['12 St. Mary’s Ct', '12 Saint Marys Court'],
   ['5 Cañada Rd Unit #07', '05 Canada Road Ste 7'],
   ['1539½ Battery Dr', '1539 1/2 Battery Drive'],
+  ['1200 Elm St', '1,200 Elm St', '1200.0 Elm St'],
   ['9 Mt Airy Hwy', '9 Mount Airy Highway'],
 ])('%s reads the same in its other spellings', (first, ...others) => {
   for (const other of others) expect(addressKeys(other), other).toEqual(addressKeys(first));

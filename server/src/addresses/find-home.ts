@@ -105,10 +105,11 @@ function homeInZip(typed: TypedAddress, streets: KnownStreet[]) {
   const town = typed.zip === null ? undefined : streets.find(({ zip }) => zip === typed.zip);
   const division = town && likelyDivision(typed, town);
   if (!division) return null;
-  const { houseNumber } = typed;
+  const { street, streetWords, unit } = division;
   return unlistedHome(
-    { ...town, houseNumber, streetKey: streetKeyOf(division.street), unit: division.unit },
+    { ...town, houseNumber: typed.houseNumber, streetKey: streetKeyOf(street), unit },
     [],
+    streetWords,
   );
 }
 

@@ -4,9 +4,10 @@ import {
   type KnownStreet,
   numberOf,
   placeOnStreet,
+  streetIn,
   writeStreetLine,
 } from '@mls/core/addresses';
-import { formatAddress } from '@mls/core/format';
+import { capitalize, formatAddress } from '@mls/core/format';
 import type { Home } from './home';
 import { type House, isAnchor } from './streets';
 
@@ -26,13 +27,19 @@ export const neighborsOf = (wanted: WantedAddress, houses: House[]) =>
     .sort((a, b) => numbersApart(wanted, a) - numbersApart(wanted, b));
 
 /** A home that the MLS has never listed, placed from the known houses of its street. */
-export function unlistedHome(wanted: WantedAddress, houses: House[]): Home {
+export function unlistedHome(
+  wanted: WantedAddress,
+  houses: House[],
+  streetWords = wanted.streetKey.split(' '),
+): Home {
   const neighbors = neighborsOf(wanted, houses);
   const placed = placeOnStreet(wanted, neighbors.filter(isAnchor));
   const listed = neighbors.find(({ listingKey }) => listingKey !== null);
   const nearest = placed?.nearest ?? neighbors[0];
+  const spelledLike = listed ?? nearest;
+  const street = spelledLike ? streetIn(spelledLike.address) : streetWords.map(capitalize).join(' ');
   const place = {
-    address: writeStreetLine(wanted, (listed ?? nearest)?.address),
+    address: writeStreetLine(wanted, street),
     city: wanted.city ?? nearest?.city ?? null,
     state: wanted.state ?? nearest?.state ?? null,
     zip: wanted.zip ?? nearest?.zip ?? listed?.zip ?? null,

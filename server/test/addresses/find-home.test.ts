@@ -127,8 +127,8 @@ describe('a home that was never listed', () => {
   });
 
   test('on an unknown street keeps its ZIP', async () => {
-    const { home } = await find('3 Big Heron Way Brookfield OH 44403');
-    expect(home).toMatchObject({ placement: 'none', label: '3 Big Heron Way, Brookfield 44403' });
+    const { home } = await find('3 Dr King Way Brookfield OH 44403');
+    expect(home).toMatchObject({ placement: 'none', label: '3 Dr King Way, Brookfield 44403' });
   });
 });
 

@@ -128,7 +128,7 @@ function EstimatePanel({ estimate }: { estimate: Estimate }) {
         lines={[
           { label: 'Your comps, adjusted', value: formatPercent(1 - widerMarket.weight, 0) },
           {
-            label: `${countOf(widerMarket.sales, 'nearby sale')}`,
+            label: countOf(widerMarket.sales, 'nearby sale'),
             note: formatMoney(widerMarket.price),
             value: formatPercent(widerMarket.weight, 0),
           },
