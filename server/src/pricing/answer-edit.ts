@@ -11,6 +11,7 @@ import { escapeMarkdown, formatMoney, formatSignedMoney, formatStreet, joinWords
 import { isDeepStrictEqual } from 'node:util';
 import type { z } from 'zod';
 import type { Answerer } from '../assistant/answer';
+import type { Turn } from '../conversations/responder';
 import { AppError } from '../platform/errors';
 import { answerComps, contextOf, newSetOn } from './answer-comps';
 import { applyChange, type Change, type Draft } from './changes';
