@@ -107,6 +107,7 @@ export function MonthChart({
           </>
         )}
         <View
+          testID="plot"
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
           onResponderGrant={choose}
