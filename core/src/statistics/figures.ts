@@ -94,8 +94,7 @@ const DEFINITIONS: Record<Metric, Omit<Figure, 'label'>> = {
   inventory: {
     shortLabel: 'Inventory',
     unit: UNITS.listings,
-    definition:
-      'Listings that are active now. Past inventory is rebuilt from listing dates, for the last day of each month.',
+    definition: 'Listings that are active now; in a trend, those on the market on each month’s last day.',
   },
   monthsOfSupply: {
     shortLabel: 'Months of supply',

@@ -34,13 +34,13 @@ export const sale = (facts = {}) =>
 export const times = (count, make) => Array.from({ length: count }, (_, index) => make(index));
 
 /** A sale on each of the last `days` days. */
-export const dailySales = (days, factsOf = (_ago) => ({})) =>
+export const dailySales = (days, factsOf?) =>
   times(days, (ago) =>
     sale({
       listDate: addDays(TODAY, -ago - 50),
       contractDate: addDays(TODAY, -ago - 30),
       closeDate: addDays(TODAY, -ago),
-      ...factsOf(ago),
+      ...factsOf?.(ago),
     }),
   );
 

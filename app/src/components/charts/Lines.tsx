@@ -62,8 +62,7 @@ export const Lines = memo(function Lines({ series, width, height, start, spacing
         yAxisLabelWidth={0}
         yAxisThickness={0}
         xAxisThickness={0}
-        overflowBottom={size.thickLine}
-        yAxisExtraHeight={LIFT + size.thickLine}
+        yAxisExtraHeight={LIFT}
         hideAxesAndRules
         hideDataPoints
         disableScroll
