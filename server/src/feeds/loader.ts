@@ -2,10 +2,12 @@ import { eq, inArray, isNotNull, ne, sql } from 'drizzle-orm';
 import type { Condition, Mls } from '../listings/mls';
 import { listings } from '../listings/schema';
 import { type ListingUpdate, storeListings } from '../listings/store';
+import { codeOf } from '../platform/errors';
 import { PartyIds } from './party-ids';
 import type { ReadListing } from './records/listing';
 import { isAmong } from './roster';
 
+const UNIQUE_VIOLATION = '23505';
 const PLACES = ['city', 'subdivision', 'county'] as const;
 
 const placeKey = (place: string, name: string) => `${place} ${name.toLowerCase().replaceAll(/[.'’]/g, '')}`;
@@ -40,12 +42,19 @@ export class Loader {
     });
   }
 
-  /** Returns how many were new or different. */
-  async store(batch: ReadListing[]) {
+  /** Returns how many were new or different. `areUnseen` says that this loader has had none of them before. */
+  async store(batch: ReadListing[], { areUnseen = false } = {}) {
     const rows = batch.map((each) => this.fit(each));
     if (this.keyedBy.feed) await this.adoptFeedKeys(rows);
     await this.partyIds.save();
-    const changed = await storeListings(this.mls.db, this.mls.id, rows);
+    const areNew = areUnseen && !this.keyedBy.feed && !this.keyedBy.number;
+    const changed = await storeListings(this.mls.db, this.mls.id, rows, { areNew }).catch(
+      (error: unknown) => {
+        // Another import or a sync got there first.
+        if (codeOf(error) === UNIQUE_VIOLATION) return storeListings(this.mls.db, this.mls.id, rows);
+        throw error;
+      },
+    );
     if (this.keyedBy.number) await this.dropNumberedCopies(rows);
     return changed;
   }

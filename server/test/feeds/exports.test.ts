@@ -173,6 +173,10 @@ it.each([
     { 'MLS #': '7,009,145', Zip: '1760.0', YRBUILT: 1964 },
     { mlsNumber: '7009145', zip: '01760', yearBuilt: 1964 },
   ],
+  [
+    { 'List Agent': 'NON-MEMBER AGENT', 'List Office': 'Lantern Realty (555-010-0199)' },
+    { listAgentName: null, listOfficeName: 'Lantern Realty' },
+  ],
   [SOLD, { closePrice: 400_000, listPrice: undefined }],
   [
     { ...SOLD, 'Sold Price': 390_000 },

@@ -64,6 +64,12 @@ it('keeps the last row of a listing that a long file repeats', async () => {
   expect((await stored()).filter(({ listPrice }) => listPrice >= 1600)).toHaveLength(600);
 });
 
+it('lets two first imports run at once', async () => {
+  const { load, stored } = newMls();
+  await Promise.all([load([aRow()]), load([aRow()])]);
+  expect(await stored()).toHaveLength(1);
+});
+
 it('blanks nothing that a thinner file lacks, and keeps one spelling of a place', async () => {
   const { load, stored } = newMls();
   await load([aRow({ ListingKey: 'K1', Type: 'Condo', Beds: 2, City: 'St. Albans', Remarks: 'Sunny' })]);

@@ -153,6 +153,17 @@ describe('faults', () => {
     expect(await numbers()).toEqual(['L0']);
   });
 
+  it('goes on copying listings while it doubts an empty roster', async () => {
+    const { feed, sync, numbers, mls } = await newFeed('reso');
+    feed.put('Member', 'M1', { MemberFullName: 'Ada Wren' });
+    await sync();
+    feed.remove('Member', 'M1');
+    fill(feed, 'A');
+    await expect(sync({ compareKeys: true })).rejects.toThrow('1 of 1 Member record');
+    expect(await findMember(await mls(), 'M1')).toMatchObject({ active: true });
+    expect(await numbers()).toEqual(['A']);
+  });
+
   it('keeps its secret out of what it reports', async () => {
     const { feed, sync, mls } = await newFeed('bridge');
     feed.token = 'another';

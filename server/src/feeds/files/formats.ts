@@ -6,7 +6,7 @@ import { buffer } from 'node:stream/consumers';
 import { JSONParser } from '@streamparser/json';
 
 import iconv from 'iconv-lite';
-import { cellsOf, isJsonObject, type Json, photosOf } from '../records/media';
+import { asText, cellsOf, isJsonObject, type Json, photosOf } from '../records/media';
 import { delimitedRows } from './delimited';
 
 /** A file's rows, in runs. Each call reads from the start. */
@@ -51,8 +51,6 @@ async function sheetsOf(file: string): Promise<Grid[]> {
   if ((await stat(file)).size > LARGEST_WORKBOOK_MB * 2 ** 20)
     throw new Error(`it is a workbook of over ${LARGEST_WORKBOOK_MB} MB; save it as CSV`);
   const { default: readWorkbook } = await import('read-excel-file/node');
-  const asText = (cell: unknown) =>
-    cell instanceof Date ? cell.toISOString().slice(0, 10) : String(cell ?? '');
   return (await readWorkbook(file)).map(({ data }) => () => [data.map((row) => row.map(asText))]);
 }
 

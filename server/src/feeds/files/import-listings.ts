@@ -75,7 +75,7 @@ export async function importListings(mls: Mls, file: ListingFile, options: Optio
       file.warnings.add('a listing has several rows, and the last is kept', quoted(listing.listingKey));
     // One batch waits ready while the database stores the last, unless it must overwrite a row of that one.
     await Promise.all(writes.slice(-2, repeats.length > 0 ? undefined : -1));
-    const write = loader.store(batch);
+    const write = loader.store(batch, { areUnseen: repeats.length === 0 });
     // A failure is met where the write is awaited, and must not end the process before then.
     write.catch(() => undefined);
     writes.push(write);

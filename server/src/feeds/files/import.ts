@@ -16,7 +16,7 @@ import { type Mapping, recallMapping, rememberMapping } from './mapping';
 import { readMembers, readOffices, readPhotos } from './side-files';
 import { unreadable } from './table';
 
-export interface ImportOptions {
+interface ImportOptions {
   mapping?: Partial<Mapping>;
   /** The file holds every listing that is on the market. */
   complete?: boolean;
@@ -28,7 +28,9 @@ const resourceOf = (file: string) =>
   /^(property|member|office|media)s?\.(csv|tsv|txt|xlsx|json)$/i.exec(basename(file))?.[1]?.toLowerCase();
 
 async function findFiles(path: string): Promise<Files> {
-  if (!(await stat(path)).isDirectory()) return { [resourceOf(path) ?? 'property']: path };
+  const entry = await stat(path);
+  if (entry.isFile()) return { [resourceOf(path) ?? 'property']: path };
+  if (!entry.isDirectory()) throw unreadable(path, 'a pipe cannot be read twice; save it as a file first');
   const names = (await readdir(path)).filter(resourceOf);
   if (names.length === 0) throw unreadable(path, 'the folder has no Property.csv, Member.csv or Office.csv');
   const files = Object.fromEntries(names.map((name) => [resourceOf(name), join(path, name)])) as Files;

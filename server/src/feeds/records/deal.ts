@@ -43,12 +43,19 @@ export function readDates(record: ListingRecord, status: ListingStatus) {
   };
 }
 
+const MOST_DAYS = 36_500;
+
+function parseDayCount(text: string) {
+  const days = parseCount(text);
+  return days !== undefined && days <= MOST_DAYS ? days : undefined;
+}
+
 /** `41/88` holds both counts; the listing's own is never the larger. */
 function parseDays(text: string) {
-  const own = parseCount(text);
+  const own = parseDayCount(text);
   if (own !== undefined) return { own, cumulative: undefined };
   const pair = parsePair(text);
-  return pair?.every(Number.isInteger)
+  return pair?.every((days) => parseDayCount(String(days)) === days)
     ? { own: Math.min(...pair), cumulative: Math.max(...pair) }
     : undefined;
 }
@@ -56,11 +63,11 @@ function parseDays(text: string) {
 /** connectMLS's Market Time runs across relistings where the listing's own time is given beside it. */
 export function readDays(record: ListingRecord) {
   const days = record.read('DaysOnMarket', parseDays);
-  const marketTime = record.read('MarketTime', parseCount);
+  const marketTime = record.read('MarketTime', parseDayCount);
   return {
     daysOnMarket: days === undefined ? marketTime : whenKnown(days, ({ own }) => own),
     cumulativeDaysOnMarket: firstKnown(
-      record.read('CumulativeDaysOnMarket', parseCount),
+      record.read('CumulativeDaysOnMarket', parseDayCount),
       days?.cumulative,
       days === undefined ? undefined : marketTime,
     ),

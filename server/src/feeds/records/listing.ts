@@ -36,6 +36,7 @@ export function readListing(record: ListingRecord): ReadListing | Skip {
   const names = [
     listingKey,
     ListingId,
+    record.cells.ParcelNumber,
     place.address,
     place.city,
     place.subdivision,

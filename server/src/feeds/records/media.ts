@@ -30,9 +30,12 @@ export type Json = Record<string, unknown>;
 export const isJsonObject = (value: unknown): value is Json =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
 
-function asText(value: unknown): string {
+/** A value from JSON or a workbook, as a cell of text would hold it. */
+export function asText(value: unknown): string {
+  if (value instanceof Date) return value.toISOString().slice(0, 10);
   if (Array.isArray(value)) return value.map(asText).filter(Boolean).join(', ');
-  return value === null || value === undefined || typeof value === 'object' ? '' : cleanCell(String(value));
+  if (typeof value === 'string') return cleanCell(value);
+  return typeof value === 'number' || typeof value === 'boolean' ? String(value) : '';
 }
 
 /** A RESO JSON record as the cells of a file. */

@@ -1,5 +1,6 @@
 import type { ListingField } from './headers';
 import { type Carried, firstKnown, type ListingRecord } from './record';
+import { oneLine } from './values';
 
 /** The agents and offices on the two sides of a listing. */
 const ROLES = [
@@ -20,11 +21,13 @@ export interface Party {
   name: Carried<string>;
 }
 
-export const ID_FIELDS: ListingField[] = ROLES.map(([, , idField]) => idField);
-
 /** A column called List Agent holds a name in one MLS, an id in another and `Name (id)` in a third. */
 const ID_ALONE = /^[a-z]*\d{2}[\w.-]*$/i;
 const NAME_AND_ID = /^(.+?) ?(?:\((?:ID:? ?)?([\w.-]*\d[\w.-]*)\)|\/ ([\w.-]*\d[\w.-]*))$/i;
+
+const PHONE = /\s*\(?\b\d{3}\)?[-. ]+\d{3}[-. ]\d{4}\)?$/;
+/** With no id to mark it as a placeholder, such a name would top every ranking. */
+const NOBODY = /^(non|no|out of)[- ]?(member|mls|subscrib|area|agent\b|office\b)|^unrepresented|^none$/i;
 
 function splitName(text: Carried<string>) {
   if (!text) return { name: text };
@@ -35,6 +38,7 @@ function splitName(text: Carried<string>) {
 
 export const readParties = (record: ListingRecord): Party[] =>
   ROLES.map(([column, kind, idField, nameField]) => {
-    const { id, name } = splitName(record.text(nameField));
-    return { column, kind, id: firstKnown(record.text(idField), id), name };
+    const written = splitName(record.read(nameField, (text) => oneLine(text).replace(PHONE, '') || null));
+    const id = firstKnown(record.text(idField), written.id);
+    return { column, kind, id, name: !id && written.name && NOBODY.test(written.name) ? null : written.name };
   });

@@ -10,7 +10,7 @@ const parseBaths = numberWithin(0, MOST_BATHS);
 /** `3+1` is three above grade and one below. */
 function parseBeds(text: string) {
   if (/^studio$/i.test(text)) return 0;
-  const [, above, below] = /^(\d+) ?\+ ?(\d+)$/.exec(text) ?? [];
+  const [, above, below] = /^(\d\d?) ?\+ ?(\d)$/.exec(text) ?? [];
   // Rapattoni adds the rooms that could be bedrooms: 3 (4).
   return above ? Number(above) + Number(below) : parseCount(text.replace(/ ?\([\d -]+\)$/, ''));
 }

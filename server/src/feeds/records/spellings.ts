@@ -57,7 +57,7 @@ export const TYPES: Spellings<TypeSpelling> = [
   [
     'ignore',
     'ci bu com comm coml cm office retail industrial warehouse',
-    /commercial|business|timeshare|fractional|coownership|boatslip|dock$|parking|hotelmotel|mixeduse/,
+    /commercial|business|timeshare|fractional|coownership|boatslip|dock$|parking|hotelmotel|mixeduse|homepark/,
   ],
   ['lease', 'rn rnt rlse resl lse rl rr', /lease(?!hold|dland)|rental|^(for)?rent$/],
   ['manufactured', 'mh mfh mfd mob manu manl mobl', /manuf|mfg|mobile|(single|double|triple)wide/],

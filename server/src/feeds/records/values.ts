@@ -128,7 +128,8 @@ export function parseMoment(text: string, parseDay: Parser<Day>) {
   const hasZone = /^\d{4}-.+T.+(Z|[-+]\d\d:\d\d)$/.test(text);
   const day = parseDay(hasZone ? text.slice(0, text.indexOf('T')) : text);
   if (!day) return undefined;
-  return hasZone && Date.parse(text) ? text : `${day}T12:00:00Z`;
+  const time = hasZone && Date.parse(text);
+  return time ? new Date(time).toISOString() : `${day}T12:00:00Z`;
 }
 
 /** Five digits, with the leading zeros that a spreadsheet drops. */

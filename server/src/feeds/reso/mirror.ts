@@ -1,6 +1,6 @@
 import { countOf, formatNumber } from '@mls/core/format';
 import { partition } from 'es-toolkit';
-import { AppError } from '../../platform/errors';
+
 import { quoted, type Warnings } from '../notes';
 import type { Json } from '../records/media';
 import type { Lease } from './lease';
@@ -55,6 +55,7 @@ export class Mirror {
   /**
    * Lists every key of the feed, to find what was deleted and what paging missed. That list can itself miss
    * a row, so each record in doubt is asked for by name, and is removed only if the feed does not give it.
+   * Where too many would go, it says so and changes nothing.
    */
   async compareKeys(allowRemovals: boolean) {
     const { resource, target, ledger, lease } = this.parts;
@@ -71,7 +72,13 @@ export class Mirror {
       else if (listed.get(entry.key)?.version === entry.version) listed.delete(entry.key);
     }
     const strays = (await target.currentIds()).filter((id) => !knownIds.has(id));
-    if (!allowRemovals) this.refuseLargeLoss(missing.size + strays.length, held + strays.length);
+    const [lost, all] = [missing.size + strays.length, held + strays.length];
+    if (
+      lost > 0 &&
+      !allowRemovals &&
+      (lost === all || lost > Math.max(LARGE_LOSS.count, LARGE_LOSS.share * all))
+    )
+      return `The feed no longer lists ${formatNumber(lost)} of ${countOf(all, `${resource.name} record`)}, so none was removed.`;
 
     for await (const records of resource.find([...listed.values(), ...missing.values()])) {
       for (const key of await this.take(records)) missing.delete(key);
@@ -79,15 +86,7 @@ export class Mirror {
     await lease.save({});
     await this.drop([...missing.values()]);
     if (strays.length > 0) this.changed += await target.remove(strays);
-  }
-
-  private refuseLargeLoss(lost: number, held: number) {
-    if (lost === 0 || (lost < held && lost <= Math.max(LARGE_LOSS.count, LARGE_LOSS.share * held))) return;
-    throw new AppError(
-      'conflict',
-      `The feed no longer lists ${formatNumber(lost)} of ${countOf(held, `${this.parts.resource.name} record`)}, so none was removed. ` +
-        'If that is right, run mls sync with --allow-removals.',
-    );
+    return undefined;
   }
 
   private async drop(gone: Omit<Identity, 'version'>[]) {

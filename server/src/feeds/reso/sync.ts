@@ -29,7 +29,7 @@ const NOT_LICENSED = [403, 404];
 
 const TARGETS = { Office: officeTarget, Member: memberTarget, Property: listingTarget };
 
-export interface SyncOptions {
+interface SyncOptions {
   signal: AbortSignal;
   say: Say;
   progress?: Say;
@@ -57,6 +57,8 @@ class Run {
   private readonly mlsId: string;
   private readonly mirrors: Mirror[] = [];
   private readonly warnings = new Warnings();
+  /** Losses too large to believe. They fail the run, but only after the other changes are in. */
+  private readonly objections = new Map<ResourceName, string>();
   private readonly comparesKeys: boolean;
 
   constructor(
@@ -77,8 +79,14 @@ class Run {
     const mls = await Mls.open(db, this.mlsId);
     await this.copyIfLicensed('Office', client);
     const hasRoster = await this.copyIfLicensed('Member', client);
-    if (hasRoster && (await new Ledger(mls, 'Member').hasAny())) await confirmRoster(mls);
+    if (hasRoster && !this.objections.has('Member') && (await new Ledger(mls, 'Member').hasAny()))
+      await confirmRoster(mls);
     await this.copy('Property', client);
+    if (this.objections.size > 0)
+      throw new AppError(
+        'conflict',
+        `${[...this.objections.values()].join(' ')} If that is right, run mls sync with --allow-removals.`,
+      );
     if (this.comparesKeys) await this.lease.save({ keysComparedAt: NOW });
     await db
       .update(mlses)
@@ -134,7 +142,10 @@ class Run {
       this.options.progress?.(`${name}: ${formatNumber(mirror.received)} received.`);
     }
     await saveBookmark();
-    if (this.comparesKeys) await mirror.compareKeys(this.options.allowRemovals ?? false);
+    // No office is ever removed, so no loss of them is too large.
+    const allowRemovals = name === 'Office' || Boolean(this.options.allowRemovals);
+    const objection = this.comparesKeys && (await mirror.compareKeys(allowRemovals));
+    if (objection) this.objections.set(name, objection);
   }
 
   private async openMirror(resource: Resource, client: FeedClient) {

@@ -11,7 +11,7 @@ import { readMember, readOffice } from '../records/roster';
 import { activeMemberIds, markAsLeft, storeMembers, storeOffices } from '../roster';
 import type { Identity } from './resource';
 
-export interface Arrival {
+interface Arrival {
   identity: Identity;
   record: Json;
   photoUrls?: string[];
@@ -28,7 +28,7 @@ export interface Target {
   remove(ids: string[]): Promise<number>;
 }
 
-export interface TargetContext {
+interface TargetContext {
   mls: Mls;
   dialect: Dialect;
   prefixesIds: boolean;
