@@ -44,7 +44,7 @@ export const ConversationRow = memo(function ConversationRow({ conversation, onA
       )}
     >
       <View style={styles.row}>
-        <Touchable testID="conversation" onPress={open} onLongPress={() => act()} style={styles.summary}>
+        <Touchable testID="conversation" onPress={open} style={styles.summary}>
           <Inline gap="sm">
             <Text numberOfLines={1} style={styles.title}>
               {title}
