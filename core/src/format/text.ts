@@ -9,3 +9,7 @@ export const capitalize = (text: string) => text.charAt(0).toUpperCase() + text.
 /** Makes an agent's or a listing's words safe to place in a Markdown reply. */
 export const escapeMarkdown = (text: string) =>
   text.replaceAll(/\s+/g, ' ').replaceAll(/[\\`*_[\]<>|~]|&(?=#?\w+;)/g, '\\$&');
+
+/** “a”, “b” and “c”, for a Markdown reply. */
+export const quoteAll = (phrases: readonly string[]) =>
+  joinWords(phrases.map((phrase) => `“${escapeMarkdown(phrase)}”`));

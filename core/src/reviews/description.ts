@@ -8,6 +8,7 @@ import {
   joinWords,
   TYPE_LABELS,
 } from '../format';
+import { screenCopy } from '../questions';
 
 /** The home's selling points, from its own fields alone. */
 export function featuresOf(listing: Listing) {
@@ -31,7 +32,7 @@ export function draftDescription(listing: Listing) {
   const home = [stories === 1 && 'single-story', rooms, TYPE_LABELS[listing.propertyType].one]
     .filter(Boolean)
     .join(' ');
-  const place = [subdivision, city].filter(Boolean).join(', ');
+  const place = [subdivision, city].filter((name) => name && screenCopy(name).length === 0).join(', ');
   const size = [
     livingSqft && `with ${formatSqft(livingSqft)} of living space`,
     newConstruction ? 'newly built' : yearBuilt && `built in ${yearBuilt}`,

@@ -25,7 +25,7 @@ function talkingPoints(evidence: Evidence) {
     listPrice &&
       livingSqft &&
       `Offered at ${formatMoney(listPrice)}, or ${formatMoney(listPrice / livingSqft)} per sq ft.`,
-    standing && standing.position !== 'above' && `Priced ${standing.phrase}.`,
+    standing?.isThin === false && standing.position !== 'above' && `Priced ${standing.phrase}.`,
     listPrice &&
       originalListPrice &&
       listPrice < originalListPrice &&

@@ -1,18 +1,19 @@
+import { ENOUGH_COMPS } from '../comps';
 import { countOf, formatMoney, formatPercent, joinWords, roundToThousand } from '../format';
 import type { Action, Evidence } from './types';
 
-/** Buyers cap their searches at round prices. */
-const CUT_OFF_STEP = 25_000;
-const JUST_OVER_CUT_OFF = 0.02;
-/** Fewer included comps than this are too thin to advise a new price on. */
-const FEWEST_COMPS = 3;
+/** Buyers cap their searches at round prices, which are further apart above a million. */
+const cutOffStep = (price: number) => (price < 1_000_000 ? 25_000 : 100_000);
+const JUST_OVER_CUT_OFF = { share: 0.02, dollars: 10_000 };
 
 export interface PriceStanding {
   position: 'above' | 'within' | 'below';
-  /** "is $45,000 (7.1%) above the comp range of …" */
+  /** "$45,000 (7.1%) above the comp range of …" */
   phrase: string;
   middle: number;
   comps: number;
+  /** Too few comps to give a verdict or a new price on. */
+  isThin: boolean;
 }
 
 export function standingOf(price: number | null, { compSet }: Evidence): PriceStanding | null {
@@ -22,17 +23,20 @@ export function standingOf(price: number | null, { compSet }: Evidence): PriceSt
   const edge = position === 'above' ? high : low;
   const gap = Math.abs(price - edge);
   const distance = position === 'within' ? '' : `${formatMoney(gap)} (${formatPercent(gap / edge)}) `;
+  const included = comps.filter((comp) => comp.included).length;
   return {
     position,
     phrase: `${distance}${position} the comp range of ${formatMoney(low)} to ${formatMoney(high)}`,
     middle,
-    comps: comps.filter(({ included }) => included).length,
+    comps: included,
+    isThin: included < ENOUGH_COMPS,
   };
 }
 
 function cutOffJustBelow(price: number) {
-  const cutOff = Math.floor(price / CUT_OFF_STEP) * CUT_OFF_STEP;
-  return price > cutOff && price <= cutOff * (1 + JUST_OVER_CUT_OFF) ? cutOff : null;
+  const over = price % cutOffStep(price);
+  const isJustOver = over > 0 && over <= Math.min(JUST_OVER_CUT_OFF.dollars, JUST_OVER_CUT_OFF.share * price);
+  return isJustOver ? price - over : null;
 }
 
 /** For an active listing only. */
@@ -40,7 +44,7 @@ export function priceActions(evidence: Evidence): Action[] {
   const { listPrice } = evidence.listing;
   if (!listPrice) return [];
   const standing = standingOf(listPrice, evidence);
-  if (standing?.position === 'above' && standing.comps >= FEWEST_COMPS) {
+  if (standing?.position === 'above' && !standing.isThin) {
     const middle = roundToThousand(standing.middle);
     const target = cutOffJustBelow(middle) ?? middle;
     const cut = `${formatMoney(listPrice - target)} (${formatPercent(1 - target / listPrice)})`;
@@ -58,15 +62,15 @@ export function priceActions(evidence: Evidence): Action[] {
 }
 
 /** Where it stands among similar listings, and what has become of them. */
-export function describeRivals({ listing, rivals }: Evidence) {
+export function describeRivals({ listing, rivals, lacking }: Evidence) {
   const { active, cheaper, pendingSinceListed: pending, expiredSinceListed: expired } = rivals;
   const rank =
     active === 0
       ? 'No similar home is for sale nearby.'
       : `Of ${countOf(active, 'similar home')} for sale nearby, ${cheaper === 0 ? 'none asks' : `${cheaper} ${cheaper === 1 ? 'asks' : 'ask'}`} less.`;
-  if (!listing.listDate) return rank;
-  const moves = [pending > 0 && `${pending} went under contract`, expired > 0 && `${expired} expired`].filter(
-    (move) => move !== false,
-  );
-  return `${rank} Since it was listed, ${moves.length > 0 ? joinWords(moves) : 'none has gone under contract or expired'}.`;
+  const moves = [
+    !lacking.includes('contractDate') && `${pending || 'none'} went under contract`,
+    !lacking.includes('offMarketDate') && `${expired || 'none'} expired`,
+  ].filter((move) => move !== false);
+  return listing.listDate && moves.length > 0 ? `${rank} Since it was listed, ${joinWords(moves)}.` : rank;
 }

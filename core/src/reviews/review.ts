@@ -26,16 +26,18 @@ function describePrice(evidence: Evidence) {
   if (price === null) return `The MLS data has no price for ${home}.`;
   const standing = standingOf(price, evidence);
   const priced = `${home} ${PRICE_VERBS[listing.status]} ${formatMoney(price)}`;
-  if (!standing) return `${priced}. I found no comparable sales to judge that by.`;
-  return `${priced}, ${standing.phrase} from ${countOf(standing.comps, 'recent sale')}.`;
+  if (!standing) return `${priced}. I have no comp range to judge that by; pull its comps to see why.`;
+  const sales = `${countOf(standing.comps, 'sale')}${listing.status === 'active' ? '' : ' of that time'}`;
+  return `${priced}, ${standing.phrase} from ${sales}${standing.isThin ? ', which is thin evidence' : ''}.`;
 }
 
 function verdictOn(evidence: Evidence, actions: Action[]) {
   if (evidence.listing.status !== 'active') return 'Looking back:';
-  const position = standingOf(evidence.listing.listPrice, evidence)?.position;
+  const standing = standingOf(evidence.listing.listPrice, evidence);
+  if (!standing || standing.isThin) return 'I cannot judge the price with confidence.';
+  const { position } = standing;
   if (position === 'above') return 'It is priced above the comps.';
   if (position === 'below') return 'It is priced below the comps.';
-  if (!position) return 'I cannot judge the price.';
   return actions.length > 0
     ? 'The price is sound, and there is room to do better.'
     : 'This listing is sound.';

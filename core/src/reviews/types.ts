@@ -8,7 +8,7 @@ export interface Rivals {
   pendingSinceListed: number;
   expiredSinceListed: number;
   medianPhotoCount: number | null;
-  /** Of those sold in the last 12 months. */
+  /** Of those sold in its ZIP in the last 12 months. */
   medianDom: number | null;
   sold: number;
 }

@@ -1,6 +1,6 @@
-import type { FieldName, Listing } from '../contracts';
-import { FIELDS } from '../contracts';
-import { escapeMarkdown, formatNumber, joinWords } from '../format';
+import { sum } from 'simple-statistics';
+import { type FieldName, FIELDS, type Listing } from '../contracts';
+import { formatNumber, joinWords, quoteAll } from '../format';
 import { screenCopy } from '../questions';
 import type { Action, Evidence } from './types';
 
@@ -28,8 +28,6 @@ const NOT_FOR_PUBLIC = {
   commission: /\b(commission|compensation)\b/i,
 };
 
-const quoted = (phrases: string[]) => joinWords(phrases.map((phrase) => `“${escapeMarkdown(phrase)}”`));
-
 function ruleActions(remarks: string): Action[] {
   const steering = screenCopy(remarks);
   const barred = Object.entries(NOT_FOR_PUBLIC).flatMap(([name, pattern]) =>
@@ -40,7 +38,7 @@ function ruleActions(remarks: string): Action[] {
       ? [
           {
             effect: 99,
-            text: `**Take ${quoted(steering)} out of the remarks.** Fair housing rules let copy describe the home, never the buyer or the neighbors.`,
+            text: `**Take ${quoteAll(steering)} out of the remarks.** Fair housing rules let copy describe the home, never the buyer or the neighbors.`,
           },
         ]
       : []),
@@ -55,26 +53,21 @@ function ruleActions(remarks: string): Action[] {
   ];
 }
 
-function contradictionActions({ beds, bathsTotal }: Listing, remarks: string): Action[] {
-  const claims = [
-    { noun: 'bedrooms', stated: beds, said: /\b(\d)[ -]?(?:bed(?:room)?s?|br|bd)\b/i.exec(remarks)?.[1] },
-    {
-      noun: 'baths',
-      stated: bathsTotal,
-      said: /(?<![\d./])(\d(?:\.\d+)?)[ -]?(?:bath(?:room)?s?|ba)\b/i.exec(remarks)?.[1],
-    },
-  ];
-  // Many count a half bath as a whole room.
-  return claims.flatMap(({ noun, stated, said }) =>
-    stated !== null && said && Math.abs(Number(said) - stated) >= 1
-      ? [
-          {
-            effect: 58,
-            text: `**Check the ${noun}.** The remarks say ${said}, and the listing's field says ${formatNumber(stated)}.`,
-          },
-        ]
-      : [],
-  );
+const COUNTS = [
+  { noun: 'bedrooms', field: 'beds', mention: /\b(\d)[ -]?(?:bed(?:room)?s?|br|bd)\b/gi },
+  { noun: 'baths', field: 'bathsTotal', mention: /(?<![\d./])(\d(?:\.\d+)?)[ -]?(?:bath(?:room)?s?|ba)\b/gi },
+] as const;
+
+/** Remarks may count floor by floor ("2 bedrooms upstairs"), and may count a half bath as a whole room. */
+function contradictionActions(listing: Listing, remarks: string): Action[] {
+  return COUNTS.flatMap(({ noun, field, mention }) => {
+    const stated = listing[field];
+    const said = [...remarks.matchAll(mention)].map(([, count]) => Number(count));
+    if (stated === null || said.length === 0) return [];
+    if ([...said, sum(said)].some((count) => Math.abs(count - stated) < 1)) return [];
+    const text = `**Check the ${noun}.** The remarks say ${Math.max(...said)}, and the listing's field says ${formatNumber(stated)}.`;
+    return [{ effect: 58, text }];
+  });
 }
 
 export function wordActions({ listing, lacking }: Evidence): Action[] {

@@ -92,6 +92,26 @@ test('no new price rests on thin evidence, and no field that the whole MLS lacks
   ).toEqual([]);
 });
 
+test.each([
+  [{ listPrice: 1_499_000 }, { compSet: null }],
+  [{ beds: 4, remarks: '2 bedrooms up and 2 bedrooms down. '.padEnd(200) }, {}],
+])('%j %j needs no action', (changes, rest) => {
+  expect(actionsFor(changes, rest)).toEqual([]);
+});
+
+test('nothing is claimed from one comp, or from dates that the MLS lacks', () => {
+  const { compSet } = evidence();
+  const text = writeReview(
+    evidence(
+      {},
+      { compSet: { ...compSet, comps: comps.slice(2) }, lacking: ['contractDate', 'offMarketDate'] },
+    ),
+    'pricing',
+  );
+  expect(text).toMatch(/^\*\*I cannot judge the price with confidence.*thin evidence/);
+  expect(text).not.toContain('Since it was listed');
+});
+
 test('any review has at most five actions and none once off the market, and its copy passes the fair-housing guard', () => {
   const orUnknown = (value) => fc.option(value);
   const anyListing = fc.record({

@@ -3,6 +3,7 @@ import { escapeMarkdown } from '@mls/core/format';
 import { writeMarketing, writeReview } from '@mls/core/reviews';
 import type { Answerer } from '../assistant/answer';
 import { cardOfListing } from '../assistant/answers/listings-card';
+import { Mls } from '../listings/mls';
 import { pullComps } from '../pricing';
 import { gatherEvidence, type ListingForSale } from './evidence';
 import { findOwnHome } from './own-listing';
@@ -14,13 +15,20 @@ const isListedBy =
     listing.propertyType !== 'lease' &&
     [listing.listAgentId, listing.coListAgentId].includes(memberId);
 
-export const answerReview: Answerer<ReviewQuery> = async (query, turn) => {
-  const { agent } = turn;
+/** A look back judges a listing by the market of its own time, not by today's. */
+function marketWhenOffered(mls: Mls, { status, contractDate, offMarketDate, closeDate }: Listing) {
+  const ended = status === 'active' ? null : (contractDate ?? offMarketDate ?? closeDate);
+  return ended && ended < mls.today ? new Mls(mls.db, mls.row, ended) : mls;
+}
+
+export const answerReview: Answerer<ReviewQuery> = async (query, asked) => {
+  const { agent } = asked;
   const finding = await findOwnHome(agent, query.home);
   if (finding.kind === 'unclear') return finding.answer;
-  const { home } = finding;
-  const listing = home.record;
-  if (!isListedBy(agent.memberId)(listing)) {
+  // Another agent may have listed the home since.
+  const listing = [finding.home.record, ...finding.home.history].find(isListedBy(agent.memberId));
+  const home = { ...finding.home, record: listing ?? null };
+  if (!listing) {
     const text = `${escapeMarkdown(home.label)} is not one of your listings, and I review only your own. I can pull comps for it.`;
     return {
       outcome: 'unsupported',
@@ -29,6 +37,7 @@ export const answerReview: Answerer<ReviewQuery> = async (query, turn) => {
     };
   }
 
+  const turn = { ...asked, agent: { ...agent, mls: marketWhenOffered(agent.mls, listing) } };
   const comps = (await pullComps(turn, home)).cards?.find((card) => card.type === 'comps');
   const evidence = await gatherEvidence(turn, home, listing, comps?.data.compSet ?? null);
   const isMarketing = query.focus === 'marketing';

@@ -18,26 +18,20 @@ const SIZE_SPREAD = 0.2;
 
 export type ListingForSale = Listing & { propertyType: PropertyType };
 
-/** The same type and about the same size, within a mile, or in the same ZIP or city where the listing has no point. */
-function similarTo(listing: ListingForSale) {
-  const { propertyType, livingSqft, zip, city, mlsNumber } = listing;
+/** The same type and about the same size, in the same ZIP or else the same city. */
+function similarTo({ propertyType, livingSqft, zip, city }: ListingForSale) {
   const size = livingSqft
     ? { sqft: { gte: livingSqft * (1 - SIZE_SPREAD), lte: livingSqft * (1 + SIZE_SPREAD) } }
     : {};
-  const area = zip ? { zip: [zip] } : city ? { city: [city] } : {};
-  const center = pointOf(listing);
-  const home = { type: [propertyType], ...size };
-  return {
-    scope: { ...home, ...(center ? { near: { address: mlsNumber, miles: NEARBY_MILES } } : area) },
-    placed: {
-      ...home,
-      ...(center ? { near: { center, miles: NEARBY_MILES } } : area),
-    } satisfies PlacedCriteria,
-  };
+  return { type: [propertyType], ...size, ...(zip ? { zip: [zip] } : city ? { city: [city] } : {}) };
 }
 
 async function surveyRivals(mls: Mls, listing: ListingForSale): Promise<Rivals> {
-  const { scope, placed } = similarTo(listing);
+  const scope = similarTo(listing);
+  const center = pointOf(listing);
+  const placed: PlacedCriteria = center
+    ? { type: scope.type, sqft: scope.sqft, near: { center, miles: NEARBY_MILES } }
+    : scope;
   const since = listing.listDate ?? mls.today;
   const isActive = eq(listings.status, 'active');
   const countWhere = (condition: SQL | undefined) => sql<number>`count(*) filter (where ${condition})`;

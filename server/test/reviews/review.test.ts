@@ -52,7 +52,7 @@ test('a review leads with its verdict and gives a new price, from the comps on i
   );
   expect(text).toContain('150 days, counting earlier listings, against a median of 26 for 3 similar sales');
   expect(text).toContain(
-    'Of 1 similar home for sale nearby, 1 asks less. Since it was listed, 1 went under contract.',
+    'Of 1 similar home for sale nearby, 1 asks less. Since it was listed, 1 went under contract and none expired.',
   );
   expect(text).toMatch(/1\. \*\*Reprice to \$490,000\.\*\*.*\n2\. \*\*Take “Perfect for families” out/);
 });
@@ -66,6 +66,23 @@ test('a listing is found by its street alone, or chosen from a list', async () =
   const { text } = await agent.ask('the second one', asked.conversationId);
   expect(text).toMatch(/^\*\*Looking back:\*\* 9 Aspen Way/);
   expect(text).not.toContain('Reprice');
+});
+
+test('an old sale is judged by the comps of its time, even after another agent has relisted the home', async () => {
+  const then = { listDate: '2023-01-05', contractDate: '2023-02-01', closeDate: '2023-03-01' };
+  const seller = await server.agentWith({
+    listings: [
+      aSale({ ...then, address: '3 Old Mill Rd', listAgentId: 'A1', closePrice: 300_000 }),
+      aListing({ address: '3 Old Mill Rd', listAgentId: 'A2' }),
+      ...[1, 2, 3].flatMap(() => [
+        aSale({ closeDate: '2022-12-01', listPrice: 300_000, closePrice: 300_000 }),
+        aSale(),
+      ]),
+    ],
+  });
+  expect((await seller.ask('review my listing at 3 Old Mill Rd')).text).toContain(
+    'sold for $300,000, within the comp range of $291,000 to $309,000 from 3 sales of that time',
+  );
 });
 
 test("another agent's listing is looked up, but not reviewed", async () => {
