@@ -3,6 +3,7 @@ import { open, rename, writeFile } from 'node:fs/promises';
 import type { Command } from 'commander';
 import type pg from 'pg';
 import { openDatabase } from '../platform/database';
+import { databaseFolder } from '../platform/database/embedded';
 import { AppError } from '../platform/errors';
 import { createLog } from '../platform/log';
 import { readSettings } from '../platform/settings';
@@ -22,6 +23,12 @@ async function* ended(lines: AsyncIterable<string>) {
 async function backUpTo(file: string) {
   if (existsSync(file)) throw new AppError('conflict', `${file} already exists. Choose a new name.`);
   const settings = readSettings();
+  if (!settings.DATABASE_URL && !existsSync(databaseFolder(settings.DATA_DIR))) {
+    throw new AppError(
+      'notFound',
+      `There is no database in ${settings.DATA_DIR}. Set DATA_DIR or DATABASE_URL.`,
+    );
+  }
   const draft = `${file}.partial`;
   const { pool, close } = await openDatabase(settings, 'command', createLog(settings));
   await withClient(pool, (client) =>

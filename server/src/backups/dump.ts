@@ -63,19 +63,22 @@ function parentsFirst(tables: Table[]) {
   return ordered;
 }
 
+/** A string literal without any character that a line reader splits on. */
+function literalOnOneLine(text: string) {
+  const escape = (character: string) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
+  return `E'${text.replaceAll(/['\\]/g, '$&$&').replaceAll(/[\n\r\u2028\u2029]/g, escape)}'`;
+}
+
 async function* contents(client: pg.ClientBase, { name, columns, identities, holdsFiles }: Table) {
   const list = columns.join(', ');
-  await client.query(
-    `declare dumped no scroll cursor for select row_to_json(t)::text as json from (select ${list} from ${name}) t`,
-  );
+  await client.query(`declare dumped no scroll cursor for select t::text as record from ${name} t`);
   for (;;) {
-    const { rows } = await client.query<{ json: string }>(
+    const { rows } = await client.query<{ record: string }>(
       `fetch ${holdsFiles ? FILES_PER_STATEMENT : ROWS_PER_STATEMENT} from dumped`,
     );
     if (rows.length === 0) break;
-    // In JSON, a raw line break can only be white space between values.
-    const json = `[${rows.map((row) => row.json).join(',')}]`.replaceAll(/[\r\n]/g, ' ');
-    yield `insert into ${name} (${list}) overriding system value select ${list} from json_populate_recordset(null::${name}, ${pg.escapeLiteral(json)});`;
+    const records = rows.map(({ record }) => literalOnOneLine(record)).join(', ');
+    yield `insert into ${name} (${list}) overriding system value select ${list} from unnest(array[${records}]::${name}[]);`;
   }
   await client.query('close dumped');
   for (const column of identities ?? []) {

@@ -7,7 +7,9 @@ type Sale = PriceModel['sales'][number];
 
 /** Gzipped JSON lines: the model, then each of its sales. */
 export function packModel({ sales, ...fitted }: PriceModel) {
-  return gzipSync([fitted, ...sales].map((line) => JSON.stringify(line)).join('\n'));
+  const text = [fitted, ...sales].map((line) => JSON.stringify(line)).join('\n');
+  // Newer versions of Node also end a line at these two.
+  return gzipSync(text.replaceAll('\u2028', '\\u2028').replaceAll('\u2029', '\\u2029'));
 }
 
 /** Reads a piece at a time, so that requests are served meanwhile. */

@@ -14,6 +14,9 @@ let agent, belongings, file;
 beforeAll(async () => {
   agent = await server.agentWith(smallMarket());
   belongings = await giveBelongings(agent);
+  const note = 'half an emoji \ud83c, a NUL \0';
+  await agent.patch(`/comp-sets/${belongings.compSet.id}`, { addAdjustment: { amount: 1000, note } });
+  await agent.patch('/me', { displayName: 'Line\u2028and\r\nbreaks' });
   file = join(await scratchFolder(), 'backup.sql');
   expect(await runCli(server.env, 'backup', file)).toMatchObject({ code: 0 });
 });
@@ -59,7 +62,10 @@ test.runIf(POSTGRES_URL)('psql loads it into PostgreSQL', async () => {
   await expectEverythingIn(env);
 });
 
-test('neither command overwrites anything', async () => {
+test('neither command overwrites anything, and a wrong DATA_DIR is not backed up as empty', async () => {
+  expect((await runCli({ DATA_DIR: await scratchFolder() }, 'backup', `${file}.2`)).stderr).toContain(
+    'no database',
+  );
   expect((await runCli(server.env, 'backup', file)).stderr).toContain('already exists');
   expect((await runCli(server.env, 'restore', file)).stderr).toContain('already in use');
   expect((await agent.get('/me')).status).toBe(200);

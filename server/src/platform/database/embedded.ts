@@ -33,6 +33,8 @@ const poolConfigFor = (socketFolder: string): PoolConfig => ({
   idleTimeoutMillis: 0,
 });
 
+export const databaseFolder = (dataDir: string) => join(dataDir, 'database');
+
 const addressFile = (dataDir: string) => join(dataDir, 'database.address');
 
 /**
@@ -82,7 +84,7 @@ async function host(
   // Not in the data folder, whose path may be longer than a socket's can be.
   const socketFolder = await mkdtemp(join(tmpdir(), 'mls-assistant-'));
   const workerData: EmbeddedOptions = {
-    folder: join(dataDir, 'database'),
+    folder: databaseFolder(dataDir),
     socketPath: join(socketFolder, SOCKET_NAME),
     waitForGuests: role === 'command',
   };
