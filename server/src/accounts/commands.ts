@@ -9,7 +9,7 @@ import { findAccount } from './accounts';
 import { setStatus } from './membership';
 import { users, verifications } from './schema';
 import { startSession } from './sessions';
-import { vouchFor } from './verification';
+import { approve, vouchFor } from './verification';
 
 async function latestRequest(services: Services, email: string) {
   const account = await findAccount(services, eq(users.email, email));
@@ -42,11 +42,7 @@ export function addUserCommands(program: Command) {
     .argument('<email>', "the user's sign-in email", parsedBy(Email))
     .action((email: string) =>
       withServices(async (services) => {
-        const { memberId, mlsId } = await setStatus(
-          services.db,
-          (await latestRequest(services, email)).id,
-          'verified',
-        );
+        const { memberId, mlsId } = await approve(services.db, await latestRequest(services, email));
         console.log(`${email} is verified as member ${JSON.stringify(memberId)} of ${mlsId}.`);
       }),
     );

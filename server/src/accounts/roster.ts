@@ -29,11 +29,12 @@ const wordsOf = (name: string) =>
     .filter((word) => word && !GENERATIONS.has(word));
 
 /**
- * Rosters hold nicknames and drop middle names, so the surname must agree and the rest may differ.
- * The name only catches a mistyped id; the roster's email is the proof.
+ * Rosters hold nicknames, drop middle names and add titles ("Jane Doe GRI"), so one word past the given
+ * name must agree. The name only catches a mistyped id; the roster's email is the proof.
  */
 export function namesAgree(legalName: string, rosterName: string) {
   const [beforeComma = ''] = rosterName.split(',');
-  const surname = wordsOf(beforeComma).at(-1);
-  return surname !== undefined && wordsOf(legalName).includes(surname);
+  const words = wordsOf(beforeComma);
+  const surnames = rosterName.includes(',') && words.length === 1 ? words : words.slice(1);
+  return surnames.some((word) => word.length > 1 && wordsOf(legalName).includes(word));
 }

@@ -9,7 +9,7 @@ import { type Account, findOrCreateUser, updateUser } from './accounts';
 import { redeemCode, sendCode } from './email-codes';
 import { hasCurrentRoster, setStatus, withStatus } from './membership';
 import { findMember, isPlaceholder, type Member, namesAgree } from './roster';
-import { verifications } from './schema';
+import { type VerificationRow, verifications } from './schema';
 
 const REQUESTS_PER_USER = { name: 'verifications', most: 10, seconds: 3600 };
 
@@ -37,11 +37,11 @@ export async function requestVerification(
   async function decide() {
     if (isPlaceholder(mls, input.memberId)) return withStatus('rejected', NO_SUCH_MEMBER);
     if (!hasCurrentRoster(mls)) return withStatus('pending');
-    if (!member?.active || !namesAgree(input.legalName, member.fullName))
-      return withStatus('rejected', NO_SUCH_MEMBER);
+    if (!member?.active) return withStatus('rejected', NO_SUCH_MEMBER);
     const rosterEmail = member.email?.trim().toLowerCase();
-    if (!rosterEmail) return withStatus('pending');
     if (rosterEmail === user.email) return withStatus('verified');
+    if (!namesAgree(input.legalName, member.fullName)) return withStatus('rejected', NO_SUCH_MEMBER);
+    if (!rosterEmail) return withStatus('pending');
     await sendCode(services, {
       subject: id,
       to: rosterEmail,
@@ -81,22 +81,30 @@ export async function confirmVerification(db: Database, { verification }: Accoun
     : setStatus(db, verification.id, 'rejected', NO_SUCH_MEMBER);
 }
 
-/** The operator's word that `email` is this member. Returns the user. */
-export async function vouchFor(mls: Mls, email: string, memberId: string) {
+function refusePlaceholder(mls: Mls, memberId: string) {
   if (isPlaceholder(mls, memberId))
     throw new AppError('invalid', `${memberId} stands for non-members in this MLS.`);
+}
+
+/** The operator's approval of a request, whatever its state. */
+export async function approve(db: Database, { id, mlsId, memberId }: VerificationRow) {
+  refusePlaceholder(await Mls.open(db, mlsId), memberId);
+  return setStatus(db, id, 'verified');
+}
+
+/** The operator's word that `email` is this member. Returns the user. */
+export async function vouchFor(mls: Mls, email: string, memberId: string) {
+  refusePlaceholder(mls, memberId);
   const member: Partial<Member> = (await findMember(mls, memberId)) ?? {};
   const user = await findOrCreateUser(mls.db, email);
   const legalName = member.fullName ?? user.displayName;
-  await mls.db
-    .insert(verifications)
-    .values({
-      userId: user.id,
-      mlsId: mls.id,
-      memberId: member.memberId ?? memberId,
-      legalName,
-      ...withStatus('verified'),
-    });
+  await mls.db.insert(verifications).values({
+    userId: user.id,
+    mlsId: mls.id,
+    memberId: member.memberId ?? memberId,
+    legalName,
+    ...withStatus('verified'),
+  });
   await updateUser(mls.db, user.id, { displayName: user.displayName || legalName });
   return user;
 }

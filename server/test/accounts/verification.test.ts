@@ -82,6 +82,8 @@ describe('with a roster', () => {
 
 test('with no roster, the operator approves or rejects by a command while the server runs', async () => {
   const [mls, user] = [await server.addMls(), await newUser('pat@example.com')];
+  await ask(user, mls, '99999', 'Pat Lee');
+  expect((await runCli(server.env, 'user', 'approve', 'pat@example.com')).stderr).toContain('non-members');
   expect((await ask(user, mls, 'B7', 'Pat Lee')).status).toBe('pending');
   expect((await runCli(server.env, 'user', 'list')).stdout).toContain(
     '{"email":"pat@example.com","status":"pending"',
@@ -139,6 +141,8 @@ describe('the 30-day check', () => {
 test.each([
   ['Robert J. O’Neil Jr.', "Bob O'Neil", true],
   ['Mei Chen-Alvarez', 'Alvarez, Mei', true],
+  ['Jane Doe', 'Jane Doe GRI', true],
+  ['Jane Doe', 'Jane Doe, PA', true],
   ['Bob Neil', "Bob O'Neil", false],
   ['Inés', 'Inés Muñoz', false],
 ])('the legal name %s against the roster name %s: %s', (legalName, rosterName, agrees) => {
