@@ -36,8 +36,9 @@ export const assistant: Responder = async (turn, write) => {
 
   const { text, cards = [], candidates = [], outcome, query, readAs } = await answerReading(reading, turn);
   const [lead = '', ...rest] = text.split('\n\n');
-  // A model that has just failed is not waited for a second time.
-  const worded = modelReading && cards.length > 0 ? await model?.reword(lead) : undefined;
+  // A model that has just failed is not waited for a second time, and a review's verdict stays ours.
+  const worded =
+    modelReading && cards.length > 0 && query.kind !== 'review' ? await model?.reword(lead) : undefined;
   write.text(worded ?? lead);
   for (const paragraph of rest) write.text(`\n\n${paragraph}`);
   for (const card of cards) write.card(card);

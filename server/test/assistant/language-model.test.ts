@@ -128,6 +128,8 @@ test('stop cancels the call', async () => {
 test.each([
   ['Lakeport has 12 sales at a median of $410,000.', true],
   ['It has 12 sales.', false],
+  ['It has 12 sales, at over $410,000.', false],
+  ['The median was $410,000, for 12 sales.', false],
   ['It has 12 sales at $410,000, and twenty more are coming.', false],
   ['It has 12 sales at $410,000. See [this](x).', false],
   ['It has 12 sales at $410,000, perfect for families.', false],

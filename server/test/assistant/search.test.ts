@@ -62,5 +62,6 @@ test('a criterion that is not understood, or that the data lacks, is named and n
     outcome: 'partial',
     text: expect.stringContaining('has nothing on “waterfront”'),
   });
+  expect((await agent.ask('homes without solar panels')).outcome).toBe('partial');
   expect(waterfront.readAs).not.toContain('waterfront');
 });

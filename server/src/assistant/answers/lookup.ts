@@ -33,8 +33,8 @@ export const answerLookup: Answerer<LookupQuery> = async (query, { agent: { mls 
   const finding = await findHome(mls, query.home);
   if (finding.kind === 'unclear') return finding.answer;
   const { home, alternatives } = finding;
-  const listing = home.record;
-  if (!listing || listing.propertyType === 'lease') {
+  const listing = [home.record, ...home.history].find((record) => record && record.propertyType !== 'lease');
+  if (!listing) {
     const others =
       alternatives.length > 0 ? `\n\nDid you mean one of these?\n\n${listCandidates(alternatives)}` : '';
     const text = `This MLS has never listed ${escapeMarkdown(home.label)} for sale. I can still pull comps for it.${others}`;

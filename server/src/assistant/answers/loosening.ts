@@ -1,5 +1,5 @@
 import { type Criteria, ListingStatus } from '@mls/core/contracts';
-import { countOf, escapeMarkdown, joinWords } from '@mls/core/format';
+import { countOf, joinWords, quoteAll } from '@mls/core/format';
 import { describeCriteria, type NameOf } from '@mls/core/wording';
 import type { PlacedCriteria } from '../../listings/criteria-sql';
 import type { Mls } from '../../listings/mls';
@@ -24,10 +24,8 @@ export async function adviseLoosening(mls: Mls, asked: Criteria, placed: PlacedC
     .sort((a, b) => b.found - a.found)
     .slice(0, MOST_SUGGESTIONS)
     .map(({ field, found }) => {
-      const phrases = wordings
-        .filter((wording) => wording.field === field)
-        .map(({ text }) => `“${escapeMarkdown(text)}”`);
-      return `Dropping ${joinWords(phrases)} would find ${countOf(found, 'home')}.`;
+      const phrases = wordings.filter((wording) => wording.field === field).map(({ text }) => text);
+      return `Dropping ${quoteAll(phrases)} would find ${countOf(found, 'home')}.`;
     });
   return suggestions.length > 0 ? suggestions.join(' ') : adviseOtherStatuses(mls, placed);
 }

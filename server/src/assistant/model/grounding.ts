@@ -1,6 +1,7 @@
 import type { Query } from '@mls/core/contracts';
 import { SQFT_PER_ACRE } from '@mls/core/format';
 import { type Reading, type ReadingContext, screenCopy } from '@mls/core/questions';
+import { isEqual } from 'es-toolkit';
 
 /** What a bare number may stand for: "500k", "1.2 mil", "2 acres". */
 const SCALES = [1, 1000, 1_000_000, SQFT_PER_ACRE];
@@ -43,31 +44,33 @@ export function isGrounded(
   });
 }
 
-/** Whether a model's Query leaves out a criterion that the built-in reader found in the same question. */
-export function dropsCriteria(query: Query, builtIn: Reading) {
+/** Whether a model's Query leaves out or changes a criterion that the built-in reader found in the same question. */
+export function altersCriteria(query: Query, builtIn: Reading) {
   if (builtIn.kind !== 'query' || !('criteria' in builtIn.query)) return false;
-  const kept = 'criteria' in query ? query.criteria : {};
-  return Object.keys(builtIn.query.criteria).some((field) => !(field in kept));
+  const kept = new Map(Object.entries('criteria' in query ? query.criteria : {}));
+  return Object.entries(builtIn.query.criteria).some(([field, value]) => !isEqual(kept.get(field), value));
 }
 
 const MOST_PROSE_LENGTH = 600;
 const SPELLED_FIGURE =
   /\b(two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|\w+teen|\w+ty|hundred|thousand|million|half|dozen)\b/gi;
-const FIGURE = /\$?\d+(?:,\d{3})*(?:\.\d+)?(?:%|[KMB]\b)?/gi;
+/** Figures, and the words that give them a direction. */
+const CLAIM =
+  /\$?\d+(?:,\d{3})*(?:\.\d+)?(?:%|[KMB]\b)?|\b(above|below|under|over|up|down|higher|lower|more|less|no|not)\b/gi;
 /** A capitalized word inside a sentence, with the number before it: a street, a place or a person. */
 const NAME = /(?<![.!?]\s|^)(?:\d+ )?\b\p{Lu}[\p{L}'’]+/gu;
 const MARKUP = /[[\]<>`#|\\@]|\/\/|www\./;
 
-/** Whether a model's prose states exactly the figures of our own wording, and no name, address or link beyond it. */
+/** Whether a model's prose states the figures of our own wording in their order, and no name, address or link beyond it. */
 export function isFaithful(prose: string, ours: string) {
   const [said, source] = [prose.replaceAll('*', ''), ours.replaceAll(/[*\\]/g, '')];
-  const figures = (text: string) => [...new Set(text.match(FIGURE))].sort().join(' ');
+  const claims = (text: string) => text.toLowerCase().match(CLAIM)?.join(' ');
   const additions = [...(said.match(NAME) ?? []), ...(said.match(SPELLED_FIGURE) ?? [])];
   return (
     said.length > 0 &&
     said.length <= MOST_PROSE_LENGTH &&
     !MARKUP.test(said) &&
-    figures(said) === figures(source) &&
+    claims(said) === claims(source) &&
     additions.every((phrase) => source.toLowerCase().includes(phrase.toLowerCase())) &&
     screenCopy(said).length === 0
   );

@@ -2,7 +2,7 @@ import { createOpenAICompatible } from '@ai-sdk/openai-compatible';
 import type { QueryReading, Reading, ReadingContext } from '@mls/core/questions';
 import { generateText, type LanguageModel as Model } from 'ai';
 import type { Turn } from '../../conversations/responder';
-import { dropsCriteria, isFaithful, isGrounded } from './grounding';
+import { altersCriteria, isFaithful, isGrounded } from './grounding';
 import { resolveNames } from './names';
 import { readingInstructions, transcriptOf, WORDING_INSTRUCTIONS } from './prompts';
 import { parseCall, TOOLS } from './tools';
@@ -34,8 +34,11 @@ export class LanguageModel {
       });
       if (!toolCalls[0]) return undefined;
       const call = parseCall(toolCalls[0]);
-      if (!isGrounded(call, text, context, builtIn) || dropsCriteria(call.query, builtIn)) return undefined;
-      return { kind: 'query', query: resolveNames(call.query, context), unread: call.unapplied, notes: [] };
+      if (!isGrounded(call, text, context, builtIn)) return undefined;
+      const query = resolveNames(call.query, context);
+      return altersCriteria(query, builtIn)
+        ? undefined
+        : { kind: 'query', query, unread: call.unapplied, notes: [] };
     });
   }
 
