@@ -90,6 +90,7 @@ test.each([
   ['prose instead of a call', { say: 'There are 40 homes.' }],
   ['an unknown tool', { call: 'sql', with: {} }],
   ['bad arguments', { call: 'search', with: { criteria: { price: 'cheap' } } }],
+  ['a reversed criterion', { call: 'search', with: { criteria: { price: { gt: 450_000 } } } }],
   ['a dropped criterion', { call: 'search', with: { criteria: {} } }],
   [
     'an unknown place',

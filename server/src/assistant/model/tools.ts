@@ -1,24 +1,48 @@
 import {
   CompsEditQuery,
   CompsQuery,
+  DayRange,
   LookupQuery,
+  NumberRange,
   ProductionQuery,
   Query,
   ReviewQuery,
   SearchQuery,
   StatsQuery,
 } from '@mls/core/contracts';
-import { tool, type ToolSet } from 'ai';
+import { type JSONSchema7, jsonSchema, tool, type ToolSet } from 'ai';
 import { z } from 'zod';
 
-const Unapplied = z
-  .array(z.string().max(100))
-  .max(10)
-  .default([])
-  .describe("The agent's words for any criterion that no field can express");
+const Unapplied = z.array(z.string().max(100)).max(10).optional();
 
-const toolFor = (query: z.ZodObject, description: string) =>
-  tool({ description, inputSchema: query.omit({ kind: true }).extend({ unapplied: Unapplied }) });
+/** A schema with an id is written once in each tool, and referred to. */
+const NOTES = z
+  .registry<{ id?: string; description?: string }>()
+  .add(NumberRange, { id: 'numberRange' })
+  .add(DayRange, { id: 'dayRange' })
+  .add(Unapplied, { description: "The agent's words for any criterion that no field can express" });
+
+/** Bounds and patterns would fill a small model's context several times over. `parseCall` still enforces them. */
+const UNSENT = [
+  'pattern',
+  'minItems',
+  'maxItems',
+  'minLength',
+  'maxLength',
+  'minimum',
+  'maximum',
+  'exclusiveMinimum',
+  'additionalProperties',
+];
+
+function toolFor(query: z.ZodObject, description: string) {
+  const schema = z.toJSONSchema(query.omit({ kind: true }).extend({ unapplied: Unapplied }), {
+    io: 'input',
+    metadata: NOTES,
+    override: ({ jsonSchema: part }) => UNSENT.forEach((keyword) => Reflect.deleteProperty(part, keyword)),
+  });
+  return tool({ description, inputSchema: jsonSchema(schema as JSONSchema7) });
+}
 
 /** One tool for each kind of Query. None has an `execute`: a call is only a proposal, which code checks and runs. */
 export const TOOLS: ToolSet = {
@@ -43,6 +67,6 @@ export const TOOLS: ToolSet = {
 
 /** Throws unless the call is a whole, valid Query. */
 export function parseCall({ toolName, input }: { toolName: string; input: unknown }) {
-  const { unapplied, ...fields } = z.looseObject({ unapplied: Unapplied }).parse(input);
+  const { unapplied = [], ...fields } = z.looseObject({ unapplied: Unapplied }).parse(input);
   return { query: Query.parse({ ...fields, kind: toolName }), unapplied };
 }
