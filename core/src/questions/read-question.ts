@@ -4,12 +4,13 @@ import { screenMessage } from './fair-housing/screen-question';
 import { account } from './queries/account';
 import { completeWith, pickCandidate } from './queries/choices';
 import { buildCompsEdit } from './queries/comp-edits';
-import { criteriaOf } from './queries/draft';
-import { hasPlace, says } from './queries/evidence';
-import { homeOf, readHomeQuestion } from './queries/home-question';
+import { criteriaOf, periodOf } from './queries/draft';
+import { readHomeQuestion } from './queries/home-question';
 import { readMarketQuestion } from './queries/market-question';
 import { supplyFacts } from './queries/missing-facts';
+import { recall } from './queries/recall';
 import { declineOffTopic, reply, smallTalk } from './queries/replies';
+import { aroundHome } from './queries/surroundings';
 import { type Clues, readClues, type Setting } from './readers/clues';
 import { readEdits } from './readers/edits';
 import { Message } from './text/message';
@@ -38,6 +39,7 @@ function settingOf({ today, vocabulary, previous }: ReadingContext): Setting {
     vocabulary,
     earlier: criteriaOf(query),
     earlierSort: query?.kind === 'search' ? query.sort : undefined,
+    earlierPeriod: periodOf(query ?? undefined, today),
     isAboutHome: query ? !('criteria' in query) : previous?.outcome === 'clarify',
     isAboutPeriod: coversPeriod(query),
     hasResults: Boolean(previous?.resultIds.length),
@@ -47,12 +49,12 @@ function settingOf({ today, vocabulary, previous }: ReadingContext): Setting {
 const isWaitingForFacts = ({ previous }: ReadingContext) =>
   previous?.query?.kind === 'comps' && previous.outcome === 'clarify';
 
-function readChoice(message: Message, context: ReadingContext): Reading | undefined {
-  const { query, candidates = [] } = context.previous ?? {};
-  const chosen = query && pickCandidate(message, candidates);
-  return chosen
-    ? { kind: 'query', query: completeWith(query, chosen, candidates), unread: [], notes: [] }
-    : undefined;
+/** A message that only points at something said before: a choice offered, or the last change. */
+function readPointer(message: Message, { previous }: ReadingContext): Reading | undefined {
+  if (!previous?.query) return undefined;
+  const chosen = pickCandidate(message, previous.candidates);
+  const query = chosen ? completeWith(previous.query, chosen, previous.candidates) : recall(message, previous);
+  return query && { kind: 'query', query, unread: [], notes: [] };
 }
 
 function readCompsEdit(message: Message, context: ReadingContext): Reading | undefined {
@@ -65,15 +67,8 @@ function readCompsEdit(message: Message, context: ReadingContext): Reading | und
   return draft && account(clues, draft);
 }
 
-/** "What's for sale nearby?" centers on the home in hand. */
-function aroundHome(clues: Clues, { previous }: ReadingContext): Clues {
-  const home = homeOf(previous?.query);
-  const isAround = !hasPlace(clues) && (clues.radius !== undefined || says(clues, 'nearby', 'there'));
-  return isAround && home && 'address' in home ? { ...clues, center: { address: home.address } } : clues;
-}
-
 function readRequest(message: Message, context: ReadingContext): Reading {
-  const clues = aroundHome(readClues(message, settingOf(context)), context);
+  const clues = aroundHome(readClues(message, settingOf(context)), context.previous);
   const latest = context.previous?.query;
   const found =
     (latest?.kind === 'comps' && isWaitingForFacts(context) ? supplyFacts(latest, clues) : undefined) ??
@@ -94,6 +89,6 @@ export function readQuestion(text: string, context: ReadingContext): Reading {
   const blank = BLANK.exec(text)?.[1];
   if (blank) return reply('clarify', `Type the ${blank} in place of the brackets.`);
   return (
-    readChoice(message, context) ?? readCompsEdit(message.afresh(), context) ?? readRequest(message, context)
+    readPointer(message.afresh(), context) ?? readCompsEdit(message.afresh(), context) ?? readRequest(message, context)
   );
 }

@@ -26,6 +26,12 @@ export interface Previous {
   resultIds: string[];
   /** What the latest reply offered to choose from. */
   candidates: AddressCandidate[];
+  /** The Query before the latest, for "undo that". */
+  before?: Query | null;
+  /** What any reply last offered to choose from, for "now the other one". */
+  offered?: AddressCandidate[];
+  /** Where the home is that the latest Query is about. */
+  home?: { address: string; city: string | null; zip: string | null; subdivision: string | null };
 }
 
 export interface Asker {

@@ -131,7 +131,7 @@ class Sighting {
   }
 
   steers() {
-    if (this.follows(signs.DEALING)) return true;
+    if (this.follows(signs.DEALING) || this.precedes(signs.ACCESS)) return true;
     if (this.mention.value === 'household') return this.sortsHouseholds();
     return (
       this.labelsPlace() ||

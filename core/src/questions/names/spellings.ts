@@ -1,4 +1,4 @@
-import { foldNumbers } from '../text/numbers';
+import { foldNumbers, mayStartNumber } from '../text/numbers';
 import { splitTokens } from '../text/tokens';
 
 export type NameKind = 'city' | 'zip' | 'subdivision' | 'county' | 'agent' | 'office';
@@ -26,10 +26,19 @@ const SHORT_FORMS = new Map(
 /** One form for each word that names write in several. */
 export const standardWord = (word: string) => SHORT_FORMS.get(word) ?? word;
 
-export const wordsOfName = (name: string) =>
-  foldNumbers(splitTokens(name), name)
-    .map(({ typed }) => standardWord(typed))
+/** Most names are plain words, which need no tokens. */
+const PLAIN_NAME = /^[a-z]+( [a-z]+)*$/;
+
+function wordsIn(name: string) {
+  const lower = name.toLowerCase();
+  const words = lower.split(' ');
+  if (PLAIN_NAME.test(lower) && !words.some(mayStartNumber)) return words;
+  return foldNumbers(splitTokens(name), name)
+    .map(({ typed }) => typed)
     .filter((word) => /[\p{L}\d]/u.test(word));
+}
+
+export const wordsOfName = (name: string) => wordsIn(name).map(standardWord);
 
 /** Last words that people leave off. */
 const TAILS: Partial<Record<NameKind, RegExp>> = {

@@ -1,4 +1,4 @@
-import { NearMisses } from '../text/spelling';
+import { NearMisses } from '../text/near-misses';
 import type { Member, MlsNames } from '../types';
 import { type NameKind, shortFormsOf, wordsOfName } from './spellings';
 
@@ -31,12 +31,12 @@ const MEMBER_ID = /^[a-z]+\d{2,}$/;
 const SHORTEST_FUZZY_KEY = 6;
 
 function labelled(kind: NameKind, { id, name, detail }: Member) {
-  return { kind, value: id, label: `${name} (${[detail, id].filter(Boolean).join(', ')})`, text: name };
+  return { text: name, name: { kind, value: id, label: `${name} (${detail ? `${detail}, ${id}` : id})` } };
 }
 
 function listNames({ cities, zips, subdivisions, counties, agents, offices }: MlsNames) {
   const places = (kind: NameKind, names: string[]) =>
-    names.map((text) => ({ kind, value: text, label: text, text }));
+    names.map((text) => ({ text, name: { kind, value: text, label: text } }));
   return [
     ...places('city', cities),
     ...places('zip', zips),
@@ -52,29 +52,30 @@ export function createVocabulary(names: MlsNames): Vocabulary {
   const allWords = new Set<string>();
   const fuzzyKeys = new Set<string>();
   const meaningsOf = (key: string) => {
-    const found = meanings.get(key) ?? { full: [], short: [] };
-    meanings.set(key, found);
+    let found = meanings.get(key);
+    if (!found) meanings.set(key, (found = { full: [], short: [] }));
     return found;
   };
 
-  for (const { text, ...name } of listNames(names)) {
+  for (const { text, name } of listNames(names)) {
     const words = wordsOfName(text);
     const key = words.join('');
     if (key === '' || PLACEHOLDER.test(key)) continue;
     meaningsOf(key).full.push(name);
-    const shortForms = shortFormsOf(name.kind, words);
-    for (const short of new Set(shortForms.map((form) => form.join('')))) {
-      if (short !== key) meaningsOf(short).short.push(name);
+    if (name.kind !== 'zip') fuzzyKeys.add(key);
+    for (const form of shortFormsOf(name.kind, words)) {
+      const shortKey = form.join('');
+      if (shortKey === key) continue;
+      const { short } = meaningsOf(shortKey);
+      if (short.at(-1) !== name) short.push(name);
+      // A lone first or last name is too like thousands of others to guess at.
+      if (name.kind !== 'agent' || form.length > 1) fuzzyKeys.add(shortKey);
     }
     if (name.kind === 'agent' || name.kind === 'office') {
-      const id = wordsOfName(name.value).join('');
+      const id = name.value.toLowerCase().replaceAll(/[^a-z\d]/g, '');
       if (MEMBER_ID.test(id)) meaningsOf(id).short.push(name);
     }
     for (const word of words) allWords.add(word);
-    // A lone first or last name is too like thousands of others to guess at.
-    for (const form of [words, ...shortForms]) {
-      if (name.kind !== 'zip' && (name.kind !== 'agent' || form.length > 1)) fuzzyKeys.add(form.join(''));
-    }
   }
   const nearMisses = new NearMisses([...fuzzyKeys].filter((key) => key.length >= SHORTEST_FUZZY_KEY));
   return { meanings, words: allWords, nearMisses };

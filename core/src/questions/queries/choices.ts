@@ -14,14 +14,14 @@ const MOST_CANDIDATES = 8;
 const LONGEST_CHOICE = 14;
 
 /** The candidate that a reply picks: by its label, by its place in the list, or by words that fit it alone. */
-export function pickCandidate(message: Message, candidates: AddressCandidate[]) {
+export function pickCandidate(message: Message, candidates: AddressCandidate[], { byPlace = true } = {}) {
   const { text } = message;
   const whole = candidates.find(({ label }) => label === text.trim());
   if (whole ?? message.tokens.length > LONGEST_CHOICE) return whole;
   const [position] = message.scan((at) => positionAt(message, at));
   const number = message.tokens.length === 1 ? message.numberAt(0)?.value : undefined;
-  const byPlace = itemAt(candidates, position?.value ?? number ?? Infinity);
-  if (byPlace) return byPlace;
+  const placed = byPlace && itemAt(candidates, position?.value ?? number ?? Infinity);
+  if (placed) return placed;
 
   const labels = candidates.map(({ label }) => wordsOfName(label));
   const words = wordsOfName(text).filter(

@@ -1,8 +1,8 @@
-import { Criteria, PLACE_FIELDS } from '../../contracts';
+import { Criteria, type NumberRange, PLACE_FIELDS } from '../../contracts';
 import type { Clues } from '../readers/clues';
 import type { Quantity } from '../readers/quantities';
 import { NEARBY_MILES } from '../readers/radius';
-import type { Wish } from '../readers/wishes';
+import type { Waivable, Wish } from '../readers/wishes';
 import { isPlace, isWanted, says } from './evidence';
 import { compact, omit } from './objects';
 import { mergeRange, yearsOf } from './ranges';
@@ -13,11 +13,19 @@ type Lists = Partial<Record<ListField, string[]>>;
 const LONGEST_LIST = 50;
 const MEMBER_FIELDS = ['agent', 'office'] as const;
 
+const BOUNDS_AT: Partial<Record<Waivable, (keyof NumberRange)[]>> = { ceiling: ['lt', 'lte'], floor: ['gt', 'gte'] };
+
 const familyOf = (field: ListField) =>
   isPlace(field) ? 'place' : MEMBER_FIELDS.some((member) => member === field) ? 'member' : field;
 
 const union = (list: string[] | undefined, values: string[]) =>
   [...new Set([...(list ?? []), ...values])].slice(0, LONGEST_LIST);
+
+function withoutWaived(earlier: Criteria, waived: Waivable[]): Criteria {
+  const price = omit(earlier.price ?? {}, ...waived.flatMap((each) => BOUNDS_AT[each] ?? []));
+  const opened = { ...earlier, price: Object.keys(price).length > 0 ? price : undefined };
+  return omit(opened, ...waived.filter((each) => each !== 'ceiling' && each !== 'floor'));
+}
 
 /** Applies one message's clues to the criteria so far. */
 class CriteriaDraft {
@@ -31,10 +39,7 @@ class CriteriaDraft {
     private readonly earlier: Criteria,
     private readonly clues: Clues,
   ) {
-    const { status, type, city, zip, subdivision, county, agent, office, remarks, not, ...rest } = omit(
-      earlier,
-      ...clues.waived,
-    ) as Criteria;
+    const { status, type, city, zip, subdivision, county, agent, office, remarks, not, ...rest } = withoutWaived(earlier, clues.waived);
     this.rest = rest;
     this.lists = { status, type, city, zip, subdivision, county, agent, office, remarks };
     this.excluded = omit(not ?? {}, ...(clues.waived.filter((field) => field in this.lists) as ListField[]));

@@ -3,7 +3,7 @@ import type { Clues } from '../readers/clues';
 import type { Cue } from '../readers/cues';
 import type { Wish } from '../readers/wishes';
 import type { Span } from '../text/message';
-import { wordSet } from '../text/phrases';
+import { phrases, wordSet } from '../text/phrases';
 import { SMALL_WORDS } from '../text/small-words';
 
 export const says = ({ cues }: Clues, ...any: Cue[]) => any.some((cue) => cues.has(cue));
@@ -34,6 +34,15 @@ export const countDetails = ({ wishes, quantities }: Clues) =>
   wishes.filter(({ feature }) => feature.field === 'remarks' || !('values' in feature)).length;
 
 export const namesHomes = (clues: Clues) => says(clues, 'homes') || wanted(clues, 'type').length > 0;
+
+const OPENERS = phrases('{,so,hey,ok,and} {is,are,was,were,does,do,did,has,have,will,why,how,hows}');
+const OF_STOCK = wordSet('there any anything you we i about something it that this they he she');
+
+/** "Are condos moving in Millbrook?" asks about a market, where "are there condos?" asks for homes. */
+export function isInquiry({ message }: Clues) {
+  const opener = message.afresh().at(OPENERS, 0);
+  return opener !== undefined && !message.is(opener.to, OF_STOCK) && message.tokens.at(-1)?.sentence === 0;
+}
 
 const LISTINGS = wordSet('listing listings homes properties ones inventory');
 const CLIENTS = wordSet('buyer buyers client clients seller sellers investor investors people guy couple');

@@ -45,7 +45,8 @@ function reviewFocus(clues: Clues, isOwn: boolean): Focus | undefined {
   const aspects: Focus[] = [];
   if (says(clues, 'overpriced') || (says(clues, 'price') && says(clues, 'review'))) aspects.push('pricing');
   if (says(clues, 'marketing') && !says(clues, 'lookup')) aspects.push('marketing');
-  if (says(clues, 'stalled')) aspects.push('feedback');
+  const isSitting = clues.homes.length > 0 && clues.quantities.some(({ field }) => field === 'dom');
+  if (says(clues, 'stalled') || (isSitting && aspects.length === 0)) aspects.push('feedback');
   const focus = aspects.length === 1 ? aspects[0] : 'feedback';
   if (says(clues, 'review') && (isOwn || !says(clues, 'comps', 'worth'))) return focus;
   if (says(clues, 'comps')) return undefined;

@@ -8,6 +8,7 @@ import {
   hasPlace,
   hasStatus,
   isForSale,
+  isInquiry,
   isMine,
   isPlace,
   namesHomes,
@@ -65,7 +66,7 @@ const hasCriteria = (clues: Clues) =>
   [clues.center, clues.building, clues.radius, clues.sort, clues.limit].some(
     (found) => found !== undefined,
   ) ||
-  says(clues, 'myOffice') ||
+  says(clues, 'myOffice', 'notMine', 'anyones') ||
   isMine(clues);
 
 /** Words that we do not know about a place, such as "best pizza in Millbrook", are no search. */
@@ -86,6 +87,17 @@ function isStray(clues: Clues, isFollowUp: boolean) {
     (!isFollowUp || clues.message.is(0, INQUIRING))
   );
 }
+
+/** "How's the water pressure in Millbrook?" has the shape of a question about the market, but none of its words. */
+const isOfOtherThings = (clues: Clues) =>
+  isInquiry(clues) &&
+  clues.unread.length > 0 &&
+  !clues.groupBy &&
+  [clues.metrics, clues.measures, clues.periods, clues.quantities, clues.listed].every((found) => found.length === 0) &&
+  wanted(clues, 'status').length === 0 &&
+  !namesHomes(clues) &&
+  !namesMember(clues) &&
+  !says(clues, 'market', 'survey', 'figures', 'middle', 'mean', 'trend', 'price', 'sell', 'production', 'agents', 'offices', 'them');
 
 function asksSomething(clues: Clues, isFollowUp: boolean) {
   if (isStray(clues, isFollowUp)) return false;
@@ -114,7 +126,7 @@ const asksListings = (clues: Clues) =>
   isForSale(clues) ||
   isMine(clues) ||
   (says(clues, 'list', 'again') && /\blistings\b/i.test(clues.message.text)) ||
-  (says(clues, 'list') && (says(clues, 'them', 'homes') || hasStatus(clues, 'closed')));
+  (says(clues, 'list') && (says(clues, 'them', 'homes') || hasStatus(clues, 'closed') || countDetails(clues) > 1));
 
 /** "By volume" and "by number of sales" change a ranking, though they name statistics. */
 const changesRanking = (clues: Clues) =>
@@ -125,6 +137,7 @@ const changesRanking = (clues: Clues) =>
 
 /** A search, a statistic or a ranking, afresh or as a follow-up; nothing if the message asks for none of them. */
 export function readMarketQuestion(clues: Clues, context: ReadingContext): Draft | undefined {
+  if (isOfOtherThings(clues)) return undefined;
   const latest = says(clues, 'afresh') ? undefined : (context.previous?.query ?? undefined);
   const before = latest && SUBJECTS[latest.kind];
   const asked = subjectAsked(clues, before);

@@ -61,7 +61,7 @@ export function declineOffTopic(clues: Clues): ReplyReading | undefined {
   if (topics.length + unrated.length === 0) return undefined;
   const asksFigures = says(clues, 'market') || clues.metrics.some((metric) => metric !== 'medianDom');
   const asksOfHome =
-    says(clues, 'comps', 'review', 'overpriced', 'marketing') ||
+    says(clues, 'comps', 'review', 'overpriced', 'marketing', 'stalled') ||
     (clues.homes.length > 0 && says(clues, 'worth'));
   if (
     asksOfHome ||

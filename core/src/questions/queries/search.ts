@@ -108,6 +108,9 @@ function sortOf({ clues, earlier }: Turn, { status, listDate }: Criteria): Sort 
 }
 
 function ofAsker(criteria: Criteria, { clues, context: { asker } }: Turn): Criteria {
+  if (says(clues, 'anyones')) return omit(criteria, 'agent', 'office');
+  if (says(clues, 'notMine'))
+    return { ...omit(criteria, 'agent'), not: { ...criteria.not, agent: [asker.memberId] } };
   if (says(clues, 'myOffice') && asker.officeId)
     return { ...omit(criteria, 'agent'), office: [asker.officeId] };
   return isMine(clues) ? { ...omit(criteria, 'office'), agent: [asker.memberId] } : criteria;

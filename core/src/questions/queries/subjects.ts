@@ -5,6 +5,7 @@ import {
   hasPlace,
   hasStatus,
   isForSale,
+  isInquiry,
   isMine,
   namesHomes,
   namesMember,
@@ -82,6 +83,10 @@ function asksCountOfMarket(clues: Clues, before: Subject | undefined) {
   return !isUndated && !isOfResults && !isMine(clues) && !namesMember(clues);
 }
 
+/** A question about a place that names no figure gets the overview. */
+const isOpenInquiry = (clues: Clues) =>
+  isInquiry(clues) && hasPlace(clues) && countDetails(clues) + clues.listed.length === 0 && !isForSale(clues) && !says(clues, 'list', 'them');
+
 function asksStats(clues: Clues, before: Subject | undefined) {
   const isTallied = says(clues, 'count', 'trend', 'compare') || before === 'stats';
   const isStatistic = (metric: string) =>
@@ -100,6 +105,7 @@ function asksStats(clues: Clues, before: Subject | undefined) {
   const measures = clues.measures.filter(isStatistic);
   if (measures.some((measure) => measure !== 'medianPrice' && measure !== 'inventory')) return true;
   if (measures.length > 0) return !isShopping || (says(clues, 'trend', 'mean') && countDetails(clues) < 2);
+  if (isOpenInquiry(clues) && before !== 'production') return true;
   if (isShopping || before === 'production') return false;
   if (says(clues, 'how') && !isForSale(clues)) return true;
   const isDetailed = isForSale(clues) || countDetails(clues) > 1;

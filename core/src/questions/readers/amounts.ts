@@ -35,6 +35,7 @@ const BOUND_BRIDGE = wordSet('is of at a an the to for about around like say may
 const LABEL_BRIDGE = wordSet(`
   is are of at in a an the to for should must needs need has have be being stay kept that thats it no not cant
   nothing up down around about like um uh only just now can go somewhere anywhere sometime
+  ok okay fine as long if its theyre but provided
 `);
 
 /** In "500k HOA under 200" and "beds 3 baths 2", the word after the number leads the next amount. */

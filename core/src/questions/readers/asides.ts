@@ -1,9 +1,12 @@
-import { type Message, spanAt } from '../text/message';
-import { phrases } from '../text/phrases';
+import { type Message, type Span, spanAt } from '../text/message';
+import { phrases, wordSet } from '../text/phrases';
+import { type Cue, findCues } from './cues';
+import { FEATURES } from './features';
+import { MEASURES, METRICS } from './figures';
 
 /** Turns of speech whose words would otherwise pass for criteria. */
 const IDIOMS = phrases(`
-  open house{,s} | house hunt{,ing} | in house | a lot {more,less} | a lot of {money,people,time,room,space,stuff,homes,houses} | lots of | {thanks,matters} a lot | point of view | to view
+  open house{,s} | house hunt{,ing} | in house | a lot {more,less} | a lot of {money,people,time,room,space,stuff,homes,houses} | act {fast,quickly,now} | to act | {thanks,matters} a lot | point of view | to view
   | {listing,list} {appointment,appt,presentation}{,s} | new {agent,agents,job,baby,puppy,to town,to the area} | {long,short,back,whole,true} story
   | {buyer,agent,talent} pool | pool of | {car,office} {ride,meeting} | sales meeting | team meeting | {at,in,from} the office | real estate
   | first time {,home} buyer{,s} | {high,low} priority | sold on {it,the idea} | {1st,2nd} home | {give me,wait,just} {a,1} {2nd,sec}
@@ -11,7 +14,8 @@ const IDIOMS = phrases(`
   | not sure | too {few,many} | {worth,the} {a look,seeing,showing,a shot,trying} | {good,best} deal{,s} | big deal | deal with | if {not,any} | why not
 `);
 
-const BRAND_NEW_LISTING = phrases('brand new {listing,listings,to,on}');
+/** Only the first word misleads: brand new listings are not new construction, and lots of light is not land. */
+const FALSE_STARTS = phrases('brand new {listing,listings,to,on} | lots of');
 
 /** What opens a piece of the client's history, up to the end of its clause. */
 const STORY = phrases(`
@@ -23,6 +27,8 @@ const STORY = phrases(`
   | {theyre,shes,hes,are,is} currently in | {works,working,teaches,job,job is,commutes,commuting} {in,at,to} | {they,both} work {in,at}
   | {got,were,was,been,getting} outbid | {missed,lost} out on | lease {is up,ends,runs out} | fell through | backed out
   | {need,needs,have,has,want,wants} to {close,move,be in,be moved in} by | family of
+  | {was,were} {,originally,initially} {thinking,considering,set on} | {originally,initially,at first} {wanted,said,asked} | used to | {who,they,he,she,we} {,already} {looked at,passed on}
+  | {client,clients,buyer,buyers,seller,sellers,owner,owners} {bought,paid} | been {an agent,a realtor,licensed,in the business,doing this} | {phone,call} with
 `);
 
 /** The home that they have now: history in a search, but the very subject of comps. */
@@ -47,8 +53,28 @@ export function skipAsides(message: Message, isAboutOneHome: boolean) {
   }
 }
 
+const FIGURE_CUES = new Set<Cue>(['middle', 'mean', 'market', 'survey', 'how', 'agents', 'offices']);
+const COMPARING = new Set<Cue>(['compare']);
+const TELLING = wordSet('i im ive my we they he she her his client clients buyer buyers seller sellers');
+/** Words by which the story and the question lean on each other. */
+const LEANING = wordSet('want wants need needs looking shopping those these them similar such that theirs hers');
+
+/**
+ * Sets aside the story before a question about figures: in "My seller listed at 725k. What's the median DOM?" the
+ * price is no criterion. The story still supplies the type of home, and the place if the question names none.
+ */
+export function skipBackground<Name extends Span>(message: Message, names: Name[]): Name[] {
+  const asking = [...message.find(METRICS), ...message.find(MEASURES), ...findCues(message, FIGURE_CUES)];
+  const sentence = message.tokens[Math.min(...asking.map(({ from }) => from))]?.sentence;
+  const story = { from: 0, to: message.tokens.findIndex((token) => token.sentence === sentence) };
+  if (story.to <= 0 || !message.includes(TELLING, story) || message.includes(LEANING)) return names;
+  const types = message.find(FEATURES).filter(({ from, value }) => value.field === 'type' && message.word(from) !== 'house');
+  for (let at = 0; at < story.to; at++) if (!types.some(({ from, to }) => from <= at && at < to)) message.claim(spanAt(at));
+  const asked = names.filter(({ from }) => from >= story.to);
+  return asked.length > 0 && findCues(message, COMPARING).length === 0 ? asked : names;
+}
+
 export function skipIdioms(message: Message) {
   message.take(IDIOMS);
-  // "Brand new listings" are new, but not new construction.
-  message.claim(...message.find(BRAND_NEW_LISTING).map(({ from }) => spanAt(from)));
+  message.claim(...message.find(FALSE_STARTS).map(({ from }) => spanAt(from)));
 }

@@ -8,10 +8,11 @@ export const BOUND_BEFORE = keyed<Bound>({
   lt: `under | below | beneath | {less,fewer,smaller,cheaper,lower} {than,then} | < | sub | south of | shy of | before | pre | prior to
     | earlier than | inside {,of}`,
   lte: `up {to,until} | upto | max | maximum | max{,ed,es,ing} out | at {,the} most | cap{,s,ped} | ceiling | top{,s,ped,ping} out | tops
-    | limit | nte | within | <= | as {high,much,many} as | top end | {stretch,go,afford} to | {,pre} approved | preapproved`,
+    | limit | nte | {at,equal to} or {under,below,less than} | {less than,under} or equal to | within | <= | as {high,much,many} as | top end | {stretch,go,afford} to | in or before | {,pre} approved | preapproved`,
   gt: `over | above | {more,greater,bigger,larger,higher,longer} {than,then} | > | north of | after | post | later than | beyond | past
     | exceed{,s,ing} | in excess of`,
-  gte: 'at {,the very} least | atleast | min | minimum | start{,s,ing} | since | >= | upwards of | as {low,little,few} as | floor of',
+  gte: `at {,the very} least | atleast | min | minimum | start{,s,ing} | since | >= | upwards of | as {low,little,few} as | floor of
+    | {at,equal to} or {over,above,more than} | {more than,greater than,over} or equal to | in or after`,
   eq: 'exactly | precisely',
   about: 'around | about | roughly | approx | approximately | ~ | near | close to | circa | ballpark',
   older: 'older than',
@@ -23,7 +24,7 @@ export const BOUND_AFTER = keyed<Bound>({
     | {,is} {,the,their,a,bare} {min,minimum} | at {,the,the very} least | at {,a} minimum`,
   lte: `{or,and} {less,under,below,lower,fewer,smaller,cheaper,older,earlier,before,down} | tops | at {,the,the very} most
     | {,is} {,the,their,her,his} {,absolute,hard} {max,maximum,ceiling,cap,limit} | budget`,
-  eq: 'exactly | on the nose | no more no less',
+  eq: 'exactly | on the nose | {,only} no more no less',
   about: 'ish | or so | give or take | range | mark',
 });
 

@@ -1,9 +1,9 @@
-import type { Criteria, Day, GroupBy, Metric, Sort } from '../../contracts';
+import type { Criteria, Day, GroupBy, Metric, Period, Sort } from '../../contracts';
 import { findUnrated } from '../fair-housing/unrated';
 import type { Vocabulary } from '../names/vocabulary';
 import type { Message, Span } from '../text/message';
 import { phrases, table } from '../text/phrases';
-import { skipAsides, skipIdioms } from './asides';
+import { skipAsides, skipBackground, skipIdioms } from './asides';
 import { type Cue, findCues } from './cues';
 import { type FeatureMention, readNumberedFeatures, readFeatures, takeLookalikes } from './features';
 import { GROUPS, MEASURES, METRICS, OTHER_FIGURES } from './figures';
@@ -16,8 +16,9 @@ import { type Quantity, readQuantities } from './quantities';
 import { isNear, readRadius } from './radius';
 import { readLiteralRemarks } from './remarks';
 import { readLimit, readSort } from './sorts';
+import { stepBack, takeStepsBack } from './steps-back';
 import { readTopics } from './topics';
-import { readWishes, type Wish } from './wishes';
+import { readWishes, type Waivable, type Wish } from './wishes';
 
 /** Everything that the readers found in one message. */
 export interface Clues {
@@ -33,7 +34,7 @@ export interface Clues {
   names: NameMention[];
   wishes: Wish[];
   /** Criteria to drop: "any price". */
-  waived: (keyof Criteria)[];
+  waived: Waivable[];
   quantities: Quantity[];
   periods: PeriodMention[];
   /** "Built in the last 5 years". */
@@ -58,6 +59,7 @@ export interface Setting {
   vocabulary: Vocabulary;
   earlier: Criteria;
   earlierSort?: Sort;
+  earlierPeriod?: Period;
   /** The conversation is about one home. */
   isAboutHome: boolean;
   /** The conversation is about sales over time. */
@@ -77,7 +79,7 @@ const ROLLING = table([
 ]);
 const SORTING = phrases('sort{,ed} | order{,ed}');
 /** Cues whose words would otherwise be read as a period or a number. */
-const EARLY_CUES = new Set<Cue>(['yearOverYear', 'afresh', 'myOffice', 'ownFigures', 'overpriced', 'survey']);
+const EARLY_CUES = new Set<Cue>(['yearOverYear', 'afresh', 'notMine', 'anyones', 'myOffice', 'ownFigures', 'overpriced', 'survey']);
 /** Cues after which a number and a name are an address. */
 const HOME_CUES = new Set<Cue>([
   'comps',
@@ -106,8 +108,9 @@ function readNamed(message: Message, { vocabulary, isAboutHome }: Setting) {
   const radius = readRadius(message);
   const center = homes.find((home) => radius !== undefined || isNear(message, home));
   skipAsides(message, homes.length > 0 || isAboutHome);
-  const names = findNames(message, vocabulary);
-  message.claim(...names);
+  const found = findNames(message, vocabulary);
+  message.claim(...found);
+  const names = homes.length + streets.length > 0 ? found : skipBackground(message, found);
   skipIdioms(message);
   return { remarks, homes, radius, center, streets, names };
 }
@@ -121,9 +124,11 @@ function readUnanswerable(message: Message) {
 }
 
 function readNumbers(message: Message, setting: Setting, isAboutFigures: boolean) {
-  const { today, earlier, isAboutPeriod, hasResults } = setting;
+  const { today, earlier, earlierPeriod, isAboutPeriod, hasResults } = setting;
   const [rollingMonths] = valuesOf(message.take(ROLLING));
-  const all = readPeriods(message, today, isAboutPeriod || isAboutFigures);
+  const steps = takeStepsBack(message, earlierPeriod);
+  const dated = readPeriods(message, today, isAboutPeriod || isAboutFigures);
+  const all = [...dated, ...stepBack(steps, dated[0]?.period ?? earlierPeriod, today)];
   const periods = all.filter(({ isOfBuilding }) => !isOfBuilding);
   const building = all.find(({ isOfBuilding }) => isOfBuilding);
   const [position] = hasResults ? message.scan((at) => positionAt(message, at)) : [];

@@ -22,22 +22,22 @@ const HOMES = '{,home,homes,house,houses,residence,residences,residential,proper
 export const FEATURES = table<Feature>([
   statuses(
     ['active'],
-    'active{,s} | available | {for,on} sale | unsold | {on,still on} {,the} {market,mkt} | currently listed',
+    'active{,s} | act | actv | available | {for,on} sale | unsold | {on,still on} {,the} {market,mkt} | currently listed',
   ),
   statuses(
     ['pending'],
-    'escrows | {,sale} pending{,s} | pended | {,active} under contract | in {contract,escrow} | contingent | uc | u/c | under agreement | accepted offer{,s}',
+    'escrows | {,sale} pending{,s} | pend | pnd | pended | {,active} under contract | in {contract,escrow} | contingent | uc | u/c | under agreement | accepted offer{,s}',
   ),
   statuses(
     ['closed'],
-    'sold{,s} | closed | closeds | closings | sale{,s} | settled | traded | changed hands',
+    'sold{,s} | sld | clsd | closed | closeds | closings | sale{,s} | settled | traded | changed hands',
   ),
-  statuses(['expired'], 'expired{,s} | expire | expiries | expirations'),
+  statuses(['expired'], 'expired{,s} | exp | expd | expire | expiries | expirations'),
   statuses(
     ['withdrawn'],
-    'withdrawn{,s} | cancel{,l}ed{,s} | {pulled,taken,fell,came} off {,the} market | terminated',
+    'withdrawn{,s} | wd | wdn | wthdrn | cancel{,l}ed{,s} | {pulled,taken,fell,came} off {,the} market | terminated',
   ),
-  statuses(['expired', 'withdrawn'], '{didnt,failed to,never} sell | never sold | failed listings'),
+  statuses(['expired', 'withdrawn'], '{didnt,failed to,never} sell | never sold | failed listings | {fell,came,went} {off,out of} the market unsold'),
   statuses(
     ['active', 'pending', 'closed', 'withdrawn', 'expired'],
     '{any,all,every} status{,es} | regardless of status',
@@ -60,7 +60,7 @@ export const FEATURES = table<Feature>([
   types(['manufactured'], `manufactured ${HOMES} | mobile home{,s} | double wide{,s}`),
   types(
     ['land'],
-    '{,vacant,raw,bare,unimproved} land | {vacant,empty,buildable,building,unimproved} {lot,lots,acreage,parcel,parcels} | lots | parcels | dirt',
+    '{,vacant,raw,bare,unimproved} land | lot to build {,on} | {vacant,empty,buildable,building,unimproved} {lot,lots,acreage,parcel,parcels} | lots | parcels | dirt',
   ),
 
   flag('pool', '{,swimming,private,inground,in ground} pool{,s}'),
@@ -78,8 +78,9 @@ export const FEATURES = table<Feature>([
   flag('hoa', `${HOA} | ${HOA_FEE}`),
   flag(
     'reduced',
-    `price {cut,drop,reduction,improvement,decrease}{,s} | {,price} {reduced,reductions,reduction} | price {dropped,improved} | marked down
-    | {cut,dropped,lowered,reduced,slashed} {,the,their,its,in} price{,s} | price {has,have} {,been} {cut,dropped,lowered,come down} | {come,came} down {in,on} price`,
+    `price {cut,drop,reduction,improvement,decrease}{,s} | {,price} {reduced,reductions,reduction} | marked down | discounted
+    | {cut,dropped,lowered,reduced,slashed} {,the,their,its,in} price{,s} | price {,has,was,got,has been} {,just,recently} {cut,dropped,lowered,slashed,improved,come down,came down}
+    | {come,came,gone,went} down {in,on} price`,
   ),
   flag(
     'senior',
@@ -123,6 +124,7 @@ const LOOKALIKES = phrases(`
   {community,neighborhood,shared,lap,indoor} pool | pool {table,house} | {room,space} for a pool | {short,estate} sale{,s} | for sale by owner | coming soon
   | {tree,club,carriage,boat,farm} house | {big,bigger,large,larger,huge,small,flat,wooded,double,oversized} {lot,lots,garage} | back on {,the} market | off market
   | {low,cheap,reasonable,small,high} {hoa,hoas,dues} {,fee,fees,dues} | {some,with,of} land | unfinished basement | {sales,property} tax{,es} | closing cost{,s}
+  | {allow,allows,allowing,take,takes,accept,accepts} {dogs,cats,pets} | {dog,cat,pet}{,s} {friendly,allowed,ok} | sold {fast,quick,quickly}
 `);
 
 export interface FeatureMention extends Span {

@@ -2,10 +2,10 @@ import type { GroupBy, Metric } from '../../contracts';
 import { keyed, phrases } from '../text/phrases';
 import { DOM, PRICE_PER_SQFT, SQFT } from './units';
 
-const MIDDLE = '{median,med,typical}';
+const MIDDLE = '{median,med,typical,normal,usual}';
 const SOLD = '{,sale,sales,sold,selling,close,closed,closing,home}';
 const ASKING = '{asking,ask,list} {,price}';
-const SELL = '{sell,sells,selling,sold,go,goes,going,went,close,closing,trade,trading}';
+const SELL = '{sell,sells,selling,sold,go,goes,going,went,close,closing,trade,trading,traded}';
 
 /** Phrases that ask for a statistic whatever else is said. */
 export const METRICS = keyed<Metric>({
@@ -13,11 +13,12 @@ export const METRICS = keyed<Metric>({
   medianPricePerSqft: `{median,med,typical} ${SOLD} price {per,a,/} {${SQFT},foot,ft}`,
   closedCount: `{number,#,count,no} of {,closed} {sales,closings,solds,homes sold} | {sales,sold,closed,closing,closings,closed sales} count{,s} | {sales,closing} {activity,pace} | total {sales,closings} | units {sold,closed} | unit sales`,
   monthsOfSupply: `{month,months,mos,mo} {,of,worth of} {supply,inventory,inv} | moi | msi | mos supply | good time to {sell,buy} | absorption {,rate} | {buyer,buyers,seller,sellers,balanced} market
-    | {favor,favors,favoring} {buyers,sellers} | upper hand | leverage | supply`,
-  medianDom: `how {long,fast,quick,quickly} | how many days | {days,time} {to,until} {sell,contract,pending} | {taking,take,takes} to sell | {sell,sells,selling,move,moves,moving} {,the} {faster,slower,fast,quickly,fastest,quickest,slowest} | {sitting,taking} longer`,
+    | {favor,favors,favoring} {buyers,sellers} | upper hand | the advantage | leverage | supply | {over,under}supplied | buyers or sellers | sellers or buyers | sell {off,through}`,
+  medianDom: `how {long,fast,quick,quickly} | how many days | {days,time} {to,until} {sell,contract,pending} | {taking,take,takes} to sell | {sell,sells,selling,move,moves,moving} {,the} {faster,slower,fast,quickly,fastest,quickest,slowest} | {sitting,taking} longer
+    | are {homes,houses,condos,listings,things} {,still} {sitting,lingering,flying}`,
   saleToList: `{sale,sales,sold,close,closed,sp,cp} {,price} {to,/,vs,versus} {list,lp,ask,asking} {,price} {,ratio} | {list,lp,ask} {,price} {to,/,vs} {sale,sales,sold,sell,close,sp} {,price} {,ratio}
-    | splp | stl | {close,near} to ${ASKING} | {percent,percentage,%,pct} of {,the} ${ASKING} | {off,under,below} {,of,the} ${ASKING} | {getting,get} {,their,full} {asking,ask} {,price}
-    | {over,above} or {under,below} ${ASKING} | room to negotiate | negotiating | discount{,s,ing}`,
+    | splp | stl | {close,near} to ${ASKING} | {percent,percentage,%,pct} of {,the} ${ASKING} | {off,under,below} {,of,the} ${ASKING} | {getting,get} {,their,full} {asking,ask} {,price} | getting {their,full} price
+    | {over,above} or {under,below} ${ASKING} | {wiggle,negotiation} room | sellers {,are} {coming down,budging,giving up} | room to negotiate | negotiating | discount{,s,ing}`,
   saleToOriginalList: `{sale,sales,sold,close,sp} {,price} {to,/,vs} {original,orig,olp} {,list,asking} {,price} {,ratio} | {percent,percentage,%} of {,the} original {,list,asking} {,price}`,
   soldOverAskingShare: `{over,above} ${ASKING}`,
   closedVolume: '{dollar,$,sales,closed,total,sold} volume | volume | total dollars',
@@ -31,7 +32,8 @@ export const MEASURES = keyed<Metric>({
   inventory: 'inventory | inv',
   monthsOfSupply: 'mos',
   newListings: 'new listing{,s} | listings taken',
-  medianPrice: `{sale,sales,sold,selling,closing} price{,s} | prices | pricing | ${SELL} for | cost | costs | {is,are} {more expensive,cheaper,pricier}`,
+  medianPrice: `{sale,sales,sold,selling,closing} price{,s} | prices | pricing | ${SELL} for | cost | costs | fetch{,ing,ed} | {is,are} {more expensive,cheaper,pricier}
+    | how {expensive,pricey,affordable} | {more expensive,pricier} than | price check | {need,have} to spend`,
 });
 
 /** Figures that the statistics do not hold. */
@@ -41,10 +43,13 @@ export const OTHER_FIGURES = phrases(`
 
 const EACH = '{by,per,each,every,across,which,what,for each,between}';
 
+const EXTREME = '{cheapest,priciest,most expensive,least expensive,most affordable,hottest,busiest,fastest,slowest}';
+
 export const GROUPS = keyed<GroupBy>({
-  city: `${EACH} {city,cities,town,towns} | city by city | {cheapest,priciest,most expensive,most affordable} {city,town} | {compare,rank} {,the,all} cities`,
-  zip: `${EACH} {zip,zips,zipcode,zipcodes,zip code,zip codes} | zip by zip | {compare,rank} {,the} {zips,zip codes}`,
-  subdivision: `${EACH} {subdivision,subdivisions,neighborhood,neighborhoods,community,communities,sub,subdiv,area,areas} | {compare,rank} {,the} {subdivisions,neighborhoods}`,
+  city: `${EACH} {city,cities,town,towns} | city by city | ${EXTREME} {city,cities,town,towns} | {compare,rank} {,the,all} cities`,
+  zip: `${EACH} {zip,zips,zipcode,zipcodes,zip code,zip codes} | zip by zip | ${EXTREME} {zip,zips} {,code,codes} | {compare,rank} {,the} {zips,zip codes}`,
+  subdivision: `${EACH} {subdivision,subdivisions,neighborhood,neighborhoods,community,communities,sub,subdiv,area,areas} | {compare,rank} {,the} {subdivisions,neighborhoods}
+    | ${EXTREME} {subdivision,neighborhood}{,s}`,
   county: `${EACH} {county,counties}`,
   type: `{by,per,each,across,for each} {,property,prop,home,housing} type{,s} | {which,what} {property,home} type{,s}`,
   priceRange: `${EACH} price {range,band,point,bracket,tier,bucket,segment}{,s} | price {band,bracket,tier,bucket}s`,

@@ -31,7 +31,7 @@ const WISHES = wordSet(
 );
 const JOINTS = wordSet('in on at for and or + plus has have having to from');
 const MODIFIERS = wordSet('near no without not');
-const ARTICLES = wordSet('a an the some any have be');
+const ARTICLES = wordSet('a an the some any have be lots plenty of');
 const NARRATION = wordSet(
   'i im ive id ill we were they theyre theyve theyd he hes she shes my our her his their sorry thanks client clients',
 );

@@ -72,6 +72,14 @@ function isMember(message: Message, span: Span, kind: NameKind) {
   return isCued || isListed || isBrand || (standsAlone(message, span) && message.tokens.length <= 3);
 }
 
+const OF_BUSINESS = wordSet('production sides deals transactions share brokerage');
+const BUSINESS_LEAD = phrases('by | does | did');
+const WHERE = phrases('in | near | around | within | inside');
+
+/** Of a name that is both a place's and an office's, whether the office is meant: "Summit's production". */
+export const isOfBusiness = (message: Message, span: Span) =>
+  !message.before(span, WHERE, ARTICLE) && (message.includes(OF_BUSINESS) || message.before(span, BUSINESS_LEAD) !== undefined);
+
 /** Whether words that spell a name are meant as one: a large MLS has a Park, a View and an agent called Price. */
 export function isMeantAsName(message: Message, span: Span, kind: NameKind) {
   if (kind === 'zip') return message.tokens[span.from]?.number?.plain === true;

@@ -4,7 +4,7 @@ import { cover, lengthOf, type Message, type Span, spanAt } from '../text/messag
 import { keyed, TRADE_WORDS } from '../text/phrases';
 import { SMALL_WORDS } from '../text/small-words';
 import { isEnglishWord } from '../text/spelling';
-import { isMeantAsName } from './name-senses';
+import { isMeantAsName, isOfBusiness } from './name-senses';
 
 export interface NameMention extends Span {
   kind: NameKind;
@@ -56,6 +56,10 @@ export class NameReader {
     const marker = message.after(span, KIND_AFTER) ?? message.before(span, KIND_BEFORE);
     const marked = marker && !SMALL_WORDS.has(this.keyOf(span)) ? namesOfKind(meanings, marker.value) : [];
     if (marker && marked.length > 0) return { ...cover(span, marker), kind: marker.value, names: marked };
+
+    const offices = namesOfKind(meanings, 'office');
+    const isPlaceToo = namesOfKind(meanings, 'subdivision').length > 0;
+    if (offices.length > 0 && isPlaceToo && isOfBusiness(message, span)) return { ...span, kind: 'office', names: offices };
 
     const kindAmong = (names: Name[]) =>
       PREFERENCE.find(

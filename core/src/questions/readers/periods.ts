@@ -41,7 +41,7 @@ const BACK_FROM_TODAY = phrases(
 );
 /** "Last month" is the calendar's; "the last month" and "past month" run up to today. */
 const ROLLING = phrases(
-  '{,within,over} {,the,this} past | {,within,over} the last | {in,within} last | trailing',
+  '{,within,over} {,the,this} past | {,within,over} the last | {in,within} last | trailing | {go,going,look} back a {,full,whole}',
 );
 const TRAILING_YEAR = phrases('ttm | ltm | t12 | l12m');
 const EVENTS = wordSet(

@@ -1,7 +1,7 @@
 import type { NumberRange } from '../../contracts';
 import { SQFT_PER_ACRE } from '../../format';
 import { cover, type Match, type Message, type Span, spanAt } from '../text/message';
-import { phrases, table, wordSet } from '../text/phrases';
+import { keyed, phrases, table, wordSet } from '../text/phrases';
 import type { Quantity } from './quantities';
 import { type RangeField, UNITS } from './units';
 
@@ -13,6 +13,7 @@ export const WORDED = table<{ field: RangeField; range: NumberRange }>([
   ],
   [{ field: 'stories', range: { gte: 2 } }, 'multi {story,level}'],
   [{ field: 'lotSqft', range: { gte: SQFT_PER_ACRE } }, 'acre {plus,+,or more,minimum}'],
+  [{ field: 'yearBuilt', range: { gte: 2000 } }, '{,built} {,in} this century'],
   [{ field: 'beds', range: { eq: 0 } }, 'studio{,s}'],
   [{ field: 'garage', range: { gte: 2 } }, 'double garage'],
   [{ field: 'garage', range: { gte: 3 } }, 'triple garage'],
@@ -74,7 +75,7 @@ const SPOKEN_BANDS = table([
 ]);
 const LINKS = wordSet('or to and - /');
 const POSSESSIVES = wordSet('their his her');
-const OR_LATER = phrases('{or,and} {newer,later,up}');
+const OPEN_ENDS = keyed({ later: '{or,and} {newer,later,up}', earlier: '{or,and} {older,earlier,before}' });
 const BUILT = phrases('built {,in} {,the}');
 const PRICE_BAND = 100_000;
 const DECADE = 10;
@@ -103,7 +104,10 @@ export function bandAt(message: Message, at: number): Quantity | undefined {
   if (message.is(span.from - 1, POSSESSIVES)) return undefined;
   const year = ({ value }: Match<number>, share: number) =>
     (value < 100 ? 1900 + value : value) + share * DECADE;
-  const open = message.after(span, OR_LATER);
-  const range = { gte: year(first, start), ...(!open && { lte: year(last, end) - 1 }) };
+  const open = message.after(span, OPEN_ENDS);
+  const range = {
+    ...(open?.value !== 'earlier' && { gte: year(first, start) }),
+    ...(open?.value !== 'later' && { lte: year(last, end) - 1 }),
+  };
   return { ...cover(span, open, message.before(span, BUILT)), field: 'yearBuilt', range };
 }

@@ -34,13 +34,16 @@ const LENIENT = phrases(
   'needed | required | necessary | requirement | filter | limit | cap | restriction | preference | {is,are} {fine,ok,okay}',
 );
 
+const TAKE = phrases('take | leave | knock | cross | throw');
+const AWAY = phrases('off | out');
+
 const TOLERATED = phrases('{,is,are,would be} {fine,ok,okay,acceptable}');
 
 const LEAD_IN = wordSet(`
   a an the any some that those these it them anything something ones one homes home houses listings properties places stuff
   want wants wanting wanna like interested interest in into on of about for to be been being have has had having with do
   show me her him see include consider touch take pay paying deal dealing maintain live look at really even at all more longer is are located
-  near big fan fans buy go mention mentions part
+  near big fan fans buy go mention mentions part if whether theres its
 `);
 const LEAD_OUT = wordSet(
   'is are would be a an the really thing part now actually requirement homes total though fine ok okay good works work',
@@ -53,6 +56,8 @@ interface Subject extends Span {
 }
 
 function ownStance(message: Message, span: Subject): Stance | undefined {
+  // "Take Millbrook off".
+  if (message.before(span, TAKE, LEAD_IN) && message.after(span, AWAY)) return 'remove';
   const before = message.before(span, BEFORE, LEAD_IN);
   const after = message.after(span, AFTER, LEAD_OUT);
   const isNegative = before !== undefined && before.value !== 'add';

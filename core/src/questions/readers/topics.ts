@@ -10,13 +10,19 @@ const TOPICS = keyed({
   taxes: 'tax | taxes | millage | capital gains | 1031 | homestead',
   'rents or leases': 'rent | rents | rental{,s} | for lease | leases | airbnb{,s} | cap rate{,s}',
   'the future':
-    'forecast{,s} | predict{,ion,ions} | next {year,spring,summer} | crash | will {prices,the market,values,home prices}',
+    'forecast{,s} | predict{,ion,ions} | next {year,spring,summer} | crash | will {prices,the market,values,home prices} | the next {2,3,5,10,few} years | good investment',
   'legal, zoning or contract questions':
     'zoning | permit{,s} | legal{,ly} | attorney | lawyer | earnest money | disclosure{,s} | easement{,s} | lien{,s} | commission{,s} | setback{,s} | addendum',
   'costs of ownership or repairs':
-    'closing cost{,s} | utilit{y,ies} | {electric,water} bill{,s} | cost of living | cost to {replace,build,remodel,add,install,fix} | contractor{,s} | inspector{,s} | plumber | stager',
+    'closing cost{,s} | utilit{y,ies} | {electric,water} bill{,s} | cost of living | cost to {replace,build,remodel,add,install,fix,put in,maintain,heat,insure} | contractor{,s} | inspector{,s} | plumber | stager',
   'local life':
-    'weather | restaurant{,s} | population | things to do | nightlife | unemployment | {household,median} income | internet provider{,s}',
+    `weather | restaurant{,s} | population | things to do | nightlife | unemployment | {household,median} income | internet provider{,s}
+    | {job,stock,labor} market | {water,air} quality | many people live | trash {day,pickup} | new {highway,road,school}`,
+  'school boundaries': '{which,what} {,elementary,middle,high} school{,s} {,district} | school boundar{y,ies} | feed{,s} into',
+  'association rules': '{hoa,association} {rule,rules,allow,allows,bylaws,restrictions,reserves} | ccrs | cc and rs | deed restrictions | special assessment{,s}',
+  'owners, offers or showings': `who bought | who is the owner | whos the owner | owner name | owe{,s,d} | why {is,are} {the seller,the sellers,the owner,they} | lockbox | {gate,door,alarm} code | showing instructions
+    | {schedule,book,set up} a {showing,tour} | how many {offers,showings}`,
+  'contact details': '{phone,cell} number | email address | contact info{,rmation}',
 });
 
 export const readTopics = (message: Message) => message.take(TOPICS);

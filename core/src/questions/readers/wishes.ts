@@ -17,17 +17,22 @@ export interface Wish extends Span {
   isCorrection: boolean;
 }
 
+/** A criterion that can be dropped, or one end of the price range. */
+export type Waivable = keyof Criteria | 'ceiling' | 'floor';
+
 /** Anything that the agent can take a stance on. */
 interface Mention extends Span {
   family: string;
   feature?: Feature;
   quantity?: Quantity;
-  fields?: readonly (keyof Criteria)[];
+  fields?: readonly Waivable[];
 }
 
 /** The criteria by name, for "any price" and "drop the bedroom filter". */
-const FIELD_NAMES = table<(keyof Criteria)[]>([
-  [['price'], '{,max,min} price {,range,cap,limit,point,ceiling} | budget | cap'],
+const FIELD_NAMES = table<Waivable[]>([
+  [['price'], 'price {,range,limit,point} | budget'],
+  [['ceiling'], '{,price} {cap,ceiling,max,maximum} | {max,maximum,top} price | upper {limit,end,bound} | top end'],
+  [['floor'], 'price {floor,min,minimum} | {min,minimum} {,price} | lower {limit,end,bound} | bottom end'],
   [['pricePerSqft'], PRICE_PER_SQFT],
   [['beds'], '{,number of} {bed,beds,bedroom,bedrooms} {,count}'],
   [['baths'], '{,number of} {bath,baths,bathroom,bathrooms} {,count}'],
@@ -97,7 +102,7 @@ export function readWishes(
   quantities: Quantity[],
 ) {
   const wishes: Wish[] = [];
-  const waived: (keyof Criteria)[] = [];
+  const waived: Waivable[] = [];
   const changed = new Map<Quantity, Quantity[]>();
   for (const mention of readStances(message, listMentions(message, names, features, quantities))) {
     const { from, to, feature, quantity, fields = [], stance, isAlternative } = mention;

@@ -179,9 +179,7 @@ class NumberReader {
   }
 }
 
-const startsNumber = ({ word, number }: Token) =>
-  number !== undefined ||
-  CARDINALS.has(word) ||
+export const mayStartNumber = (word: string) => CARDINALS.has(word) ||
   ORDINALS.has(word) ||
   FRACTIONS.has(word) ||
   /^an?$/.test(word);
@@ -192,7 +190,7 @@ export function foldNumbers(tokens: Token[], text: string): Token[] {
   let next = 0;
   for (const [at, token] of tokens.entries()) {
     if (at < next) continue;
-    const found = startsNumber(token) ? new NumberReader(tokens, token.clause).read(at) : undefined;
+    const found = token.number !== undefined || mayStartNumber(token.word) ? new NumberReader(tokens, token.clause).read(at) : undefined;
     if (!found) {
       folded.push(token);
       continue;

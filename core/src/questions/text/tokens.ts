@@ -38,7 +38,7 @@ const ABBREVIATION =
 
 const POSSESSIVE = /['’]s$/i;
 /** Whose "'s" is a verb. */
-const PRONOUN = /^(what|how|who|where|there|here|that|it|he|she|let)s$/;
+const PRONOUN = /^(what|how|who|where|there|here|that|it|he|she|let|everyone|everybody|anyone)s$/;
 /** Punctuation that dictation left as a word. */
 const SPOKEN_MARK = /\b(comma|question mark|full stop)\b/gi;
 
