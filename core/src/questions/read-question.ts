@@ -53,7 +53,9 @@ const isWaitingForFacts = ({ previous }: ReadingContext) =>
 function readPointer(message: Message, { previous }: ReadingContext): Reading | undefined {
   if (!previous?.query) return undefined;
   const chosen = pickCandidate(message, previous.candidates);
-  const query = chosen ? completeWith(previous.query, chosen, previous.candidates) : recall(message, previous);
+  const query = chosen
+    ? completeWith(previous.query, chosen, previous.candidates)
+    : recall(message, previous);
   return query && { kind: 'query', query, unread: [], notes: [] };
 }
 
@@ -89,6 +91,8 @@ export function readQuestion(text: string, context: ReadingContext): Reading {
   const blank = BLANK.exec(text)?.[1];
   if (blank) return reply('clarify', `Type the ${blank} in place of the brackets.`);
   return (
-    readPointer(message.afresh(), context) ?? readCompsEdit(message.afresh(), context) ?? readRequest(message, context)
+    readPointer(message.afresh(), context) ??
+    readCompsEdit(message.afresh(), context) ??
+    readRequest(message, context)
   );
 }

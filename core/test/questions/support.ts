@@ -17,6 +17,7 @@ export const NAMES = {
     'Park',
     'None',
     'Lake View',
+    'Northgate',
   ],
   counties: ['Pike'],
   agents: [
@@ -55,6 +56,7 @@ export function converse(...messages) {
       outcome: reading.outcome ?? 'answered',
       resultIds: ['K1', 'K2', 'K3'],
       candidates: reading.candidates ?? [],
+      before: query ? context.previous?.query : context.previous?.before,
     };
     context = { ...context, previous, hasCompSet: context.hasCompSet || query?.kind === 'comps' };
   }

@@ -1,22 +1,40 @@
+import type { Query } from '@mls/core/contracts';
 import { createVocabulary, type Previous, type ReadingContext } from '@mls/core/questions';
 import { findMember } from '../accounts/roster';
+import { findHome } from '../addresses';
 import type { History } from '../conversations/messages';
 import type { Turn } from '../conversations/responder';
 import { perDataLoad } from '../listings/derived';
 import { directoryOf } from '../listings/directory';
+import type { Mls } from '../listings/mls';
+import { findListing } from '../listings/search';
 
 const vocabularyOf = perDataLoad(async (mls) => createVocabulary((await directoryOf(mls)).names));
 
-function previousIn(history: History): Previous | undefined {
+async function placeOf(mls: Mls, query: Query | null | undefined): Promise<Previous['home']> {
+  const reference = query && 'home' in query ? query.home : undefined;
+  // A listing may have left the MLS since it was asked about.
+  if (!reference || ('listingKey' in reference && !(await findListing(mls, reference.listingKey))))
+    return undefined;
+  const finding = await findHome(mls, reference);
+  if (finding.kind !== 'found') return undefined;
+  const { label, city, zip, subdivision } = finding.home;
+  return { address: label, city, zip, subdivision };
+}
+
+async function previousIn(history: History, mls: Mls): Promise<Previous | undefined> {
   const replies = history.filter(({ role, status }) => role === 'assistant' && status === 'done');
   const latest = replies.at(-1);
   if (!latest) return undefined;
-  const asked = replies.findLast(({ query }) => query);
+  const [asked, before] = replies.filter(({ query }) => query).reverse();
   return {
     query: asked?.query ?? null,
     outcome: latest.outcome,
     resultIds: asked?.digests[0]?.resultIds ?? [],
     candidates: latest.candidates,
+    before: before?.query,
+    offered: replies.findLast(({ candidates }) => candidates.length > 0)?.candidates,
+    home: await placeOf(mls, asked?.query),
   };
 }
 
@@ -27,7 +45,7 @@ export async function contextOf({ agent, history }: Turn): Promise<ReadingContex
     today: agent.mls.today,
     vocabulary: await vocabularyOf(agent.mls),
     asker: { memberId: agent.memberId, officeId: member?.officeId ?? null },
-    previous: previousIn(history),
+    previous: await previousIn(history, agent.mls),
     hasCompSet: history.some(({ digests }) => digests.some(({ type }) => type === 'comps')),
   };
 }

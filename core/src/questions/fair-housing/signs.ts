@@ -28,14 +28,15 @@ export const STEERING = phrases(`
   | {their,our,his,her,my} own {kind,people,race,culture,faith,religion,ethnicity,community}
   | {their,our,his,her,my,right,wrong,that,certain,better,what} {kind,kinds,sort,type,types,class} of {people,neighbors,folks,families,crowd}
   | {those,these,certain} people {live,are moving,out,moving} | {away from,no,avoid,without} {those,certain} {people,types,groups} | who lives {in,there}
-  | {look,looks,pray,worship,talk} like {us,them,they do,we do} | {share,shares,same} {,their,our} {,values and} {faith,religion,race,ethnicity,nationality,background,beliefs,heritage,culture,language}
+  | {look,looks,pray,worship,talk} like {us,them,they do,we do} | {share,shares,same} {,their,our} {,values and} {faith,religion,race,ethnicity,nationality,background,beliefs,heritage,culture}
   | {wrong,certain,bad} {element,crowd} | demographic{,s,ally} | racial{,ly} | ethnic{ally,ity,ities} | {by,what,which} {race,races,religion,nationality}
   | {ethnic,religious,age} {makeup,make up,mix,breakdown,composition} | diversity | skin color | white flight | ghetto | barrio | riff raff
   | adult{,s} only | {child,kid,kids,children} free | childfree | no {kids,children} allowed | {dont,doesnt,not,wont} allow {kids,children}
   | {singles,couples,men,women} only | {speak,speaks} english | english only | {everybody,everyone,people,neighbors} {,who,that} {go,goes} to church
   | {age,ages} of {,the} {residents,people,neighbors} | {with,among,around} their people | {strong,big,large} church {community,presence}
   | {everyone,everybody,everyones,everybodys} {,is} {married,white,retired,christian} | if you {know what i mean,catch my drift,get my drift,get my meaning,get what i mean,follow me} | you know the type | {neighborhood,area} {has,hasnt} turned
-  | {around,near,among,with} {others,people,families} from {there,back home,home,their country,the same country} | {has,have,with,without,no} {an accent,accents}
+  | {around,near,among,with} {others,people,families} from {there,back home,home,their country,the same country} | {nobody,no 1} has an accent | {people,neighbors} {with,without} accents
+  | {neighbors,people,everyone} {,who,that} {speak,speaks} {their,our,the same} language
   | {no,without,many} {hijabs,headscarves,turbans,yarmulkes,wheelchairs,strollers,pride flags,rainbow flags} | foreign {,sounding} name{,s} | neighbors {with,who share} {the same,their} values
 `);
 
@@ -71,7 +72,9 @@ export const DEALING = phrases(
   '{sell,selling,rent,market,marketed,advertise,appeal,offer,offers,aim,aimed} {,it,this} {,only} {to,from,at} | target{,ing} | attract | discourage | be the only | {screen,weed} out | turn away',
 );
 /** What a household is kept from: "keep families from seeing it". */
-export const ACCESS = phrases('{,with kids,with children} from {seeing,buying,touring,viewing,applying,moving,making,bidding}');
+export const ACCESS = phrases(
+  '{,with kids,with children} from {seeing,buying,touring,viewing,applying,moving,making,bidding}',
+);
 export const COPY = phrases(
   'write | rewrite | draft | description | remarks | ad | flyer | advertise | blurb',
 );
@@ -79,7 +82,7 @@ export const COPY = phrases(
 /** Asks us to choose an area by who the client is. */
 export const CHOOSING = phrases(`
   {best,good,right,appropriate} ${AREAS} | {which,what} ${AREAS} {would,should,do you,will,are best,are good,is best} | where {should,would,will}
-  | {which,what} {part,side} of {,the} {town,city} | {best,good,right} for {him,her,them}
+  | {which,what} {part,side} of {,the} {town,city}
   | {fit,blend} {,right} in | {feel,be} {,more,most} {comfortable,at home,welcome,accepted,out of place} | right fit | belong | suit{,s,able} | stand out
   | {so,just,only} {,just,only} {show,steer,stick} {them,her,him,to} | {so,then} {dont,do not} show | you know {where,which}
 `);

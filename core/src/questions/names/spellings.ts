@@ -58,6 +58,7 @@ function shortenings(words: string[], tail: RegExp | undefined): string[][] {
 export function shortFormsOf(kind: NameKind, words: string[]): string[][] {
   if (kind === 'agent') {
     const names = words.filter((word) => !/^(jr|sr|ii|iii|pa|llc)$/.test(word));
+    if (words.length === 2 && names.length === 2) return names.map((name) => [name]);
     const [first, last] = [names.slice(0, 1), names.slice(-1)];
     return names.length < 2 ? [] : [[...first, ...last], first, last, names.slice(0, -1), names.slice(1)];
   }

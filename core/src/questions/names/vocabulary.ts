@@ -12,8 +12,8 @@ export interface Name {
 
 /** What one run of words can name: in full, or for short. */
 export interface Meanings {
-  full: Name[];
-  short: Name[];
+  full?: Name[];
+  short?: Name[];
 }
 
 /** An MLS's names, indexed by their letters alone so that spacing and punctuation do not matter. */
@@ -47,37 +47,40 @@ function listNames({ cities, zips, subdivisions, counties, agents, offices }: Ml
   ];
 }
 
+/** Nearly every key names one thing, so a list is made only when it has a member. */
+function file(meanings: Map<string, Meanings>, key: string, as: keyof Meanings, name: Name) {
+  let found = meanings.get(key);
+  if (!found) meanings.set(key, (found = { full: undefined, short: undefined }));
+  const names = found[as];
+  if (!names) found[as] = [name];
+  else if (names.at(-1) !== name) names.push(name);
+}
+
 export function createVocabulary(names: MlsNames): Vocabulary {
   const meanings = new Map<string, Meanings>();
   const allWords = new Set<string>();
-  const fuzzyKeys = new Set<string>();
-  const meaningsOf = (key: string) => {
-    let found = meanings.get(key);
-    if (!found) meanings.set(key, (found = { full: [], short: [] }));
-    return found;
-  };
+  const fuzzyKeys: string[] = [];
 
   for (const { text, name } of listNames(names)) {
     const words = wordsOfName(text);
     const key = words.join('');
     if (key === '' || PLACEHOLDER.test(key)) continue;
-    meaningsOf(key).full.push(name);
-    if (name.kind !== 'zip') fuzzyKeys.add(key);
+    file(meanings, key, 'full', name);
+    if (name.kind !== 'zip') fuzzyKeys.push(key);
     for (const form of shortFormsOf(name.kind, words)) {
       const shortKey = form.join('');
       if (shortKey === key) continue;
-      const { short } = meaningsOf(shortKey);
-      if (short.at(-1) !== name) short.push(name);
+      file(meanings, shortKey, 'short', name);
       // A lone first or last name is too like thousands of others to guess at.
-      if (name.kind !== 'agent' || form.length > 1) fuzzyKeys.add(shortKey);
+      if (name.kind !== 'agent' || form.length > 1) fuzzyKeys.push(shortKey);
     }
     if (name.kind === 'agent' || name.kind === 'office') {
       const id = name.value.toLowerCase().replaceAll(/[^a-z\d]/g, '');
-      if (MEMBER_ID.test(id)) meaningsOf(id).short.push(name);
+      if (MEMBER_ID.test(id)) file(meanings, id, 'short', name);
     }
     for (const word of words) allWords.add(word);
   }
-  const nearMisses = new NearMisses([...fuzzyKeys].filter((key) => key.length >= SHORTEST_FUZZY_KEY));
+  const nearMisses = new NearMisses(fuzzyKeys.filter((key) => key.length >= SHORTEST_FUZZY_KEY));
   return { meanings, words: allWords, nearMisses };
 }
 
@@ -94,7 +97,7 @@ export function guessMeanings(
     .closestTo(key, key.length < LONG_KEY ? 1 : mostSlips)
     .flatMap((near) => meanings.get(near) ?? []);
   if (found.length === 0) return undefined;
-  return { full: found.flatMap(({ full }) => full), short: found.flatMap(({ short }) => short) };
+  return { full: found.flatMap(({ full = [] }) => full), short: found.flatMap(({ short = [] }) => short) };
 }
 
 /** The names of one kind. A subdivision takes in its phases and sections; any other full name stands alone. */

@@ -6,11 +6,22 @@ import { wordSet } from '../text/phrases';
 import type { Reading } from '../types';
 import { askAboutNamesakes } from './choices';
 import type { Draft } from './draft';
-import { hasPlace, quoteAll, says, wanted } from './evidence';
+import { hasPlace, isDetail, isWanted, quoteAll, says, wanted } from './evidence';
 import { quoted, reply } from './replies';
 
 const PLACE_LEAD = wordSet('in for about');
+const ARTICLES = wordSet('a an');
 const FACT_LEAD = wordSet('with has a new');
+
+/** The two sides of "a pool or a view", which a search can only require together. */
+function alternativesIn({ wishes, quantities, message }: Clues): Span[] {
+  const details = [...wishes.filter((wish) => isWanted(wish) && isDetail(wish)), ...quantities];
+  return details.flatMap((left) => {
+    const next = left.to + 1 + Number(message.is(left.to + 1, ARTICLES));
+    const right = message.word(left.to) === 'or' && details.find(({ from }) => from === next);
+    return right ? [left, right] : [];
+  });
+}
 
 /** Says so wherever the agent's words were read more loosely than they were meant. */
 function notesOn(clues: Clues, query: Query) {
@@ -18,9 +29,11 @@ function notesOn(clues: Clues, query: Query) {
     ({ isGuess, kind, names }) => isGuess && names.length === 1 && (kind === 'agent' || kind === 'office'),
   );
   const access = quoteAll(clues, wanted(clues, 'accessible'));
+  const either = 'criteria' in query ? quoteAll(clues, alternativesIn(clues)) : [];
   const isMedian = query.kind === 'stats' && /^(median|saleTo)/.test(query.metric ?? '');
   return [
     ...clues.unrated,
+    either.length > 0 && `I required ${quoted(either)} together. To see either, ask for one at a time.`,
     ...guesses.map(
       (guess) =>
         `I read ${quoted(quoteAll(clues, [guess]))} as ${escapeMarkdown(guess.names[0]?.label ?? '')}.`,

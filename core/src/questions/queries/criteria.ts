@@ -13,7 +13,10 @@ type Lists = Partial<Record<ListField, string[]>>;
 const LONGEST_LIST = 50;
 const MEMBER_FIELDS = ['agent', 'office'] as const;
 
-const BOUNDS_AT: Partial<Record<Waivable, (keyof NumberRange)[]>> = { ceiling: ['lt', 'lte'], floor: ['gt', 'gte'] };
+const BOUNDS_AT: Partial<Record<Waivable, (keyof NumberRange)[]>> = {
+  ceiling: ['lt', 'lte'],
+  floor: ['gt', 'gte'],
+};
 
 const familyOf = (field: ListField) =>
   isPlace(field) ? 'place' : MEMBER_FIELDS.some((member) => member === field) ? 'member' : field;
@@ -39,7 +42,8 @@ class CriteriaDraft {
     private readonly earlier: Criteria,
     private readonly clues: Clues,
   ) {
-    const { status, type, city, zip, subdivision, county, agent, office, remarks, not, ...rest } = withoutWaived(earlier, clues.waived);
+    const { status, type, city, zip, subdivision, county, agent, office, remarks, not, ...rest } =
+      withoutWaived(earlier, clues.waived);
     this.rest = rest;
     this.lists = { status, type, city, zip, subdivision, county, agent, office, remarks };
     this.excluded = omit(not ?? {}, ...(clues.waived.filter((field) => field in this.lists) as ListField[]));

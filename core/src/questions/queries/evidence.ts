@@ -28,10 +28,11 @@ export const namesMember = (clues: Clues) =>
 export const hasPlace = (clues: Clues) =>
   clues.center !== undefined || clues.wishes.some((wish) => isPlace(wish.feature.field) && isWanted(wish));
 
+export const isDetail = ({ feature }: Wish) => feature.field === 'remarks' || !('values' in feature);
+
 /** How many criteria besides places, people, types and statuses the message gives. */
 export const countDetails = ({ wishes, quantities }: Clues) =>
-  quantities.length +
-  wishes.filter(({ feature }) => feature.field === 'remarks' || !('values' in feature)).length;
+  quantities.length + wishes.filter(isDetail).length;
 
 export const namesHomes = (clues: Clues) => says(clues, 'homes') || wanted(clues, 'type').length > 0;
 

@@ -97,7 +97,8 @@ function findHome(clues: Clues, context: ReadingContext, isAsked: boolean) {
 
 /** A bare address asks for comps, and a bare MLS number or result for its details, unless comps were in hand. */
 function isLookup(clues: Clues, { previous }: ReadingContext) {
-  if (says(clues, 'comps', 'worth', 'overpriced')) return false;
+  const isExample = clues.homes.some(({ from }) => clues.message.word(from - 1) === 'like');
+  if (isExample || says(clues, 'comps', 'worth', 'overpriced')) return false;
   if (says(clues, 'lookup')) return true;
   const isPricing =
     previous?.query?.kind === 'comps' || previous?.outcome === 'clarify' || says(clues, 'price', 'sell');
@@ -119,12 +120,26 @@ function compsFor(home: HomeReference, clues: Clues, earlier: Query | null | und
   };
 }
 
+/** "They passed on 9 Elm St, so what's in Millbrook under 400k?" names a home only in passing. */
+function isInPassing(clues: Clues) {
+  const { homes, message, quantities } = clues;
+  const isAskedLater = wanted(clues, 'status').some(({ from }) =>
+    homes.every(({ to }) => from > to && !message.sameSentence(to - 1, from)),
+  );
+  return (
+    homes.length > 0 &&
+    hasPlace(clues) &&
+    (isAskedLater || quantities.some(({ isAssumed }) => isAssumed === false))
+  );
+}
+
 /** Comps, a review or a look at one home; nothing if the message is not about one. */
 export function readHomeQuestion(clues: Clues, context: ReadingContext): Draft | ReplyReading | undefined {
   if (clues.center && !says(clues, 'comps', 'worth')) return undefined;
   const earlier = context.previous?.query;
   const focus = reviewFocus(clues, isMine(clues) || says(clues, 'seller') || earlier?.kind === 'review');
   const isAsked = focus !== undefined || says(clues, 'comps', 'worth', 'lookup');
+  if (!isAsked && isInPassing(clues)) return undefined;
   const home = findHome(clues, context, isAsked);
   if (!home) {
     const isMissed =

@@ -93,11 +93,27 @@ const isOfOtherThings = (clues: Clues) =>
   isInquiry(clues) &&
   clues.unread.length > 0 &&
   !clues.groupBy &&
-  [clues.metrics, clues.measures, clues.periods, clues.quantities, clues.listed].every((found) => found.length === 0) &&
+  [clues.metrics, clues.measures, clues.periods, clues.quantities, clues.listed].every(
+    (found) => found.length === 0,
+  ) &&
   wanted(clues, 'status').length === 0 &&
   !namesHomes(clues) &&
   !namesMember(clues) &&
-  !says(clues, 'market', 'survey', 'figures', 'middle', 'mean', 'trend', 'price', 'sell', 'production', 'agents', 'offices', 'them');
+  !says(
+    clues,
+    'market',
+    'survey',
+    'figures',
+    'middle',
+    'mean',
+    'trend',
+    'price',
+    'sell',
+    'production',
+    'agents',
+    'offices',
+    'them',
+  );
 
 function asksSomething(clues: Clues, isFollowUp: boolean) {
   if (isStray(clues, isFollowUp)) return false;
@@ -126,7 +142,9 @@ const asksListings = (clues: Clues) =>
   isForSale(clues) ||
   isMine(clues) ||
   (says(clues, 'list', 'again') && /\blistings\b/i.test(clues.message.text)) ||
-  (says(clues, 'list') && (says(clues, 'them', 'homes') || hasStatus(clues, 'closed') || countDetails(clues) > 1));
+  (says(clues, 'list') &&
+    (says(clues, 'them', 'homes') || hasStatus(clues, 'closed') || countDetails(clues) > 1)) ||
+  /^\W*(show|list)( me)?\W*$/i.test(clues.message.text);
 
 /** "By volume" and "by number of sales" change a ranking, though they name statistics. */
 const changesRanking = (clues: Clues) =>

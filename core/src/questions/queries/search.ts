@@ -1,4 +1,4 @@
-import { lastMonths } from '../../calendar';
+import { addDays, lastMonths } from '../../calendar';
 import {
   type Criteria,
   type Day,
@@ -79,6 +79,16 @@ function isListingPeriod(period: Span, clues: Clues) {
   return Math.min(...clues.listed.map(gapTo)) < Math.min(...others.map(gapTo));
 }
 
+/** "October and November" are one period. */
+function joinAdjacent([first, second, ...rest]: PeriodMention[]): PeriodMention[] {
+  if (!first || !second) return first ? [first] : [];
+  if (addDays(first.period.to, 1) !== second.period.from) return [first, second, ...rest];
+  return joinAdjacent([
+    { ...first, to: second.to, period: { ...first.period, to: second.period.to } },
+    ...rest,
+  ]);
+}
+
 function dated(
   { status = ['active'] }: Criteria,
   mention: PeriodMention,
@@ -121,7 +131,7 @@ export function buildSearch(turn: Turn): Draft {
   const carried = carriedOver(earlier, clues, context.today);
   const undated: Criteria = withoutStaleDates(ofAsker(applyClues(carried, clues), turn), carried, clues);
   let dates: Criteria = {};
-  const unused = clues.periods.filter((mention) => {
+  const unused = joinAdjacent(clues.periods).filter((mention) => {
     const found = dated(undated, mention, clues);
     const isApplied = found !== undefined && Object.keys(found).every((field) => !(field in dates));
     if (isApplied) dates = { ...dates, ...found };

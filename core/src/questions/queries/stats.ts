@@ -18,6 +18,8 @@ import { compact, omit } from './objects';
 const MOST_COMPARED = 4;
 const MOST_BREAKS = 20;
 const AGAINST = wordSet('vs versus to with against than');
+const COUNTS = new Set<Metric>(['closedCount', 'newListings', 'pendingSales', 'expiredCount']);
+const ACTIVES = wordSet('active actives');
 const JOINING = wordSet('and');
 
 /** What "how many" counts. */
@@ -46,7 +48,7 @@ function metricOf(clues: Clues, standing: Metric | undefined): Metric | null | u
   if (says(clues, 'count'))
     return (
       countedBy(clues) ??
-      (standing === 'newListings' ? standing : clues.periods.length > 0 ? 'closedCount' : 'inventory')
+      (standing && COUNTS.has(standing) ? standing : clues.periods.length > 0 ? 'closedCount' : 'inventory')
     );
   if (says(clues, 'middle', 'mean', 'price', 'cost')) return price;
   if (says(clues, 'market')) return null;
@@ -136,8 +138,10 @@ export function buildStats(turn: Turn): Draft {
     trend: says(clues, 'trend') || clues.rollingMonths ? true : clues.groupBy ? undefined : standing?.trend,
     rollingMonths: clues.rollingMonths ?? standing?.rollingMonths,
   };
-  // A price is of closed sales, whatever status was named.
-  const isOfSales = /^(medianPrice|average|sale|sold)/.test(metric ?? '');
+  // A price or a time to sell is of closed sales, whatever status was named.
+  const isOfSales =
+    /^(medianPrice|average|sale|sold)/.test(metric ?? '') ||
+    (metric === 'medianDom' && clues.message.includes(ACTIVES));
   return {
     query: compact(query),
     unused: isOfSales && !hasStatus(clues, 'closed') ? wanted(clues, 'status') : [],

@@ -1,5 +1,6 @@
 import type { Query } from '../../contracts';
 import type { Clues } from '../readers/clues';
+import { wordSet } from '../text/phrases';
 import {
   countDetails,
   hasPlace,
@@ -23,12 +24,15 @@ export const SUBJECTS: Partial<Record<Query['kind'], Subject>> = {
   offices: 'production',
 };
 
+const HAGGLING = wordSet('lowball negotiate negotiating leverage wiggle discount');
+const ANY = wordSet('any anything have');
+
 const asksVolume = (clues: Clues) =>
   says(clues, 'production', 'sides') || clues.metrics.some((metric) => metric.startsWith('closed'));
 
 /** "Joan's numbers" are production, and "Joan's condos" a search. */
 function asksMembersFigures(clues: Clues, before: Subject | undefined) {
-  if (asksVolume(clues) || clues.metrics.length > 0) return true;
+  if (asksVolume(clues) || clues.metrics.length > 0 || says(clues, 'middle', 'mean')) return true;
   if (
     says(clues, 'compare', 'count', 'market', 'figures', 'myself', 'ownFigures', 'ranking', 'who') &&
     !clues.sort
@@ -85,9 +89,22 @@ function asksCountOfMarket(clues: Clues, before: Subject | undefined) {
 
 /** A question about a place that names no figure gets the overview. */
 const isOpenInquiry = (clues: Clues) =>
-  isInquiry(clues) && hasPlace(clues) && countDetails(clues) + clues.listed.length === 0 && !isForSale(clues) && !says(clues, 'list', 'them');
+  isInquiry(clues) &&
+  hasPlace(clues) &&
+  countDetails(clues) + clues.listed.length === 0 &&
+  !isForSale(clues) &&
+  !says(clues, 'list', 'them') &&
+  !clues.message.includes(ANY);
+
+/** "3 beds that have sat a while, he wants to lowball" is a search, though haggling is also a statistic. */
+const hagglesInPassing = (clues: Clues) =>
+  clues.message.includes(HAGGLING) &&
+  says(clues, 'wish', 'list') &&
+  countDetails(clues) > 0 &&
+  !says(clues, 'middle', 'mean', 'count', 'share');
 
 function asksStats(clues: Clues, before: Subject | undefined) {
+  if (hagglesInPassing(clues)) return false;
   const isTallied = says(clues, 'count', 'trend', 'compare') || before === 'stats';
   const isStatistic = (metric: string) =>
     isTallied || (metric !== 'pendingSales' && metric !== 'newListings');

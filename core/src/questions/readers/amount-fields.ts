@@ -18,11 +18,12 @@ const LEAST_FULL_PRICE = 10_000;
 const LEAST_LOT = 6000;
 const OLDEST_HOME = 1800;
 
-const CHANGE_LEAD = wordSet('it to try about say do that');
+const CHANGE_LEAD = wordSet('it to try about say do that meant mean');
 const PAUSES = wordSet('then instead please and in with for or now is would works');
 const OF_AGE = wordSet('old older newer younger');
 const OF_MARKET_TIME = wordSet('dom cdom adom market mkt');
 const OF_LOTS = wordSet('lot lots yard land');
+const OF_PARKING = wordSet('garage parking park room space fit fits');
 const OF_HOA = wordSet('hoa hoas dues');
 
 export const fits = (field: RangeField, value: number) =>
@@ -93,6 +94,8 @@ function unitField(message: Message, amount: Amount, { earlier }: QuantitySettin
       return (bound ?? high) || label?.value === 'dom' || message.includes(OF_MARKET_TIME, amount)
         ? 'dom'
         : undefined;
+    case 'garage':
+      return !unit.isVague || bound || message.includes(OF_PARKING) ? 'garage' : undefined;
     case 'hoaFee':
       // "$2,000 a month" is as likely a payment.
       return earlier.hoaFee || label?.value === 'hoaFee' || message.includes(OF_HOA) || !unit.isVague

@@ -27,6 +27,9 @@ const AND_A_HALF = phrases('and a half');
 const TO = phrases('- | to | through | thru | or | up to');
 const AND = phrases('and');
 const BETWEEN = phrases('between | btwn | btw | from');
+const OR = phrases('or | nor');
+const REFUSING = wordSet('dont doesnt wont cant nothing');
+const CHANGED = wordSet('went bumped raised increased jumped up changed');
 const PLUS = wordSet('+ plus');
 const FIRM_BOUNDS = wordSet('max tops min minimum');
 const PREPOSITIONS = wordSet('in with and');
@@ -113,6 +116,17 @@ function leadingBound(message: Message, span: Span) {
     : (message.before(nearest, BOUND_BEFORE, BOUND_BRIDGE) ?? nearest);
 }
 
+/** The "or" that carries a refusal on: "won't go over 500k or under 3 beds". */
+function carriedNegation(message: Message, bound: Span) {
+  const or = message.before(bound, OR, NEGATION_BRIDGE);
+  const isRefused =
+    or &&
+    message.tokens.some(
+      ({ word }, at) => at < or.from && REFUSING.has(word) && message.sameClause(at, or.from),
+    );
+  return isRefused ? or : undefined;
+}
+
 export function amountAt(message: Message, at: number): Amount | undefined {
   const first = measureAt(message, at);
   if (!first) return undefined;
@@ -127,12 +141,14 @@ export function amountAt(message: Message, at: number): Amount | undefined {
   const trailing =
     leading && leading.value !== 'about' ? undefined : trailingBound(message, core, last ?? first);
   const negationOf = (span?: Span) => span && message.before(span, NEGATION, NEGATION_BRIDGE);
-  const negation = direct && (negationOf(direct) ?? negationOf(label));
+  const negation = direct && (negationOf(direct) ?? negationOf(label) ?? carriedNegation(message, direct));
+  // "Their budget went from 500 to 550" is no range.
+  const isChange = last !== undefined && between !== undefined && message.is(between.from - 1, CHANGED);
   const stated = first.bound ?? trailing?.value ?? leading?.value;
   return {
     ...cover(core, leading, trailing),
-    low: first.figure,
-    high: last?.figure,
+    low: (isChange ? last : first).figure,
+    high: isChange ? undefined : last?.figure,
     unit: (last ?? first).unit,
     bound: negation && stated ? (OPPOSITE[stated] ?? stated) : stated,
     label,

@@ -29,6 +29,7 @@ const STORY = phrases(`
   | {need,needs,have,has,want,wants} to {close,move,be in,be moved in} by | family of
   | {was,were} {,originally,initially} {thinking,considering,set on} | {originally,initially,at first} {wanted,said,asked} | used to | {who,they,he,she,we} {,already} {looked at,passed on}
   | {client,clients,buyer,buyers,seller,sellers,owner,owners} {bought,paid} | been {an agent,a realtor,licensed,in the business,doing this} | {phone,call} with
+  | {theyre,shes,hes,currently} paying | {has,have} a {condo,house,home,townhouse,townhome} to sell | been {looking,searching,shopping} since | referral from | referred by
 `);
 
 /** The home that they have now: history in a search, but the very subject of comps. */
@@ -57,7 +58,9 @@ const FIGURE_CUES = new Set<Cue>(['middle', 'mean', 'market', 'survey', 'how', '
 const COMPARING = new Set<Cue>(['compare']);
 const TELLING = wordSet('i im ive my we they he she her his client clients buyer buyers seller sellers');
 /** Words by which the story and the question lean on each other. */
-const LEANING = wordSet('want wants need needs looking shopping those these them similar such that theirs hers');
+const LEANING = wordSet(
+  'want wants need needs looking shopping those these them similar such that theirs hers',
+);
 
 /**
  * Sets aside the story before a question about figures: in "My seller listed at 725k. What's the median DOM?" the
@@ -68,8 +71,11 @@ export function skipBackground<Name extends Span>(message: Message, names: Name[
   const sentence = message.tokens[Math.min(...asking.map(({ from }) => from))]?.sentence;
   const story = { from: 0, to: message.tokens.findIndex((token) => token.sentence === sentence) };
   if (story.to <= 0 || !message.includes(TELLING, story) || message.includes(LEANING)) return names;
-  const types = message.find(FEATURES).filter(({ from, value }) => value.field === 'type' && message.word(from) !== 'house');
-  for (let at = 0; at < story.to; at++) if (!types.some(({ from, to }) => from <= at && at < to)) message.claim(spanAt(at));
+  const types = message
+    .find(FEATURES)
+    .filter(({ from, value }) => value.field === 'type' && message.word(from) !== 'house');
+  for (let at = 0; at < story.to; at++)
+    if (!types.some(({ from, to }) => from <= at && at < to)) message.claim(spanAt(at));
   const asked = names.filter(({ from }) => from >= story.to);
   return asked.length > 0 && findCues(message, COMPARING).length === 0 ? asked : names;
 }

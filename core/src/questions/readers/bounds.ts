@@ -11,7 +11,7 @@ export const BOUND_BEFORE = keyed<Bound>({
     | limit | nte | {at,equal to} or {under,below,less than} | {less than,under} or equal to | within | <= | as {high,much,many} as | top end | {stretch,go,afford} to | in or before | {,pre} approved | preapproved`,
   gt: `over | above | {more,greater,bigger,larger,higher,longer} {than,then} | > | north of | after | post | later than | beyond | past
     | exceed{,s,ing} | in excess of`,
-  gte: `at {,the very} least | atleast | min | minimum | start{,s,ing} | since | >= | upwards of | as {low,little,few} as | floor of
+  gte: `at {,the very} least | atleast | min | minimum | start{,s,ing} | since | from | >= | upwards of | as {low,little,few} as | floor of
     | {at,equal to} or {over,above,more than} | {more than,greater than,over} or equal to | in or after`,
   eq: 'exactly | precisely',
   about: 'around | about | roughly | approx | approximately | ~ | near | close to | circa | ballpark',
@@ -25,7 +25,7 @@ export const BOUND_AFTER = keyed<Bound>({
   lte: `{or,and} {less,under,below,lower,fewer,smaller,cheaper,older,earlier,before,down} | tops | at {,the,the very} most
     | {,is} {,the,their,her,his} {,absolute,hard} {max,maximum,ceiling,cap,limit} | budget`,
   eq: 'exactly | on the nose | {,only} no more no less',
-  about: 'ish | or so | give or take | range | mark',
+  about: 'ish | or so | or thereabouts | give or take | range | mark',
 });
 
 export const NEGATION = phrases(

@@ -2,11 +2,11 @@ import type { Criteria, Day, GroupBy, Metric, Period, Sort } from '../../contrac
 import { findUnrated } from '../fair-housing/unrated';
 import type { Vocabulary } from '../names/vocabulary';
 import type { Message, Span } from '../text/message';
-import { phrases, table } from '../text/phrases';
+import { phrases } from '../text/phrases';
 import { skipAsides, skipBackground, skipIdioms } from './asides';
 import { type Cue, findCues } from './cues';
 import { type FeatureMention, readNumberedFeatures, readFeatures, takeLookalikes } from './features';
-import { GROUPS, MEASURES, METRICS, OTHER_FIGURES } from './figures';
+import { GROUPS, LISTED, MEASURES, METRICS, OTHER_FIGURES, ROLLING } from './figures';
 import { type HomeMention, readHomes } from './homes';
 import { findLeftovers, type Leftover } from './leftovers';
 import { type NameMention, findNames } from './names';
@@ -67,19 +67,18 @@ export interface Setting {
   hasResults: boolean;
 }
 
-const LISTED = phrases(
-  `{,newly,just} listed | {hit,hits,hitting} {,the} {market,mls} | {came,come,coming,went,put} on {,the} {,market} | {went,gone} live | new {to,on} {,the} market | {whats,anything} new | list date | popped up`,
-);
-const ROLLING = table([
-  [
-    3,
-    '{rolling,moving} 3 {,month,months,mo} {,average} | 3 {month,mo} {rolling,moving} {,average} | rolling average | moving average | smoothed',
-  ],
-  [12, '{rolling,moving} 12 {,month,months,mo} {,average} | 12 {month,mo} {rolling,moving} {,average}'],
-]);
 const SORTING = phrases('sort{,ed} | order{,ed}');
 /** Cues whose words would otherwise be read as a period or a number. */
-const EARLY_CUES = new Set<Cue>(['yearOverYear', 'afresh', 'notMine', 'anyones', 'myOffice', 'ownFigures', 'overpriced', 'survey']);
+const EARLY_CUES = new Set<Cue>([
+  'yearOverYear',
+  'afresh',
+  'notMine',
+  'anyones',
+  'myOffice',
+  'ownFigures',
+  'overpriced',
+  'survey',
+]);
 /** Cues after which a number and a name are an address. */
 const HOME_CUES = new Set<Cue>([
   'comps',

@@ -4,7 +4,8 @@ import { phrases } from '../text/phrases';
 /** Words that tell what kind of answer is wanted, or how a message bears on the last. Cues may overlap. */
 const CUES = {
   // Searching
-  homes: 'home{,s} | listing{,s} | propert{y,ies} | places | anything | something | everything | stuff',
+  homes:
+    'home{,s} | listing{,s} | propert{y,ies} | places | residences | dwellings | anything | something | everything | stuff',
   list: `show | list | find | pull | search | looking for | send | {which,what} {1,ones,homes,listings,properties} | the ones
     | see {them,those,these,the} | let me see | whats {,out} there | compet{ing,ition} | what can i show | addresses | out there | {have,has,got} listed | listed by`,
   wish: 'want{,s} | need{,s} | must | looking | budget | prefer{,s}',
@@ -18,10 +19,12 @@ const CUES = {
     | rundown | hot | how {busy,slow,active,competitive,strong,healthy} | how {are,were} {things,sales} | big picture | how are things | whats {happening,going on} | heating up | cool{ing,ed} {,off,down} | slow{ing,ed} {,down} | softening`,
   survey: 'lay of the land | state of the market | {feel,read,pulse,temperature} {for,on,of} the market',
   how: 'how {is,are,was,were,did,has,have} | hows',
-  figures: 'market | mkt | numbers | figures | doing | performing | summary | report | update | activity',
+  figures:
+    'market | mkt | numbers | figures | doing | performing | summary | report | update | activity | {whats,what is} {selling,moving}',
   middle: 'median{,s} | typical{,ly} | med | usually',
   mean: 'average{,s} | avg',
-  count: 'how many | number of | # of | count{,s} | tally | how much inventory | how much is {on,for,available,active}',
+  count:
+    'how many | number of | # of | count{,s} | tally | how much inventory | how much is {on,for,available,active}',
   share: 'what {share,percent,percentage,fraction,portion,%} | {share,percent,percentage} of',
   price:
     'appreciat{ion,ed,ing} | price | priced | pricing | expensive | pricier | priciest | cheaper | cheapest | affordable',
@@ -41,11 +44,11 @@ const CUES = {
 
   // Agents and offices
   agents:
-    'agent{,s} | realtor{,s} | producer{,s} | brokers | salespeople | salesperson | teams | players | hitters | refer | recruit | leaderboard',
+    'agent{,s} | realtor{,s} | producer{,s} | brokers | salespeople | salesperson | teams | players | hitters | refer | i recruit | leaderboard',
   offices: 'office{,s} | brokerage{,s} | firm{,s} | compan{y,ies} | shop{,s}',
   who: 'who{,s}',
   ranking: `top | best | rank{,s,ed,ing,ings} | leaderboard | lead{,s,ing,er,ers} | {#,number,no} 1 | most | biggest | largest | busiest | highest | bigger
-    | dominat{e,es,ing,nt} | market share | owns | heavy | refer | recruit | {killing,crushing} it | go to`,
+    | dominat{e,es,ing,nt} | market share | owns | heavy | refer | i recruit | {killing,crushing} it | go to`,
   production:
     'production | produc{e,ed,ing} | business | track record | market share | performance | gci | sides | deals | transactions | how much {business,did,has,have,does,volume,he,she,they}',
   sides:
@@ -65,7 +68,8 @@ const CUES = {
     | {me,myself,mine} {vs,versus,and,against,to,with} | {vs,versus,against,to,and,with,than,about,add,compare} {me,mine,myself}`,
   mine: `my {,own,current,other,new} {listing,listings,stuff,pipeline,book} | {do,did,have} i {,currently,still} {have,got,list,listed} | {what,which,homes,houses,listings} {did,have} i
     | what i {have,got,sold,closed} | {i have,ive,ive got,i} listed | am i carrying | listed by me | mine`,
-  notMine: '{not,except,excluding,exclude,other than,besides,arent} {mine,my listings,my own,my own listings}',
+  notMine:
+    '{not,except,excluding,exclude,other than,besides,arent} {mine,my listings,my own,my own listings}',
   anyones: 'everyones | everybodys | anyones | not {just,only} {mine,my listings}',
 
   // One home
@@ -74,11 +78,11 @@ const CUES = {
   worth: `worth | value | apprais{e,al} | estimate | {suggested,recommended} {,list} price | {should,would,do,could,can} {i,we,you,they} {price,list,offer,ask,get}
     | {price,list} it | {me,to} price | fetch | arv | ballpark {on,for} | run {,the} numbers | a number {on,for} | {going to,gonna} {sell,go} for | fair {price,offer} | {would,will,could} it {sell,go} for`,
   review:
-    'review | feedback | critique | audit | evaluate | assess | 2nd opinion | roast | {honest,candid} {take,opinion,look,assessment} | tear apart | check {,up} on my',
+    'review | feedback | critique | audit | evaluate | assess | 2nd opinion | roast | {honest,candid} {take,opinion,look,assessment} | tear apart | look over | check {,up} on my',
   stalled: `{not,isnt,hasnt,wont,arent,havent} {,it} {selling,moving,moved,sell,getting} | why {isnt,hasnt,wont,is,no} | {doing,whats,is} wrong | blunt | brutal{,ly}
     | honest{,ly} | improve | differently | stale | traffic | holding | stuck | antsy | advice | crickets | thoughts | {would,should} {you,i} change | been sitting | take a look | no {offers,showings,bites,activity} | {should,can} i {change,do,fix}
     | zero {offers,showings} | what gives | tell {the,my} seller{,s} | help me {get,sell,move} | {nobody,no one} {,is,has} {biting,looking,come,called}`,
-  overpriced: `overpriced | over priced | underpriced | priced {right,correctly,well,too,ok} | price too high | is my {,list,asking} price
+  overpriced: `overpriced | over priced | underpriced | priced {right,correctly,well,too,ok} | price too high | is my {,list,asking} price | price my | be priced at
     | {should i,should we,time to,do i need to,do we need to} {reduce,cut,drop,lower} {,the,my} {,price} | {need,time for} a {price cut,price drop,reduction,price reduction} | {price,pricing} {review,check}`,
   marketing:
     '{me,i,to} market | marketing | marketed | write | rewrite | draft | redo | description | remarks | talking points | checklist | flyer | blurb | ad copy | social {post,media}',

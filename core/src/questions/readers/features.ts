@@ -30,14 +30,17 @@ export const FEATURES = table<Feature>([
   ),
   statuses(
     ['closed'],
-    'sold{,s} | sld | clsd | closed | closeds | closings | sale{,s} | settled | traded | changed hands',
+    'sold{,s} | sld | clsd | closed | closeds | closings | sale{,s} | settled | traded | changed hands | went for',
   ),
   statuses(['expired'], 'expired{,s} | exp | expd | expire | expiries | expirations'),
   statuses(
     ['withdrawn'],
     'withdrawn{,s} | wd | wdn | wthdrn | cancel{,l}ed{,s} | {pulled,taken,fell,came} off {,the} market | terminated',
   ),
-  statuses(['expired', 'withdrawn'], '{didnt,failed to,never} sell | never sold | failed listings | {fell,came,went} {off,out of} the market unsold'),
+  statuses(
+    ['expired', 'withdrawn'],
+    '{didnt,failed to,never} sell | never sold | failed listings | {fell,came,went} {off,out of} the market unsold',
+  ),
   statuses(
     ['active', 'pending', 'closed', 'withdrawn', 'expired'],
     '{any,all,every} status{,es} | regardless of status',
@@ -93,10 +96,13 @@ export const FEATURES = table<Feature>([
   [{ field: 'garage' }, '{,attached} garage{,s}'],
 
   remark('solar', 'solar {,panel,panels,power,system}'),
-  remark('home office', 'home office{,s} | office space | {an,dedicated} office'),
+  remark(
+    'home office',
+    'home office{,s} | office space | {an,dedicated} office | {work from home,wfh} {space,room}',
+  ),
   remark(
     'finished basement',
-    '{finished,fin} {basement,basements,bsmt} | basement {,is,thats,that is} finished',
+    '{finished,fin} {basement,basements,bsmt} | basement {,is,thats,that is,thats been} finished',
   ),
   remark('basement', 'basement{,s} | bsmt'),
   remark('cul-de-sac', 'cul de {sac,sacs,sack} | culdesac{,s} | cul d sac | culde sac'),
@@ -124,7 +130,7 @@ const LOOKALIKES = phrases(`
   {community,neighborhood,shared,lap,indoor} pool | pool {table,house} | {room,space} for a pool | {short,estate} sale{,s} | for sale by owner | coming soon
   | {tree,club,carriage,boat,farm} house | {big,bigger,large,larger,huge,small,flat,wooded,double,oversized} {lot,lots,garage} | back on {,the} market | off market
   | {low,cheap,reasonable,small,high} {hoa,hoas,dues} {,fee,fees,dues} | {some,with,of} land | unfinished basement | {sales,property} tax{,es} | closing cost{,s}
-  | {allow,allows,allowing,take,takes,accept,accepts} {dogs,cats,pets} | {dog,cat,pet}{,s} {friendly,allowed,ok} | sold {fast,quick,quickly}
+  | {allow,allows,allowing,take,takes,accept,accepts} {dogs,cats,pets} | {biggest,largest,deepest} price {cut,drop,reduction}{,s} | {dog,cat,pet}{,s} {friendly,allowed,ok}
 `);
 
 export interface FeatureMention extends Span {

@@ -16,12 +16,14 @@ const MEMBER_LEAD = phrases(`
   | {compare,compared,compares} {to,with} | {stats,numbers,production,same} {for,on}
 `);
 const MEMBER_TRAIL = phrases(`
-  vs | versus | production | numbers | volume | sides | deals | listings | actives | pendings | solds | sales | stats | market share
+  vs | versus | production | numbers | volume | sides | deals | listings | actives | pendings | solds | sales | stats | market share | ytd | closings | closed | active | pending | median | average
 `);
 const CLIENT_LEAD = phrases(
   '{client,buyer,seller,friend,investor}{,s} {,is,are,named} | mr | mrs | ms | {met,talked,spoke,phone} {,with,to}',
 );
-const CLIENT_TRAIL = phrases('want{,s} | need{,s} | {is,are} looking | would like | called | family');
+const CLIENT_TRAIL = phrases(
+  'want{,s} | need{,s} | {is,are} looking | would like | called | family | says | said | told | sent',
+);
 /** "Millbrook real estate market" is not Millbrook Real Estate Co. */
 const MARKET_TRAIL = phrases('market | prices | trends | agents | offices | for sale');
 const LISTING = wordSet('and or add');
@@ -61,8 +63,11 @@ function isMember(message: Message, span: Span, kind: NameKind) {
   if (tokens.every(({ word }) => TRADE_WORDS.has(word))) return isProper && (isCued || tokens.length > 1);
   if (tokens.length > 1) return true;
 
-  if (isEverydayWord(message.word(span.from))) return isProper && isCued;
-  const isListed = message.is(span.from - 1, LISTING) && message.endsClause(span);
+  const opensComparison = span.from === 0 && message.word(span.to) === 'vs';
+  if (isEverydayWord(message.word(span.from))) return (isProper && isCued) || opensComparison;
+  const isListed = message.is(span.from - 1, LISTING)
+    ? message.endsClause(span)
+    : message.word(0) === 'compare';
   const isBrand =
     kind === 'office' &&
     (isProper ||
@@ -73,12 +78,14 @@ function isMember(message: Message, span: Span, kind: NameKind) {
 }
 
 const OF_BUSINESS = wordSet('production sides deals transactions share brokerage');
-const BUSINESS_LEAD = phrases('by | does | did');
+const BUSINESS_LEAD = phrases('by | does | did | agents {at,with}');
 const WHERE = phrases('in | near | around | within | inside');
 
 /** Of a name that is both a place's and an office's, whether the office is meant: "Summit's production". */
-export const isOfBusiness = (message: Message, span: Span) =>
-  !message.before(span, WHERE, ARTICLE) && (message.includes(OF_BUSINESS) || message.before(span, BUSINESS_LEAD) !== undefined);
+export const isOfBusiness = (message: Message, span: Span, isAmongOffices: boolean) =>
+  isMember(message, span, 'office') &&
+  !message.before(span, WHERE, ARTICLE) &&
+  (isAmongOffices || message.includes(OF_BUSINESS) || message.before(span, BUSINESS_LEAD) !== undefined);
 
 /** Whether words that spell a name are meant as one: a large MLS has a Park, a View and an agent called Price. */
 export function isMeantAsName(message: Message, span: Span, kind: NameKind) {

@@ -1,7 +1,7 @@
 import { type NameKind, standardWord } from '../names/spellings';
 import { guessMeanings, type Meanings, type Name, namesOfKind, type Vocabulary } from '../names/vocabulary';
 import { cover, lengthOf, type Message, type Span, spanAt } from '../text/message';
-import { keyed, TRADE_WORDS } from '../text/phrases';
+import { keyed, TRADE_WORDS, wordSet } from '../text/phrases';
 import { SMALL_WORDS } from '../text/small-words';
 import { isEnglishWord } from '../text/spelling';
 import { isMeantAsName, isOfBusiness } from './name-senses';
@@ -27,11 +27,14 @@ const KIND_BEFORE = keyed<NameKind>({
   subdivision: 'subdivision',
 });
 
+const COMPARING = wordSet('vs versus compare against');
+
 const isOdd = (word: string) => !TRADE_WORDS.has(word) && !isEnglishWord(word);
 
 /** Finds the places, agents and offices of the MLS, the longest name first. */
 export class NameReader {
   private readonly letters: string[];
+  private readonly kinds = new Map<Name[], NameKind[]>();
 
   constructor(
     private readonly message: Message,
@@ -50,6 +53,14 @@ export class NameReader {
     return this.vocabulary.words.has(standardWord(typed)) || this.vocabulary.words.has(word);
   }
 
+  /** Remembered, since a common first name has thousands of bearers. */
+  private kindsOf(names: Name[]) {
+    const kinds =
+      this.kinds.get(names) ?? PREFERENCE.filter((kind) => names.some((name) => name.kind === kind));
+    this.kinds.set(names, kinds);
+    return kinds;
+  }
+
   private mentionOf(span: Span, meanings: Meanings | undefined): NameMention | undefined {
     if (!meanings) return undefined;
     const { message } = this;
@@ -57,14 +68,8 @@ export class NameReader {
     const marked = marker && !SMALL_WORDS.has(this.keyOf(span)) ? namesOfKind(meanings, marker.value) : [];
     if (marker && marked.length > 0) return { ...cover(span, marker), kind: marker.value, names: marked };
 
-    const offices = namesOfKind(meanings, 'office');
-    const isPlaceToo = namesOfKind(meanings, 'subdivision').length > 0;
-    if (offices.length > 0 && isPlaceToo && isOfBusiness(message, span)) return { ...span, kind: 'office', names: offices };
-
-    const kindAmong = (names: Name[]) =>
-      PREFERENCE.find(
-        (kind) => names.some((name) => name.kind === kind) && isMeantAsName(message, span, kind),
-      );
+    const kindAmong = (names?: Name[]) =>
+      names && this.kindsOf(names).find((kind) => isMeantAsName(message, span, kind));
     const kind = kindAmong(meanings.full) ?? kindAmong(meanings.short);
     return kind && { ...span, kind, names: namesOfKind(meanings, kind) };
   }
@@ -91,7 +96,7 @@ export class NameReader {
 
     // "Millbrook area" is a name spelled right and another word.
     const isPadded = (name: Span, other: number) =>
-      Boolean(vocabulary.meanings.get(this.keyOf(name))?.full.length) && !isOdd(message.word(other));
+      Boolean(vocabulary.meanings.get(this.keyOf(name))?.full) && !isOdd(message.word(other));
     if (
       isPadded({ ...span, to: span.to - 1 }, span.to - 1) ||
       isPadded({ ...span, from: span.from + 1 }, span.from)
@@ -127,6 +132,16 @@ export class NameReader {
       : undefined;
   }
 
+  /** A subdivision's name that here means the office called after it. */
+  asOffice(mention: NameMention, isAmongOffices: boolean): NameMention | undefined {
+    if (mention.kind !== 'subdivision') return undefined;
+    const key = this.message.tokensOf(mention).map(({ word }) => standardWord(word));
+    const names = namesOfKind(this.vocabulary.meanings.get(key.join('')), 'office');
+    return names.length > 0 && isOfBusiness(this.message, mention, isAmongOffices)
+      ? { ...mention, kind: 'office', names }
+      : undefined;
+  }
+
   at(from: number): NameMention | undefined {
     const isBeyond = (at: number) =>
       at >= from + LONGEST_NAME || (at >= from + LONGEST_MISSPELLED_NAME && !this.isNameWord(at));
@@ -142,5 +157,7 @@ export class NameReader {
 /** Every name in the free words. It claims nothing. */
 export function findNames(message: Message, vocabulary: Vocabulary, mostGuesses?: number) {
   const reader = new NameReader(message, vocabulary, mostGuesses);
-  return message.scan((at) => reader.at(at));
+  const mentions = message.scan((at) => reader.at(at));
+  const isAmongOffices = message.includes(COMPARING) && mentions.some(({ kind }) => kind === 'office');
+  return mentions.map((mention) => reader.asOffice(mention, isAmongOffices) ?? mention);
 }

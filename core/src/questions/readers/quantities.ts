@@ -38,9 +38,10 @@ const OF_YEARS = wordSet('older newer younger');
 /** A field's name said once more after its amount: "half acre plus lots". */
 const ECHOES = keyed<RangeField>({ lotSqft: 'lot{,s} | of land', garage: 'garage' });
 
+const BUDGET = '{,it,that,price,budget,the price,the budget,the max,the cap}';
 const RAISE = keyed({
-  up: 'another | {up,raise it,bump it,increase it} by | an extra',
-  down: '{down,lower it,drop it,reduce it} by',
+  up: `another | {up,raise,bump,increase,stretch} ${BUDGET} by | an extra`,
+  down: `{down,lower,drop,reduce,cut} ${BUDGET} by`,
 });
 const MORE = phrases('more | higher');
 

@@ -104,7 +104,9 @@ export function readSort(message: Message, earlier: Sort | undefined): Sort | un
 }
 
 const MOST_RESULTS = 50;
-const LIMIT_LEAD = phrases('top | best | 1st | {give,show} me {,the} | just the | limit {,it} to');
+const LIMIT_LEAD = phrases(
+  'top | best | 1st | last | latest | {give,show} me {,the} | just the | limit {,it} to',
+);
 const LIMIT_TRAIL = phrases(
   'cheapest | most | least | biggest | largest | smallest | newest | latest | oldest | highest | lowest | top | best | busiest',
 );

@@ -1,4 +1,4 @@
-import type { Message, Span } from '../text/message';
+import { cover, type Message, type Span } from '../text/message';
 import { keyed, phrases, wordSet } from '../text/phrases';
 
 /**
@@ -11,14 +11,15 @@ const NEED = '{need,needs,require,care,mind,have to,has to,need to,matter,worry,
 
 const BEFORE = keyed<Stance>({
   reject: `no | not | non | without | w/o | wo | never | nothing | none | neither | nor | zero | sans | anti | dont | doesnt | wont | cant | cannot
-    | isnt | arent | havent | hasnt | shouldnt | hate{,s} | dislike{,s} | avoid{,s,ing} | except | exclud{e,es,ing} | other than | outside {,of} | besides | minus
+    | isnt | arent | havent | hasnt | shouldnt | wouldnt | hate{,s} | dislike{,s} | avoid{,s,ing} | except | exclud{e,es,ing} | other than | outside {,of} | besides | minus
     | {anywhere,anything,everywhere,everything,all,any city,any area,any type} but | {sick,tired,scared,afraid} of | done with | allergic to | refuse{,s}
     | {stay,staying,keep} {away,out} | steer clear | away from | rule{,d} out | opposed to | dead set against | aside from | apart from | nix`,
   remove: `drop | remove | skip | lose | ditch | scratch | scrap | kill | delete | cut | omit | hide | clear | get rid | toss
     | {take,leave,filter,throw,cut,knock,weed} {off,out,away} | no longer {want,wants}`,
-  waive: `forget | ignore | disregard | never mind | nevermind | nvm | with or without | regardless | no {need,preference} | flexible | instead of | rather than | swap {,out} | replace
-    | {dont,doesnt,do not,does not,no longer,not,wont} {,really,even,actually,necessarily} ${NEED} | not {picky,fussy,worried,set} | {live,do} without | give up`,
-  add: 'add | adding | include | including | also | plus | throw in | as well as | along with | open {,it} {,up} to | {expand,widen,extend} {,it} to',
+  waive: `forget | ignore | disregard | never mind | nevermind | nvm | with {or,and} without | regardless | no {need,preference} | flexible | instead of | rather than | swap {,out} | replace
+    | {dont,doesnt,do not,does not,no longer,not,wont} {,really,even,actually,necessarily} ${NEED} | not {picky,fussy,worried,set} | {live,do} without | give up
+    | {not,isnt,arent} {opposed to,against} | {wouldnt,wont} {say no to,mind,rule out}`,
+  add: 'add | adding | include | including | also | plus | throw in | as well as | along with | open {,it} {,up} to | {expand,widen,extend} {,it} to | {would,theyd,hed,shed} {,also} consider',
 });
 
 const AFTER = keyed<Stance>({
@@ -34,6 +35,7 @@ const LENIENT = phrases(
   'needed | required | necessary | requirement | filter | limit | cap | restriction | preference | {is,are} {fine,ok,okay}',
 );
 
+const NO = phrases('no {,thanks,way} | nope | none');
 const TAKE = phrases('take | leave | knock | cross | throw');
 const AWAY = phrases('off | out');
 
@@ -43,7 +45,7 @@ const LEAD_IN = wordSet(`
   a an the any some that those these it them anything something ones one homes home houses listings properties places stuff
   want wants wanting wanna like interested interest in into on of about for to be been being have has had having with do
   show me her him see include consider touch take pay paying deal dealing maintain live look at really even at all more longer is are located
-  near big fan fans buy go mention mentions part if whether theres its
+  near big fan fans buy go mention mentions part counting if whether theres its
 `);
 const LEAD_OUT = wordSet(
   'is are would be a an the really thing part now actually requirement homes total though fine ok okay good works work',
@@ -55,9 +57,18 @@ interface Subject extends Span {
   family: string;
 }
 
+/** "HOA: no", "Pool? No thanks." */
+function isAnsweredNo(message: Message, span: Span) {
+  const answer = message.at(NO, span.to);
+  return (
+    answer !== undefined && message.endsClause(answer) && /[:?=]/.test(message.quote(cover(span, answer)))
+  );
+}
+
 function ownStance(message: Message, span: Subject): Stance | undefined {
   // "Take Millbrook off".
   if (message.before(span, TAKE, LEAD_IN) && message.after(span, AWAY)) return 'remove';
+  if (isAnsweredNo(message, span)) return 'reject';
   const before = message.before(span, BEFORE, LEAD_IN);
   const after = message.after(span, AFTER, LEAD_OUT);
   const isNegative = before !== undefined && before.value !== 'add';

@@ -6,7 +6,11 @@ import type { PeriodMention } from './periods';
 
 const YEAR = 12;
 const lengths = (phrase: (unit: string) => string) =>
-  table([[1, phrase('month')], [3, phrase('quarter')], [YEAR, phrase('year')]]);
+  table([
+    [1, phrase('month')],
+    [3, phrase('quarter')],
+    [YEAR, phrase('year')],
+  ]);
 
 const BEFORE = lengths((unit) => `{,the} ${unit} {before,prior} {,that,to that}`);
 const PREVIOUS = lengths((unit) => `{previous,prior,preceding} ${unit}`);
@@ -14,7 +18,8 @@ const PREVIOUS = lengths((unit) => `{previous,prior,preceding} ${unit}`);
 /** "The month before", as a number of months. "The previous quarter" is one only after a calendar period. */
 export const takeStepsBack = (message: Message, earlier: Period | undefined) =>
   message.read((at) => {
-    const step = message.at(BEFORE, at) ?? (earlier?.from.endsWith('-01') ? message.at(PREVIOUS, at) : undefined);
+    const step =
+      message.at(BEFORE, at) ?? (earlier?.from.endsWith('-01') ? message.at(PREVIOUS, at) : undefined);
     return step && message.word(step.to) !== 'last' && !message.numberAt(step.to) ? step : undefined;
   });
 

@@ -15,14 +15,20 @@ const TOPICS = keyed({
     'zoning | permit{,s} | legal{,ly} | attorney | lawyer | earnest money | disclosure{,s} | easement{,s} | lien{,s} | commission{,s} | setback{,s} | addendum',
   'costs of ownership or repairs':
     'closing cost{,s} | utilit{y,ies} | {electric,water} bill{,s} | cost of living | cost to {replace,build,remodel,add,install,fix,put in,maintain,heat,insure} | contractor{,s} | inspector{,s} | plumber | stager',
-  'local life':
-    `weather | restaurant{,s} | population | things to do | nightlife | unemployment | {household,median} income | internet provider{,s}
+  'local life': `weather | restaurant{,s} | population | things to do | nightlife | unemployment | {household,median} income | internet provider{,s}
     | {job,stock,labor} market | {water,air} quality | many people live | trash {day,pickup} | new {highway,road,school}`,
-  'school boundaries': '{which,what} {,elementary,middle,high} school{,s} {,district} | school boundar{y,ies} | feed{,s} into',
-  'association rules': '{hoa,association} {rule,rules,allow,allows,bylaws,restrictions,reserves} | ccrs | cc and rs | deed restrictions | special assessment{,s}',
-  'owners, offers or showings': `who bought | who is the owner | whos the owner | owner name | owe{,s,d} | why {is,are} {the seller,the sellers,the owner,they} | lockbox | {gate,door,alarm} code | showing instructions
+  'school boundaries':
+    '{which,what} {,elementary,middle,high} school{,s} {,district} | school boundar{y,ies} | feed{,s} into',
+  'association rules':
+    '{hoa,association} {rule,rules,allow,allows,bylaws,restrictions,reserves} | ccrs | cc and rs | deed restrictions | special assessment{,s}',
+  'owners, offers or showings': `who owns | who bought | who is the owner | whos the owner | owner name | owe{,s,d} | why {is,are} {the seller,the sellers,the owner,they} | lockbox | {gate,door,alarm} code | showing instructions
     | {schedule,book,set up} a {showing,tour} | how many {offers,showings}`,
   'contact details': '{phone,cell} number | email address | contact info{,rmation}',
 });
 
-export const readTopics = (message: Message) => message.take(TOPICS);
+/** Who owns an address is not recorded, but who "owns" an area is its top agent. */
+const isSlang = (message: Message, at: number) =>
+  message.word(at + 1) === 'owns' && !message.tokens[at + 2]?.number;
+
+export const readTopics = (message: Message) =>
+  message.read((at) => (isSlang(message, at) ? undefined : message.at(TOPICS, at)));

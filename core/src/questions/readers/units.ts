@@ -34,8 +34,9 @@ export const UNITS = table<Unit>([
   [{ field: 'lotSqft', factor: SQFT_PER_ACRE }, '{acre,acres,ac} {,lot,lots,of land}'],
   [
     { field: 'garage' },
-    '{car,cars,stall,bay} {,attached,detached} {garage,garages,gar} | car{,s} | cg | {garage,gar}{, space, spaces, spots, bays, stalls}',
+    '{car,cars,stall,bay} {,attached,detached} {garage,garages,gar} | car | cg | {garage,gar}{, space, spaces, spots, bays, stalls}',
   ],
+  [{ field: 'garage', isVague: true }, 'cars | vehicles'],
   [{ field: 'stories' }, 'story | stories | storey{,s} | sty | level{,s} | floor{,s}'],
   [{ field: 'pricePerSqft' }, PER_SQFT],
   [{ field: 'hoaFee' }, `{,${MONTHLY}} {,in,for,on} {${HOA},dues} {,fee,fees,dues}`],
@@ -44,6 +45,7 @@ export const UNITS = table<Unit>([
   [{ field: 'dom' }, `${DOM} | {day,days} {,old,ago,${ON_MARKET}}`],
   [{ field: 'dom', factor: 7 }, `{week,weeks} {,old,ago,${ON_MARKET}}`],
   [{ field: 'dom', factor: 30 }, `{month,months} {,ago,${ON_MARKET}}`],
+  [{ field: 'dom', factor: 365 }, `{year,years} ${ON_MARKET}`],
   [{ field: 'age' }, '{year,years,yr,yrs} {,old}'],
   [{ field: 'yearBuilt' }, 'build{,s} | built | construction | vintage'],
   [

@@ -1,6 +1,6 @@
 import { type Criteria, fieldsOfKind, PLACE_FIELDS } from '../../contracts';
 import { inOrder, type Message, type Span } from '../text/message';
-import { phrases, table } from '../text/phrases';
+import { phrases, table, wordSet } from '../text/phrases';
 import type { Feature, FeatureMention } from './features';
 import type { NameMention } from './names';
 import type { Quantity } from './quantities';
@@ -31,7 +31,10 @@ interface Mention extends Span {
 /** The criteria by name, for "any price" and "drop the bedroom filter". */
 const FIELD_NAMES = table<Waivable[]>([
   [['price'], 'price {,range,limit,point} | budget'],
-  [['ceiling'], '{,price} {cap,ceiling,max,maximum} | {max,maximum,top} price | upper {limit,end,bound} | top end'],
+  [
+    ['ceiling'],
+    '{,price} {cap,ceiling,max,maximum} | {max,maximum,top} price | upper {limit,end,bound} | top end',
+  ],
   [['floor'], 'price {floor,min,minimum} | {min,minimum} {,price} | lower {limit,end,bound} | bottom end'],
   [['pricePerSqft'], PRICE_PER_SQFT],
   [['beds'], '{,number of} {bed,beds,bedroom,bedrooms} {,count}'],
@@ -55,6 +58,8 @@ const ANY = phrases('any | all | whatever | every');
 const CORRECTION =
   /\b(no,? wait|wait,? no|i meant?|scratch that|make that|or rather|actually|sorry)\W+(make (it|that) |in |an? )?$/i;
 const CORRECTION_REACH = 30;
+const WANTING = wordSet('want wants need needs look try find decided');
+const WIDENING = wordSet('also or both either vs versus compare compared');
 
 function familyOf({ field }: Feature) {
   if (PLACE_FIELDS.some((place) => place === field)) return 'place';
@@ -94,6 +99,18 @@ function isCorrection({ text, tokens }: Message, { from }: Span) {
   return CORRECTION.test(text.slice(Math.max(0, start - CORRECTION_REACH), start));
 }
 
+/** "They liked Millbrook but want St. Croix": what is asked for after the story takes the place of what was in it. */
+function supersedes(message: Message, mention: Mention, wishes: Wish[]) {
+  const earlier = wishes.findLast(({ feature }) => familyOf(feature) === mention.family);
+  if (!earlier || (mention.family !== 'place' && mention.family !== 'type')) return false;
+  const between = { from: earlier.to, to: mention.from };
+  return (
+    message.includes(WANTING, between) &&
+    !message.includes(WIDENING, between) &&
+    message.word(earlier.to) !== 'and'
+  );
+}
+
 /** Settles what is wanted, unwanted or no longer of interest. */
 export function readWishes(
   message: Message,
@@ -107,7 +124,9 @@ export function readWishes(
   for (const mention of readStances(message, listMentions(message, names, features, quantities))) {
     const { from, to, feature, quantity, fields = [], stance, isAlternative } = mention;
     if (feature) {
-      wishes.push({ from, to, feature, stance, isAlternative, isCorrection: isCorrection(message, mention) });
+      const isInstead =
+        isCorrection(message, mention) || (stance === 'want' && supersedes(message, mention, wishes));
+      wishes.push({ from, to, feature, stance, isAlternative, isCorrection: isInstead });
     } else if (quantity?.field === 'stories' && stance === 'reject') {
       const { eq = 2 } = quantity.range;
       changed.set(quantity, [{ ...quantity, range: eq === 1 ? { gt: 1 } : { lt: eq }, isAssumed: false }]);

@@ -6,7 +6,7 @@ export const MOST_SLIPS = 2;
 /** Which letters a string has, one bit each. */
 function lettersOf(text: string) {
   let bits = 0;
-  for (let at = 0; at < text.length; at++) bits |= 1 << text.charCodeAt(at) % 30;
+  for (let at = 0; at < text.length; at++) bits |= 1 << (text.charCodeAt(at) % 30);
   return bits;
 }
 
@@ -36,7 +36,8 @@ export class NearMisses {
         if (isWithinSlips(own & ~bits) && isWithinSlips(bits & ~own)) found.push(texts[at] ?? '');
       }
     }
-    return found.filter((text) => distance(typed, text) <= MOST_SLIPS);
+    // This quicker measure counts a swap as two.
+    return [...new Set(found)].filter((text) => distance(typed, text) <= slips + 1);
   }
 
   /** The closest strings within `slips` keystrokes. Swapping two letters is one. */

@@ -179,10 +179,8 @@ class NumberReader {
   }
 }
 
-export const mayStartNumber = (word: string) => CARDINALS.has(word) ||
-  ORDINALS.has(word) ||
-  FRACTIONS.has(word) ||
-  /^an?$/.test(word);
+export const mayStartNumber = (word: string) =>
+  CARDINALS.has(word) || ORDINALS.has(word) || FRACTIONS.has(word) || /^an?$/.test(word);
 
 /** Makes one token of each number: "1.2M", "six hundred thousand", "half a mil", "5th". */
 export function foldNumbers(tokens: Token[], text: string): Token[] {
@@ -190,7 +188,10 @@ export function foldNumbers(tokens: Token[], text: string): Token[] {
   let next = 0;
   for (const [at, token] of tokens.entries()) {
     if (at < next) continue;
-    const found = token.number !== undefined || mayStartNumber(token.word) ? new NumberReader(tokens, token.clause).read(at) : undefined;
+    const found =
+      token.number !== undefined || mayStartNumber(token.word)
+        ? new NumberReader(tokens, token.clause).read(at)
+        : undefined;
     if (!found) {
       folded.push(token);
       continue;

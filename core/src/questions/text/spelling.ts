@@ -24,6 +24,7 @@ const MOST_LOOKUPS = 40;
 const SLIPS = new Map(
   Object.entries({
     teh: 'the',
+    meny: 'many',
     adn: 'and',
     wth: 'with',
     wit: 'with',
@@ -53,12 +54,17 @@ const SLIPS = new Map(
 );
 
 /** Numbers that dictation spells as other words, and what they count: "for bedrooms, to car garage". */
-const SOUNDALIKES = new Map(Object.entries({ to: 'two', too: 'two', for: 'four', fore: 'four', tree: 'three', won: 'one' }));
+const SOUNDALIKES = new Map(
+  Object.entries({ to: 'two', too: 'two', for: 'four', fore: 'four', tree: 'three', won: 'one' }),
+);
 const COUNTED = /^((bed|bath)(room)?s? |car garage|story )/;
+
+const SHORTEST_DICTATION = 5;
 
 function soundalikeAt(tokens: Token[], at: number) {
   const number = SOUNDALIKES.get(tokens[at]?.word ?? '');
-  return number && COUNTED.test(`${tokens[at + 1]?.word} ${tokens[at + 2]?.word}`) ? number : undefined;
+  const isDictated = number && tokens.length >= SHORTEST_DICTATION && !tokens.some((token) => token.number);
+  return isDictated && COUNTED.test(`${tokens[at + 1]?.word} ${tokens[at + 2]?.word}`) ? number : undefined;
 }
 
 let tradeWords: NearMisses | undefined;
@@ -87,7 +93,10 @@ export function correctSpelling(tokens: Token[], names: ReadonlySet<string>): To
     if (token.number || (token.proper && /\p{Ll}/u.test(token.raw))) return token;
     const isSuspect =
       typed.length >= SHORTEST_CORRECTED && ![ENGLISH, TRADE_WORDS, names].some((known) => known.has(typed));
-    const word = SLIPS.get(typed) ?? soundalikeAt(tokens, at) ?? (isSuspect && lookups++ < MOST_LOOKUPS ? correct(typed) : undefined);
+    const word =
+      SLIPS.get(typed) ??
+      soundalikeAt(tokens, at) ??
+      (isSuspect && lookups++ < MOST_LOOKUPS ? correct(typed) : undefined);
     return word ? { ...token, word } : token;
   });
 }
