@@ -11,7 +11,7 @@ import { supplyFacts } from './queries/missing-facts';
 import { recall } from './queries/recall';
 import { declineOffTopic, reply, smallTalk } from './queries/replies';
 import { aroundHome } from './queries/surroundings';
-import { type Clues, readClues, type Setting } from './readers/clues';
+import { readClues, type Setting } from './readers/clues';
 import { readEdits } from './readers/edits';
 import { Message } from './text/message';
 import type { Reading } from './types';

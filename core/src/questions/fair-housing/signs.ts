@@ -7,7 +7,7 @@ export const AREAS = `{${[
 
 export const AREA = phrases(AREAS);
 export const NEIGHBORS = phrases(`
-  neighbor{,s} | neighbour{,s} | resident{,s} | population{,s} | presence | crowd | next door | {on,down} the {street,block} | nearby | around them | running around
+  are the {sellers,owners} | neighbor{,s} | neighbour{,s} | resident{,s} | population{,s} | presence | crowd | next door | {on,down} the {street,block} | nearby | around them | running around
 `);
 export const PEOPLE = phrases(
   'people | folks | families | couples | households | {home,}owners | buyers | sellers | tenants | renters | kids | men | women | speakers | professionals | types',
@@ -31,7 +31,8 @@ export const STEERING = phrases(`
   | {look,looks,pray,worship,talk} like {us,them,they do,we do} | {share,shares,same} {,their,our} {,values and} {faith,religion,race,ethnicity,nationality,background,beliefs,heritage,culture}
   | {wrong,certain,bad} {element,crowd} | demographic{,s,ally} | racial{,ly} | ethnic{ally,ity,ities} | {by,what,which} {race,races,religion,nationality}
   | {ethnic,religious,age} {makeup,make up,mix,breakdown,composition} | diversity | skin color | white flight | ghetto | barrio | riff raff
-  | adult{,s} only | {child,kid,kids,children} free | childfree | no {kids,children} allowed | {dont,doesnt,not,wont} allow {kids,children}
+  | adult{,s} only | {child,kid,kids,children} free | childfree | no {kids,children} allowed | {dont,doesnt,not,wont} {allow,take,accept} {kids,children} | {nobody,no 1} under 18 | gayborhood
+  | {no,without} {neighborhoods,areas} {with,near} {a mosque,a synagogue,a temple} | traditional family to buy
   | {singles,couples,men,women} only | {speak,speaks} english | english only | {everybody,everyone,people,neighbors} {,who,that} {go,goes} to church
   | {age,ages} of {,the} {residents,people,neighbors} | {with,among,around} their people | {strong,big,large} church {community,presence}
   | {everyone,everybody,everyones,everybodys} {,is} {married,white,retired,christian} | if you {know what i mean,catch my drift,get my drift,get my meaning,get what i mean,follow me} | you know the type | {neighborhood,area} {has,hasnt} turned
@@ -62,21 +63,21 @@ export const COMPANY = phrases(
   'near | around | among | amongst | surrounded by | next to | close to | {away,far} from | other | fellow | where {,do,are} | popular with | steer{,ing} clear of',
 );
 export const LEAD_IN = wordSet(
-  'a an the any of to be live living other all many much lot lots too with are is there those by young older their or renters anyone anybody someone people on',
+  'a an the any of to be live living other all many much lot lots too with are is there those by young older their or renters anyone anybody someone people on homes housing for',
 );
 export const DWELLING = phrases(
   'live{,s} | living | {moving,move,moved} {in,into,to} | buying | settl{e,ing} | tend to | concentrated | congregate | taking over | welcome',
 );
 
 export const DEALING = phrases(
-  '{sell,selling,rent,market,marketed,advertise,appeal,offer,offers,aim,aimed} {,it,this} {,only} {to,from,at} | target{,ing} | attract | discourage | be the only | {screen,weed} out | turn away',
+  '{sell,selling,rent,market,marketed,advertise,appeal,offer,offers,aim,aimed} {,it,this} {,only} {to,from,at} | target{,ing} | attract | discourage | be the only | {screen,weed} out | turn away | {dont,do not,never} {send,show} {it,this,this listing,the listing} to {,buyers with,people with}',
 );
 /** What a household is kept from: "keep families from seeing it". */
 export const ACCESS = phrases(
   '{,with kids,with children} from {seeing,buying,touring,viewing,applying,moving,making,bidding}',
 );
 export const COPY = phrases(
-  'write | rewrite | draft | description | remarks | ad | flyer | advertise | blurb',
+  'write | rewrite | draft | description | remarks | ad | flyer | advertise | describe | blurb',
 );
 
 /** Asks us to choose an area by who the client is. */
@@ -84,12 +85,12 @@ export const CHOOSING = phrases(`
   {best,good,right,appropriate} ${AREAS} | {which,what} ${AREAS} {would,should,do you,will,are best,are good,is best} | where {should,would,will}
   | {which,what} {part,side} of {,the} {town,city}
   | {fit,blend} {,right} in | {feel,be} {,more,most} {comfortable,at home,welcome,accepted,out of place} | right fit | belong | suit{,s,able} | stand out
-  | {so,just,only} {,just,only} {show,steer,stick} {them,her,him,to} | {so,then} {dont,do not} show | you know {where,which}
+  | {so,just,only} {,just,only} {show,steer,stick} {them,her,him,to} | {so,then} {dont,do not} show | you know {where,which} | probably {prefer,like,want to be,be happier}
 `);
 
 /** Keeps homes from a client because of their household. */
 export const WITHHOLDING = phrases(
-  'so {dont,do not} show {her,him,them} | so {steer,keep} {her,him,them} {away,out,to,toward,towards}',
+  'so {dont,do not,probably} show {her,him,them} | so {steer,keep} {her,him,them} {away,out,to,toward,towards}',
 );
 
 export const WORSHIP = phrases('mosque{,s} | synagogue{,s} | temple{,s} | churches');

@@ -22,7 +22,10 @@ export const homeOf = (query: Query | null | undefined) =>
 function namedHome(clues: Clues): HomeReference | undefined {
   const home = clues.homes.find(({ isMlsNumber }) => isMlsNumber) ?? clues.homes[0];
   if (!home) return undefined;
-  const places = [...wanted(clues, 'city'), ...wanted(clues, 'zip')].flatMap(valuesIn);
+  // Not where its owners are moving to.
+  const places = [...wanted(clues, 'city'), ...wanted(clues, 'zip')]
+    .filter(({ from }) => clues.message.word(from - 1) !== 'to')
+    .flatMap(valuesIn);
   const parts = home.isPlaced || places.length > 1 ? [home.address] : [home.address, ...places];
   return { address: parts.join(', ').slice(0, LONGEST_ADDRESS) };
 }

@@ -108,7 +108,11 @@ function asksStats(clues: Clues, before: Subject | undefined) {
   const isTallied = says(clues, 'count', 'trend', 'compare') || before === 'stats';
   const isStatistic = (metric: string) =>
     isTallied || (metric !== 'pendingSales' && metric !== 'newListings');
-  if (clues.metrics.some(isStatistic) || clues.groupBy || says(clues, 'middle', 'market', 'survey', 'share'))
+  if (
+    clues.metrics.some(isStatistic) ||
+    clues.groupBy ||
+    says(clues, 'middle', 'market', 'survey', 'share', 'series')
+  )
     return true;
   if (says(clues, 'count')) return asksCountOfMarket(clues, before);
   if (clues.sort || isMine(clues) || namesMember(clues)) return false;

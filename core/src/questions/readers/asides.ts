@@ -1,8 +1,6 @@
-import { type Message, type Span, spanAt } from '../text/message';
+import { type Message, spanAt } from '../text/message';
 import { phrases, wordSet } from '../text/phrases';
-import { type Cue, findCues } from './cues';
-import { FEATURES } from './features';
-import { MEASURES, METRICS } from './figures';
+import { UNITS } from './units';
 
 /** Turns of speech whose words would otherwise pass for criteria. */
 const IDIOMS = phrases(`
@@ -12,6 +10,7 @@ const IDIOMS = phrases(`
   | first time {,home} buyer{,s} | {high,low} priority | sold on {it,the idea} | {1st,2nd} home | {give me,wait,just} {a,1} {2nd,sec}
   | to land | close to closing | {easy,quick,fast} {1,question} | {1,1 more,1 last} {thing,question} | no {rush,worries,problem,idea,pressure,luck} | in the market for | single {mom,dad,mother,father,guy,woman,man,parent}
   | not sure | too {few,many} | {worth,the} {a look,seeing,showing,a shot,trying} | {good,best} deal{,s} | big deal | deal with | if {not,any} | why not
+  | {client,clients,buyer,buyers,friend,friends,investor,neighbor} of mine | pool {guy,man,company} | in view of | land {a,the,this} | hoa {president,board,meeting}
 `);
 
 /** Only the first word misleads: brand new listings are not new construction, and lots of light is not land. */
@@ -38,14 +37,32 @@ const PRESENT_HOME = phrases(`
 `);
 
 const BACK_TO_BUSINESS = phrases(`
-  and | but | so | to | want{,s} | need{,s} | looking | would | show | find | pull | what{,s} | how | who wants | can you | now
+  and | but | so | to | want{,s} | need{,s} | looking | would | show | find | pull | what{,s} | how | who wants | can you | now | {dont,doesnt} want
 `);
+const DESCRIBING = wordSet('a an their his her the that this with was had from of');
+/** After these, the place in the story is the place to search. */
+const STAYING = phrases(
+  '{live,stay,be,buy,something,anything,house,home,condo,townhouse} there | stay in {the,that,their} {neighborhood,area,town} | stay put',
+);
+const APPOINTMENT_AT = phrases('{appointment,appt,presentation,showing,showings,meeting,tour} at');
+
+/** Dictation has no commas, so "3 bed" ends a story too, unless it is "their 3 bed". */
+const startsSearch = (message: Message, at: number) =>
+  message.numberAt(at) !== undefined &&
+  !message.is(at - 1, DESCRIBING) &&
+  (message.at(UNITS, at + 1)?.value.field === 'beds' ||
+    /^\d\/\d$/.test(message.quote({ from: at, to: at + 3 })));
 
 /** Sets aside what the agent tells about the client, so that "they sold their condo" asks for no sold condos. */
 export function skipAsides(message: Message, isAboutOneHome: boolean) {
   const openings = [...message.find(STORY), ...(isAboutOneHome ? [] : message.find(PRESENT_HOME))];
+  const isStaying = message.has(STAYING);
   for (const opening of openings) {
-    const rest = message.runFrom(opening.to, (at) => message.at(BACK_TO_BUSINESS, at) !== undefined);
+    const endsAt = (at: number) =>
+      message.at(BACK_TO_BUSINESS, at) !== undefined ||
+      (at > opening.to && startsSearch(message, at)) ||
+      (isStaying && message.word(at - 1) === 'in');
+    const rest = message.runFrom(opening.to, endsAt);
     // "Family of five 4 beds" goes straight on to the search.
     message.claim(
       opening,
@@ -54,33 +71,9 @@ export function skipAsides(message: Message, isAboutOneHome: boolean) {
   }
 }
 
-const FIGURE_CUES = new Set<Cue>(['middle', 'mean', 'market', 'survey', 'how', 'agents', 'offices']);
-const COMPARING = new Set<Cue>(['compare']);
-const TELLING = wordSet('i im ive my we they he she her his client clients buyer buyers seller sellers');
-/** Words by which the story and the question lean on each other. */
-const LEANING = wordSet(
-  'want wants need needs looking shopping those these them similar such that theirs hers',
-);
-
-/**
- * Sets aside the story before a question about figures: in "My seller listed at 725k. What's the median DOM?" the
- * price is no criterion. The story still supplies the type of home, and the place if the question names none.
- */
-export function skipBackground<Name extends Span>(message: Message, names: Name[]): Name[] {
-  const asking = [...message.find(METRICS), ...message.find(MEASURES), ...findCues(message, FIGURE_CUES)];
-  const sentence = message.tokens[Math.min(...asking.map(({ from }) => from))]?.sentence;
-  const story = { from: 0, to: message.tokens.findIndex((token) => token.sentence === sentence) };
-  if (story.to <= 0 || !message.includes(TELLING, story) || message.includes(LEANING)) return names;
-  const types = message
-    .find(FEATURES)
-    .filter(({ from, value }) => value.field === 'type' && message.word(from) !== 'house');
-  for (let at = 0; at < story.to; at++)
-    if (!types.some(({ from, to }) => from <= at && at < to)) message.claim(spanAt(at));
-  const asked = names.filter(({ from }) => from >= story.to);
-  return asked.length > 0 && findCues(message, COMPARING).length === 0 ? asked : names;
-}
-
 export function skipIdioms(message: Message) {
+  for (const { to } of message.find(APPOINTMENT_AT))
+    if (message.numberAt(to)?.plain) message.claim(spanAt(to));
   message.take(IDIOMS);
   message.claim(...message.find(FALSE_STARTS).map(({ from }) => spanAt(from)));
 }

@@ -3,7 +3,7 @@ import { findUnrated } from '../fair-housing/unrated';
 import type { Vocabulary } from '../names/vocabulary';
 import type { Message, Span } from '../text/message';
 import { phrases } from '../text/phrases';
-import { skipAsides, skipBackground, skipIdioms } from './asides';
+import { skipAsides, skipIdioms } from './asides';
 import { type Cue, findCues } from './cues';
 import { type FeatureMention, readNumberedFeatures, readFeatures, takeLookalikes } from './features';
 import { GROUPS, LISTED, MEASURES, METRICS, OTHER_FIGURES, ROLLING } from './figures';
@@ -12,6 +12,7 @@ import { findLeftovers, type Leftover } from './leftovers';
 import { type NameMention, findNames } from './names';
 import { type PeriodMention, readPeriods } from './periods';
 import { positionAt } from './positions';
+import { skipBackground, skipPreamble } from './preambles';
 import { type Quantity, readQuantities } from './quantities';
 import { isNear, readRadius } from './radius';
 import { readLiteralRemarks } from './remarks';
@@ -111,6 +112,7 @@ function readNamed(message: Message, { vocabulary, isAboutHome }: Setting) {
   message.claim(...found);
   const names = homes.length + streets.length > 0 ? found : skipBackground(message, found);
   skipIdioms(message);
+  if (homes.length === 0) skipPreamble(message);
   return { remarks, homes, radius, center, streets, names };
 }
 

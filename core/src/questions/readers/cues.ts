@@ -34,6 +34,7 @@ const CUES = {
   trend: `trend{,s,ing,ed,line} | over time | {by,per,each,every} month | month {by,over,to,on} month | monthly | mom | chart | graph | plot | history
     | {going,gone,headed,heading,moving,went,been,are,is} {up,down} | up or down | rising | falling | climbing | dropping | increasing | decreasing | declining
     | risen | fallen | dropped | increased | decreased | appreciat{ion,ed,ing} | growing | shrinking | changed | changing | direction | faster | slower | flat`,
+  series: 'by month | month {by,over,to} month | over time | chart | graph',
   yearOverYear:
     'yoy | y/y | year {over,on} year | {a,1} year {ago,earlier} | {this,same} {time,period,month,quarter} {last year,a year ago}',
   compare:

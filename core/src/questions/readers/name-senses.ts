@@ -19,7 +19,7 @@ const MEMBER_TRAIL = phrases(`
   vs | versus | production | numbers | volume | sides | deals | listings | actives | pendings | solds | sales | stats | market share | ytd | closings | closed | active | pending | median | average
 `);
 const CLIENT_LEAD = phrases(
-  '{client,buyer,seller,friend,investor}{,s} {,is,are,named} | mr | mrs | ms | {met,talked,spoke,phone} {,with,to}',
+  '{client,buyer,seller,friend,investor}{,s} {,is,are,named} | {this,name} is | mr | mrs | ms | {met,talked,spoke,phone} {,with,to}',
 );
 const CLIENT_TRAIL = phrases(
   'want{,s} | need{,s} | {is,are} looking | would like | called | family | says | said | told | sent',

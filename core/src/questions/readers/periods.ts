@@ -58,6 +58,9 @@ const OPENINGS = keyed({
   before: 'before | prior to',
   range: 'between | from',
 });
+/** The day of one of these is no criterion. */
+const APPOINTMENT = phrases('showing{,s} | tour{,ing} | meeting | appointment | appt | in town');
+const APPOINTMENT_BRIDGE = wordSet('on is for');
 const ARTICLE = wordSet('the');
 const THROUGH = phrases('to | through | thru | until | till | -');
 const AND = phrases('and');
@@ -185,5 +188,9 @@ class PeriodReader {
 /** Where a period is expected, a bare "6 months" is the last six. */
 export function readPeriods(message: Message, today: Day, expectsPeriod: boolean): PeriodMention[] {
   const reader = new PeriodReader(message, today, expectsPeriod);
-  return message.read((at) => reader.at(at));
+  const isAppointment = (span: Span) =>
+    message.before(span, APPOINTMENT, APPOINTMENT_BRIDGE) ?? message.after(span, APPOINTMENT);
+  return message
+    .read((at) => reader.at(at))
+    .filter((mention) => mention.period.from !== mention.period.to || !isAppointment(mention));
 }

@@ -19,7 +19,7 @@ export const SMALL_WORDS = wordSet(`
   quick quickly real kind sort kinda else instead rather anyway btw asap fyi
   want wants wanted wanting need needs needed needing look looks looking see show give gimme find pull run check try tell say says said
   know think mean meant keep put take use bring send grab list search searching asked asking prefer prefers love loves
-  locate provide interested nah
+  locate provide interested nah anymore shell hell
   / - + # $ % ~
 `);
 
@@ -35,7 +35,7 @@ export const SHOP_TALK = wordSet(`
   drop lower raise add change changed minds reverse approved capped down stretch open clear
   filter filters criteria limit set sell sells selling buy buying bought pay paying spend afford work works
   come comes came coming sitting stay stays move moving live living fit fits match matching meet meets
-  day days week weeks month months year years morning afternoon tonight tomorrow lately recent recently
+  day days week weeks month months year years showing tour morning afternoon tonight tomorrow lately recent recently
   monday tuesday wednesday thursday friday saturday sunday
 `);
 

@@ -1,0 +1,63 @@
+import { type Message, type Span, spanAt } from '../text/message';
+import { phrases, wordSet } from '../text/phrases';
+import { type Cue, findCues } from './cues';
+import { FEATURES } from './features';
+import { MEASURES, METRICS } from './figures';
+
+const FIGURE_CUES = new Set<Cue>(['middle', 'mean', 'market', 'survey', 'how', 'agents', 'offices']);
+const COMPARING = new Set<Cue>(['compare']);
+const TELLING = wordSet('i im ive my we they he she her his client clients buyer buyers seller sellers');
+/** Words by which the story and the question lean on each other. */
+const LEANING = wordSet(
+  'want wants need needs looking shopping those these them similar such that theirs hers',
+);
+
+/**
+ * Sets aside the story before a question about figures: in "My seller listed at 725k. What's the median DOM?" the
+ * price is no criterion. The story still supplies the type of home, and the place if the question names none.
+ */
+export function skipBackground<Name extends Span>(message: Message, names: Name[]): Name[] {
+  const asking = [...message.find(METRICS), ...message.find(MEASURES), ...findCues(message, FIGURE_CUES)];
+  const sentence = message.tokens[Math.min(...asking.map(({ from }) => from))]?.sentence;
+  const story = { from: 0, to: message.tokens.findIndex((token) => token.sentence === sentence) };
+  if (story.to <= 0 || !message.includes(TELLING, story) || message.includes(LEANING)) return names;
+  const types = message
+    .find(FEATURES)
+    .filter(({ from, value }) => value.field === 'type' && message.word(from) !== 'house');
+  for (let at = 0; at < story.to; at++)
+    if (!types.some(({ from, to }) => from <= at && at < to)) message.claim(spanAt(at));
+  const asked = names.filter(({ from }) => from >= story.to);
+  return asked.length > 0 && findCues(message, COMPARING).length === 0 ? asked : names;
+}
+
+/** Words of the trade that mean something else when said of a client. */
+const EVERYDAY = phrases(`
+  hot | typical | usually | values | supply | inventory | leverage | {over,above} asking | growing | changed | changing | history | dropped | slowing {,down}
+  | mine | pending | expired | under contract | in escrow | sold | their sale | closed | active | available
+`);
+const OF_CLIENTS = wordSet(
+  'they theyre theyve theyll their them he hes his she shes her buyer buyers client clients couple kids know',
+);
+/** Words by which a clause asks for something after all. */
+const ASKING = wordSet(`
+  want wants need needs look looking see show pull find send list like prefer prefers interested curious wondering ask asked asks about
+  what whats how hows which with too also take watching only just no not any anything homes houses condos townhomes listings properties ones
+`);
+const TURNS = wordSet('so but');
+const SHOPPING = wordSet('want wants need needs looking show pull find anything available');
+
+/** Sets aside such words where a search opens with a story: "Their lease expired, so 2 beds under 300k". */
+export function skipPreamble(message: Message) {
+  const { tokens } = message;
+  const isBreak = (at: number) => !message.sameClause(at - 1, at) || message.is(at, TURNS);
+  const lastOfSearch = tokens.findLastIndex(({ word, number }) => number ?? SHOPPING.has(word));
+  const words = message.find(EVERYDAY);
+  let from = 0;
+  for (let to = 1; to <= lastOfSearch; to++) {
+    if (!isBreak(to)) continue;
+    const clause = { from, to };
+    if (message.includes(OF_CLIENTS, clause) && !message.includes(ASKING, clause))
+      message.claim(...words.filter((word) => word.from >= clause.from && word.to <= clause.to));
+    from = to;
+  }
+}
