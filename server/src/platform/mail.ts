@@ -17,7 +17,10 @@ const TIMEOUTS = { connectionTimeout: 4000, greetingTimeout: 4000, socketTimeout
 /** Sends by SMTP, or prints to the terminal when no SMTP_URL is set. */
 export function createMailer({ SMTP_URL, MAIL_FROM }: Settings, log: Log): SendMail {
   if (!SMTP_URL) {
-    return ({ to, subject }) => Promise.resolve(console.log(`Mail to ${to}: ${subject}`));
+    return ({ to, subject }) => {
+      console.log(`Mail to ${to}: ${subject}`);
+      return Promise.resolve();
+    };
   }
   const transport = createTransport({ url: SMTP_URL, ...TIMEOUTS }, { from: MAIL_FROM });
   return async (mail) => {

@@ -54,7 +54,7 @@ const Settings = z
 export type Settings = z.infer<typeof Settings>;
 
 /** An empty variable counts as unset. Errors name the setting but never its value, which may be a secret. */
-export function readSettings(environment: NodeJS.ProcessEnv = process.env): Settings {
+export function readSettings(environment = process.env): Settings {
   const parsed = Settings.safeParse(
     Object.fromEntries(Object.entries(environment).filter(([, value]) => value)),
   );

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { mkdir, mkdtemp, open, readFile, rm, writeFile } from 'node:fs/promises';
+import { type FileHandle, mkdir, mkdtemp, open, readFile, rm, writeFile } from 'node:fs/promises';
 import { connect } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -45,7 +45,7 @@ export async function openEmbedded(dataDir: string, role: 'server' | 'command'):
   await mkdir(dataDir, { recursive: true, mode: 0o700 });
   const lock = await open(join(dataDir, 'database.lock'), 'a');
   for (const deadline = Date.now() + PATIENCE_MS; Date.now() < deadline; await sleep(RETRY_MS)) {
-    if (tryLock(lock.fd)) return host(dataDir, role, () => lock.close());
+    if (tryLock(lock.fd)) return host(dataDir, role, lock);
     const socketFolder = await findHost(dataDir);
     if (!socketFolder) continue;
     await lock.close();
@@ -79,7 +79,7 @@ async function findHost(dataDir: string) {
 async function host(
   dataDir: string,
   role: 'server' | 'command',
-  unlock: () => Promise<void>,
+  lock: FileHandle,
 ): Promise<Embedded> {
   // Not in the data folder, whose path may be longer than a socket's can be.
   const socketFolder = await mkdtemp(join(tmpdir(), 'mls-assistant-'));
@@ -101,7 +101,7 @@ async function host(
       await once(worker, 'message');
       await worker.terminate();
       await rm(socketFolder, { recursive: true, force: true });
-      await unlock();
+      await lock.close();
     },
   };
 }
