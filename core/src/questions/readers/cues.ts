@@ -1,5 +1,5 @@
-import type { Message } from '../text/message';
-import { phrases } from '../text/phrases';
+import type { Message, Span } from '../text/message';
+import { type Phrases, phrases } from '../text/phrases';
 
 /** Words that tell what kind of answer is wanted, or how a message bears on the last. Cues may overlap. */
 const CUES = {
@@ -117,10 +117,22 @@ const CUES = {
 
 export type Cue = keyof typeof CUES;
 
-const TABLES = Object.entries(CUES).map(([cue, list]) => ({ cue: cue as Cue, table: phrases(list) }));
+/** The tables by the words that their phrases open with, so that one pass finds every cue. */
+const TABLES = new Map<string, { cue: Cue; table: Phrases<true> }[]>();
+for (const [cue, list] of Object.entries(CUES)) {
+  const table = phrases(list);
+  for (const word of table.next.keys())
+    TABLES.set(word, [...(TABLES.get(word) ?? []), { cue: cue as Cue, table }]);
+}
 
 /** The cues in the free words, with where each was found. It claims nothing. */
-export const findCues = (message: Message, only?: ReadonlySet<Cue>) =>
-  TABLES.filter(({ cue }) => only?.has(cue) ?? true).flatMap(({ cue, table }) =>
-    message.find(table).map(({ from, to }) => ({ from, to, cue })),
-  );
+export function findCues(message: Message, only?: ReadonlySet<Cue>) {
+  const found: (Span & { cue: Cue })[] = [];
+  for (const [from, { word }] of message.tokens.entries()) {
+    for (const { cue, table } of TABLES.get(word) ?? []) {
+      const match = (only?.has(cue) ?? true) && message.at(table, from);
+      if (match) found.push({ from, to: match.to, cue });
+    }
+  }
+  return found;
+}

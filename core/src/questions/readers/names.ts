@@ -16,7 +16,7 @@ export interface NameMention extends Span {
 const LONGEST_NAME = 7;
 const LONGEST_MISSPELLED_NAME = 3;
 /** Looking up a misspelling is the slow step, so a message gets only so many. */
-const MOST_GUESSES = 24;
+const MOST_GUESSES = 16;
 
 const PREFERENCE: NameKind[] = ['zip', 'city', 'subdivision', 'county', 'office', 'agent'];
 
@@ -45,7 +45,9 @@ export class NameReader {
   }
 
   private keyOf(span: Span) {
-    return this.letters.slice(span.from, span.to).join('');
+    let key = '';
+    for (let at = span.from; at < span.to; at++) key += this.letters[at] ?? '';
+    return key;
   }
 
   private isNameWord(at: number) {

@@ -37,7 +37,7 @@ export class NearMisses {
       }
     }
     // This quicker measure counts a swap as two.
-    return [...new Set(found)].filter((text) => distance(typed, text) <= slips + 1);
+    return [...new Set(found.filter((text) => distance(typed, text) <= slips + 1))];
   }
 
   /** The closest strings within `slips` keystrokes. Swapping two letters is one. */
