@@ -14,6 +14,10 @@ describe('the last change', () => {
     [['under 300k', 'raise the budget by 40k'], { price: { lt: 340_000 } }],
     [['2 beds', 'sorry, I meant 3'], { beds: { gte: 3 } }],
     [['add St. Croix', 'take Millbrook off'], { city: ['St. Croix'] }],
+    [['under 400k', 'drop it below 350'], { price: { lt: 350_000 } }],
+    [['lose anything over 45 days'], { dom: { lte: 45 } }],
+    [['ditch the ones without a view'], { view: true }],
+    [['Millbrook, Quail Run', 'drop the subdivision'], {}],
     [['except mine'], { not: { agent: ['M1'] } }],
   ])('%j', (messages, change) => {
     expect(queryOf('condos in Millbrook', ...messages).criteria).toEqual({

@@ -141,7 +141,7 @@ const asksListings = (clues: Clues) =>
   clues.sort !== undefined ||
   isForSale(clues) ||
   isMine(clues) ||
-  (says(clues, 'list', 'again') && /\blistings\b/i.test(clues.message.text)) ||
+  (says(clues, 'list', 'again', 'them') && /\blistings\b/i.test(clues.message.text)) ||
   (says(clues, 'list') &&
     (says(clues, 'them', 'homes') || hasStatus(clues, 'closed') || countDetails(clues) > 1)) ||
   /^\W*(show|list)( me)?\W*$/i.test(clues.message.text);

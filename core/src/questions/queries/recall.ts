@@ -44,11 +44,14 @@ function opposite(query: MarketQuery, before: Query | null | undefined): Query |
 }
 
 /** Another of the homes that shared an address: "now the Millbrook one". */
-function otherHome(message: Message, query: Query, { offered = [] }: Previous, isOther: boolean) {
+function otherHome(
+  message: Message,
+  query: Query,
+  { offered = [], home: place }: Previous,
+  isOther: boolean,
+) {
   const home = homeOf(query);
-  const others = offered.filter(({ listingKey, label }) =>
-    home && 'address' in home ? label !== home.address : listingKey !== home?.listingKey,
-  );
+  const others = offered.filter(({ label }) => label !== place?.address);
   if (!home || others.length === offered.length) return undefined;
   const chosen =
     isOther && others.length === 1 ? others[0] : pickCandidate(message, offered, { byPlace: false });

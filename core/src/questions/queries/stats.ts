@@ -52,6 +52,8 @@ function metricOf(clues: Clues, standing: Metric | undefined): Metric | null | u
     );
   if (says(clues, 'middle', 'mean', 'price', 'cost')) return price;
   if (says(clues, 'market')) return null;
+  if (hasStatus(clues, 'closed') && (standing === 'inventory' || standing === 'newListings'))
+    return 'closedCount';
   return !standing && (says(clues, 'trend', 'compare') || clues.groupBy) ? countedBy(clues) : undefined;
 }
 

@@ -70,7 +70,7 @@ function bareField(
   const isChange =
     isAtPause &&
     (message.is(amount.from - 1, CHANGE_LEAD) ||
-      (!isBounded && (amount.from === 0 || message.tokens.length <= 3)));
+      (!isBounded && (!message.sameClause(amount.from, amount.from - 1) || message.tokens.length <= 3)));
   const isShortPrice = (value >= 100 && value < 1000) || (value < 10 && !Number.isInteger(value));
   const changed = isChange || (isBounded && !isShortPrice) ? changedField(amount, earlier) : undefined;
   return (

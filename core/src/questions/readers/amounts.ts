@@ -1,7 +1,16 @@
 import { cover, type Match, type Message, type Span, spanAt } from '../text/message';
 import { phrases, wordSet } from '../text/phrases';
 import type { Figure } from '../text/tokens';
-import { type Bound, BOUND_AFTER, BOUND_BEFORE, NEGATION, NEGATION_BRIDGE, OPPOSITE } from './bounds';
+import {
+  type Bound,
+  BOUND_AFTER,
+  BOUND_BEFORE,
+  NEGATION,
+  NEGATION_BRIDGE,
+  OPPOSITE,
+  REMOVAL,
+  REMOVAL_BRIDGE,
+} from './bounds';
 import { LABELS, PLAUSIBLE, type RangeField, type Unit, UNITS } from './units';
 
 /** A number or two with the words around them, before it is known what they measure. */
@@ -140,7 +149,9 @@ export function amountAt(message: Message, at: number): Amount | undefined {
   const leading = direct ?? (label && message.before(label, BOUND_BEFORE));
   const trailing =
     leading && leading.value !== 'about' ? undefined : trailingBound(message, core, last ?? first);
-  const negationOf = (span?: Span) => span && message.before(span, NEGATION, NEGATION_BRIDGE);
+  const negationOf = (span?: Span) =>
+    span &&
+    (message.before(span, NEGATION, NEGATION_BRIDGE) ?? message.before(span, REMOVAL, REMOVAL_BRIDGE));
   const negation = direct && (negationOf(direct) ?? negationOf(label) ?? carriedNegation(message, direct));
   // "Their budget went from 500 to 550" is no range.
   const isChange = last !== undefined && between !== undefined && message.is(between.from - 1, CHANGED);

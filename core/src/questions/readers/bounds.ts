@@ -29,7 +29,15 @@ export const BOUND_AFTER = keyed<Bound>({
 });
 
 export const NEGATION = phrases(
-  'no | not | nothing | never | none | dont | doesnt | cant | cannot | wont | without | shouldnt | isnt | arent | avoid | exclude | skip | drop | remove | {take,leave,filter} out | get rid of',
+  'no | not | nothing | never | none | dont | doesnt | cant | cannot | wont | without | shouldnt | isnt | arent | avoid | exclude',
+);
+
+export const REMOVE = '{drop,remove,skip,lose,ditch,scratch,scrap,kill,delete,omit,hide,toss,eliminate}';
+
+/** "Drop anything under 400k" sets a floor, where "drop it under 400k" sets a ceiling. */
+export const REMOVAL = phrases(`${REMOVE} | {take,leave,filter,cut,weed} out | get rid of`);
+export const REMOVAL_BRIDGE = wordSet(
+  'anything everything any all the those ones homes houses listings stuff with thats are priced listed been on',
 );
 
 /** What may stand between a negation and its bound: "don't want to spend a dime over". */

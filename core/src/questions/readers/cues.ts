@@ -102,7 +102,7 @@ const CUES = {
     | {he,she,his,her,hers,they} {sold,closed,done,do,production,volume,numbers}`,
   afresh: `start{,ing} {over,fresh,again} | from scratch | {new,different,another,separate,next,fresh,other} {search,question,client,clients,buyer,buyers,topic,couple}
     | unrelated | reset | {forget,scratch,scrap,clear} {all that,all of that,everything} | {switching,changing,switch,change} {gears,topics,subjects}
-    | something {else,different} | moving on | separately | clean slate | {different,new} {subject,thing}`,
+    | something {else,different} | moving on | separately | clean slate | {clear,reset} {,the,all} filters | {different,new} {subject,thing}`,
   everywhere:
     'anywhere | everywhere | {whole,entire} {mls,market,area} | {mls,market,city} wide | marketwide | overall | across the {mls,board} | all {areas,cities} | all over | all {,of} the mls',
   allTime: 'all time | ever | any time',

@@ -1,5 +1,6 @@
 import { cover, type Message, type Span } from '../text/message';
 import { keyed, phrases, wordSet } from '../text/phrases';
+import { REMOVE } from './bounds';
 
 /**
  * What the agent wants done with something named. `remove` undoes it if it was asked for and otherwise rejects it
@@ -14,7 +15,7 @@ const BEFORE = keyed<Stance>({
     | isnt | arent | havent | hasnt | shouldnt | wouldnt | hate{,s} | dislike{,s} | avoid{,s,ing} | except | exclud{e,es,ing} | other than | outside {,of} | besides | minus
     | {anywhere,anything,everywhere,everything,all,any city,any area,any type} but | {sick,tired,scared,afraid} of | done with | allergic to | refuse{,s}
     | {stay,staying,keep} {away,out} | steer clear | away from | rule{,d} out | opposed to | dead set against | aside from | apart from | nix`,
-  remove: `drop | remove | skip | lose | ditch | scratch | scrap | kill | delete | cut | omit | hide | clear | get rid | toss
+  remove: `${REMOVE} | cut | clear | get rid
     | {take,leave,filter,throw,cut,knock,weed} {off,out,away} | no longer {want,wants}`,
   waive: `forget | ignore | disregard | never mind | nevermind | nvm | with {or,and} without | regardless | no {need,preference} | flexible | instead of | rather than | swap {,out} | replace
     | {dont,doesnt,do not,does not,no longer,not,wont} {,really,even,actually,necessarily} ${NEED} | not {picky,fussy,worried,set} | {live,do} without | give up
@@ -50,6 +51,11 @@ const LEAD_IN = wordSet(`
 const LEAD_OUT = wordSet(
   'is are would be a an the really thing part now actually requirement homes total though fine ok okay good works work',
 );
+/** The negatives that a stance before them cancels: "won't look without", "ditch the ones without". */
+const DOUBLING: Partial<Record<Stance, RegExp>> = {
+  reject: /^(without|forget|skip|drop|outside)$/,
+  remove: /^(without|outside)$/,
+};
 const LINKS = /^(or|nor|and|\/|the|a|an|in|any)$/;
 
 interface Subject extends Span {
@@ -74,8 +80,8 @@ function ownStance(message: Message, span: Subject): Stance | undefined {
   const isNegative = before !== undefined && before.value !== 'add';
   const outer = isNegative ? message.before(before, BEFORE, LEAD_IN) : undefined;
   const isDoubled =
-    outer?.value === 'reject' &&
-    /^(without|forget|skip|drop|outside)$/.test(message.word(before?.from ?? -1)) &&
+    outer !== undefined &&
+    DOUBLING[outer.value]?.test(message.word(before?.from ?? -1)) &&
     message.word(outer.from) !== 'no';
   const lenient = before?.value === 'reject' ? message.after(span, LENIENT) : undefined;
   message.claim(before, after, lenient, isDoubled ? outer : undefined);

@@ -45,10 +45,9 @@ const FIELD_NAMES = table<Waivable[]>([
   [['dom'], DOM],
   [['stories'], '{,number of} {story,stories,levels,floors}'],
   [['type'], '{,property,home} type{,s} | kind of {home,property}'],
-  [
-    ['city', 'zip', 'subdivision', 'county', 'near'],
-    'city | cities | town | area{,s} | location | zip{,s} {,code} | subdivision{,s} | neighborhood{,s}',
-  ],
+  [['city', 'zip', 'subdivision', 'county', 'near'], 'city | cities | town | area{,s} | location'],
+  [['zip'], 'zip{,s} {,code}'],
+  [['subdivision'], 'subdivision{,s} | neighborhood{,s}'],
   [['near'], 'radius | distance'],
   [fieldsOfKind('days'), 'date{,s} {,range} | time {,frame,period} | timeframe'],
   [['agent', 'office'], 'agent{,s} | office | brokerage'],

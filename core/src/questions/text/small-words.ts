@@ -32,7 +32,7 @@ export const SHOP_TALK = wordSet(`
   whole entire overall located location size sized feature features include includes including included
   fine good great nice perfect cool better best new next last first top care far back kindly proper way lot bit little
   required requirement requirements preferred mandatory negotiable non essential important priority bonus
-  drop lower raise add change changed minds reverse approved capped down stretch open clear
+  drop lower raise add change changed mind minds reverse approved capped down stretch open clear
   filter filters criteria limit set sell sells selling buy buying bought pay paying spend afford work works
   come comes came coming sitting stay stays move moving live living fit fits match matching meet meets
   day days week weeks month months year years showing tour morning afternoon tonight tomorrow lately recent recently
