@@ -8,7 +8,10 @@ export const MAX_NOTE_LENGTH = 1000;
 const MAX_DOLLARS = 1_000_000_000;
 
 const words = (most: number) => z.string().trim().max(most, `Use at most ${most} characters.`);
-const dollars = z.int('Enter whole dollars.').min(0, 'Enter 0 or more.').max(MAX_DOLLARS, 'That is too high.');
+const dollars = z
+  .int('Enter whole dollars.')
+  .min(0, 'Enter 0 or more.')
+  .max(MAX_DOLLARS, 'That is too high.');
 const percent = z.number('Enter a percentage.').min(0, 'Enter 0 or more.').max(25, 'Enter at most 25.');
 
 /** The seller's costs, all entered by the agent. No fee has a default: fees are negotiable. */

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Room } from '@mls/core/contracts';
-import { parse } from 'csv-parse/sync';
+import Papa from 'papaparse';
 import { z } from 'zod';
 import { digestOf } from '../../src/photos/images';
 import { expose, toSquare } from '../../src/photos/model/pixels';
@@ -66,7 +66,10 @@ export async function readHomes(folder: string, encode: Encode, cache: string) {
   await mkdir(cache, { recursive: true });
   const labels = z
     .array(Label)
-    .parse(parse(await readFile(join(folder, 'labels.csv')), { columns: true, bom: true }));
+    .parse(
+      Papa.parse(await readFile(join(folder, 'labels.csv'), 'utf8'), { header: true, skipEmptyLines: true })
+        .data,
+    );
   const files = (await readdir(folder)).sort();
   const homes: Home[] = [];
   for (const { home, condition, price, zip } of labels) {
