@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { queryClient } from '@/api/queryClient';
 import { App } from '@/App';
 import { SCREENS } from '@/navigation/screens';
 import { endSession } from '@/services/session';
@@ -41,5 +42,6 @@ export async function press(name: string | RegExp, role = 'button') {
 
 afterEach(async () => {
   await settle(endSession);
+  queryClient.clear();
   Object.assign(server, { overrides: {}, streams: [] });
 });
