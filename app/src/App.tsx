@@ -11,11 +11,12 @@ import { ErrorState, Screen } from '@/components/ui';
 import { useStartup } from '@/hooks/useStartup';
 import { Navigation } from '@/navigation/Navigation';
 import { reportCrash } from '@/services/crashReports';
-import { useTheme } from '@/theme';
+import { ThemeContext, useChosenTheme } from '@/theme';
 
 export function App() {
   const ready = useStartup();
-  const { dark, colors } = useTheme();
+  const theme = useChosenTheme();
+  const { dark, colors } = theme;
   useEffect(() => void setBackgroundColorAsync(colors.page), [colors]);
 
   return (
@@ -23,9 +24,11 @@ export function App() {
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
           <StatusBar style={dark ? 'light' : 'dark'} />
-          <ErrorBoundary FallbackComponent={Crashed} onError={reportCrash}>
-            {ready && <Navigation />}
-          </ErrorBoundary>
+          <ThemeContext value={theme}>
+            <ErrorBoundary FallbackComponent={Crashed} onError={reportCrash}>
+              {ready && <Navigation />}
+            </ErrorBoundary>
+          </ThemeContext>
         </QueryClientProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

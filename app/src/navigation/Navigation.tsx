@@ -3,6 +3,7 @@ import { DefaultTheme, type LinkingOptions, NavigationContainer } from '@react-n
 import { createStackNavigator } from '@react-navigation/stack';
 import { type ComponentType, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { Menu } from '@/components/shell/Menu';
 import { useUserRefresh } from '@/hooks/useUserRefresh';
 import { useSessionStore } from '@/stores/sessionStore';
@@ -12,6 +13,9 @@ import { ScreenLayer } from './ScreenLayer';
 import { reachableScreens, SCREENS } from './screens';
 
 const Stack = createStackNavigator<Routes>();
+
+// In a browser, a list draws all its rows if its screen is detached or its card does not fill the window.
+const SCREEN_OPTIONS = { headerShown: false, detachPreviousScreen: false, cardStyle: { flex: 1 } };
 
 const linking: LinkingOptions<Routes> = {
   prefixes: ['mls-assistant://'],
@@ -26,6 +30,7 @@ const linking: LinkingOptions<Routes> = {
 export function Navigation() {
   useUserRefresh();
   const status = useSessionStore((state) => state.user?.mlsStatus);
+  const still = useReducedMotion();
   const { dark, colors } = useTheme();
   const theme = useMemo(
     () => ({ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: colors.page } }),
@@ -38,9 +43,8 @@ export function Navigation() {
         <View style={styles.beside}>
           {status === 'verified' && <Menu />}
           <View role="main" style={styles.fill}>
-            {/* In a browser, a list draws all its rows if its screen is detached or its card does not fill the window. */}
             <Stack.Navigator
-              screenOptions={{ headerShown: false, detachPreviousScreen: false, cardStyle: styles.fill }}
+              screenOptions={still ? { ...SCREEN_OPTIONS, animation: 'none' } : SCREEN_OPTIONS}
               screenLayout={({ children }) => <ScreenLayer>{children}</ScreenLayer>}
             >
               {reachableScreens(status).map((name) => (

@@ -17,6 +17,7 @@ export const size = {
   thumbnail: 84,
   swipeAction: 76,
   composerMax: 120,
+  drawAhead: 500,
   chart: 148,
   tallChart: 208,
   chartAxis: 46,

@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { useAppearanceStore } from '@/stores/appearanceStore';
 import { type Colors, darkColors, lightColors } from './colors';
@@ -10,7 +11,12 @@ export interface Theme {
 const LIGHT: Theme = { dark: false, colors: lightColors };
 const DARK: Theme = { dark: true, colors: darkColors };
 
-export function useTheme(): Theme {
+export const ThemeContext = createContext(LIGHT);
+
+export const useTheme = () => useContext(ThemeContext);
+
+/** For the root alone: following the phone's setting from every text on a screen would slow each render. */
+export function useChosenTheme(): Theme {
   const system = useColorScheme();
   const chosen = useAppearanceStore((state) => state.appearance);
   return (chosen === 'system' ? system : chosen) === 'dark' ? DARK : LIGHT;

@@ -2,6 +2,7 @@ import type { Message } from '@mls/core/contracts';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDrawAhead } from '@/hooks/useDrawAhead';
 import { useFollowReply } from '@/hooks/useFollowReply';
 import { column, space } from '@/theme';
 import { Question } from './Question';
@@ -22,6 +23,7 @@ export function MessageList({ messages, replying, header, onStartReached }: Prop
   return (
     <FlashList
       {...following}
+      {...useDrawAhead()}
       data={messages}
       keyExtractor={({ id }) => id}
       getItemType={({ role }) => role}

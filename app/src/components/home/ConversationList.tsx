@@ -7,6 +7,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { QuickActions } from '@/components/chat/QuickActions';
 import { EmptyState, ErrorNotice, ErrorState, Loading } from '@/components/ui';
 import { useConversations } from '@/hooks/useConversations';
+import { useDrawAhead } from '@/hooks/useDrawAhead';
 import { useOnline } from '@/stores/connectionStore';
 import { column, space } from '@/theme';
 import { type ConversationAction, ConversationDialog } from './ConversationDialog';
@@ -16,6 +17,7 @@ export function ConversationList({ filter }: { filter: ConversationFilter }) {
   const { conversations, loading, error, refetch, setLowestInView } = useConversations(filter);
   const pull = useMutation({ mutationFn: () => refetch() });
   const online = useOnline();
+  const drawAhead = useDrawAhead();
   const [target, setTarget] = useState<{ conversation: Conversation; action?: ConversationAction }>();
   const onAction = useCallback(
     (conversation: Conversation, action?: ConversationAction) => setTarget({ conversation, action }),
@@ -49,6 +51,7 @@ export function ConversationList({ filter }: { filter: ConversationFilter }) {
       )}
       <FlashList
         key={filter.folder}
+        {...drawAhead}
         data={conversations}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <ConversationRow conversation={item} onAction={onAction} />}
