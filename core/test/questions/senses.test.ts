@@ -71,10 +71,23 @@ it.each([
   ['rank Millbrook subdivisions by price per foot', 'stats'],
   ["Joan Avery's average sale price", 'agents'],
   ['condos with 90+ DOM, she wants to lowball', 'search'],
+  ['which month had the most closings', 'stats'],
+  ['feedback on my Quail Run house', 'review'],
   ['homes in Northgate', 'search'],
   ["Northgate's production", 'offices'],
 ])('asks for the right kind of answer: %s', (text, kind) => {
   expect(converse(text).query.kind).toBe(kind);
+});
+
+it("does not take a town's real estate for the office of that name", () => {
+  expect(converse('Millbrook real estate under 300k').query.criteria).toEqual({
+    city: ['Millbrook'],
+    price: { lt: 300_000 },
+  });
+});
+
+it('says that production is shown for one period', () => {
+  expect(converse('my production vs last year').unread).toEqual(['last year']);
 });
 
 it('takes a subdivision for its namesake office among offices', () => {

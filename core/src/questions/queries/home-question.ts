@@ -46,7 +46,11 @@ function impliedHome(clues: Clues, { previous }: ReadingContext): HomeReference 
 /** What kind of review is wanted, if one is. Doubts about a price are a review only of the agent's own listing. */
 function reviewFocus(clues: Clues, isOwn: boolean): Focus | undefined {
   const aspects: Focus[] = [];
-  if (says(clues, 'overpriced') || (says(clues, 'price') && says(clues, 'review'))) aspects.push('pricing');
+  if (
+    says(clues, 'overpriced') ||
+    (says(clues, 'price') && (says(clues, 'review') || (isOwn && says(clues, 'how'))))
+  )
+    aspects.push('pricing');
   if (says(clues, 'marketing') && !says(clues, 'lookup')) aspects.push('marketing');
   const isSitting = clues.homes.length > 0 && clues.quantities.some(({ field }) => field === 'dom');
   if (says(clues, 'stalled') || (isSitting && aspects.length === 0)) aspects.push('feedback');
@@ -76,7 +80,7 @@ function withoutAddress(
     !says(clues, 'market', 'middle', 'list', 'production', 'compare');
   const isOwn = isMine(clues)
     ? says(clues, 'review') || !message.includes(SEVERAL)
-    : streets.length > 0 || isSellers;
+    : streets.length > 0 || isSellers || (named !== undefined && message.word(named.from - 1) === 'my');
   if (focus && isOwn && clues.metrics.length === 0 && !clues.sort)
     return { query: compact({ kind: 'review', focus, home }), unused: [] };
   if (home && streets.length > 0 && says(clues, 'comps', 'worth'))

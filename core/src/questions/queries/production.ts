@@ -7,6 +7,7 @@ import { isMine, isWanted, says, valuesIn, wanted } from './evidence';
 
 const MOST_SHOWN = 20;
 
+const AGAINST = wordSet('vs versus against');
 const COUNTING = wordSet('most by');
 
 type Kind = ProductionQuery['kind'];
@@ -63,7 +64,9 @@ export function buildProduction(turn: Turn): Draft {
   const { clues, context, earlier } = turn;
   const standing = earlier?.kind === 'agents' || earlier?.kind === 'offices' ? earlier : undefined;
   const kind = kindOf(turn);
-  const [period, ...otherPeriods] = clues.periods;
+  // A table covers one period, so "vs last year" cannot be shown.
+  const period = clues.periods.find(({ from }) => !clues.message.is(from - 1, AGAINST));
+  const otherPeriods = clues.periods.filter((each) => each !== period);
   const side =
     says(clues, 'listingSide') === says(clues, 'buyingSide')
       ? undefined
@@ -83,5 +86,6 @@ export function buildProduction(turn: Turn): Draft {
     limit: clues.limit ?? standing?.limit,
   };
   const statuses = wanted(clues, 'status').filter((wish) => !valuesIn(wish).includes('closed'));
-  return { query: compact(query), unused: [...otherPeriods, ...statuses] };
+  const rivalOffices = kind === 'agents' && ids && says(clues, 'compare') ? wanted(clues, 'office') : [];
+  return { query: compact(query), unused: [...otherPeriods, ...statuses, ...rivalOffices] };
 }

@@ -24,17 +24,17 @@ const CUES = {
   middle: 'median{,s} | typical{,ly} | med | usually',
   mean: 'average{,s} | avg',
   count:
-    'how many | number of | # of | count{,s} | tally | how much inventory | how much is {on,for,available,active}',
+    'how many | number of | # {of,sold,closed,active} | count{,s} | tally | how much inventory | how much is {on,for,available,active}',
   share: 'what {share,percent,percentage,fraction,portion,%} | {share,percent,percentage} of',
   price:
     'appreciat{ion,ed,ing} | price | priced | pricing | expensive | pricier | priciest | cheaper | cheapest | affordable',
   cost: 'going {price,rate} | how much {are,is,do,does} | what {do,does} it cost',
   sell: 'sell | sells | selling | close | closes | moved | moves',
   where: 'where {are,is,do}',
-  trend: `trend{,s,ing,ed,line} | over time | {by,per,each,every} month | month {by,over,to,on} month | monthly | mom | chart | graph | plot | history
+  trend: `trend{,s,ing,ed,line} | over time | {by,per,each,every,which,what} month | month {by,over,to,on} month | monthly | mom | chart | graph | plot | history
     | {going,gone,headed,heading,moving,went,been,are,is} {up,down} | up or down | rising | falling | climbing | dropping | increasing | decreasing | declining
     | risen | fallen | dropped | increased | decreased | appreciat{ion,ed,ing} | growing | shrinking | changed | changing | direction | faster | slower | flat`,
-  series: 'by month | month {by,over,to} month | over time | chart | graph',
+  series: '{by,which,what} month | month {by,over,to} month | over time | chart | graph',
   yearOverYear:
     'yoy | y/y | year {over,on} year | {a,1} year {ago,earlier} | {this,same} {time,period,month,quarter} {last year,a year ago}',
   compare:
@@ -45,7 +45,7 @@ const CUES = {
 
   // Agents and offices
   agents:
-    'agent{,s} | realtor{,s} | producer{,s} | brokers | salespeople | salesperson | teams | players | hitters | refer | i recruit | leaderboard',
+    'agent{,s} | realtor{,s} | producer{,s} | brokers | salespeople | salesperson | teams | players | hitters | top dog | refer | i recruit | leaderboard',
   offices: 'office{,s} | brokerage{,s} | firm{,s} | compan{y,ies} | shop{,s}',
   who: 'who{,s}',
   ranking: `top | best | rank{,s,ed,ing,ings} | leaderboard | lead{,s,ing,er,ers} | {#,number,no} 1 | most | biggest | largest | busiest | highest | bigger
@@ -77,11 +77,11 @@ const CUES = {
   comps: `comp{,s,ed,arable,arables} | cma{,s} | {comparative,competitive} market analysis | bpo | {price,pricing} {opinion,recommendation}
     | opinion of value | valuation | similar {sales,solds}`,
   worth: `worth | value | apprais{e,al} | estimate | {suggested,recommended} {,list} price | {should,would,do,could,can} {i,we,you,they} {price,list,offer,ask,get}
-    | {price,list} it | {me,to} price | fetch | arv | ballpark {on,for} | run {,the} numbers | a number {on,for} | {going to,gonna} {sell,go} for | fair {price,offer} | {would,will,could} it {sell,go} for`,
+    | {price,list} it | {me,to} price | fetch | arv | ballpark {on,for} | run {,the} numbers | a number {on,for} | {going to,gonna} {sell,go} for | fair {price,offer,number} | {would,will,could} it {sell,go} for`,
   review:
     'review | feedback | critique | audit | evaluate | assess | 2nd opinion | roast | {honest,candid} {take,opinion,look,assessment} | tear apart | look over | check {,up} on my',
   stalled: `{not,isnt,hasnt,wont,arent,havent} {,it} {selling,moving,moved,sell,getting} | why {isnt,hasnt,wont,is,no} | {doing,whats,is} wrong | blunt | brutal{,ly}
-    | honest{,ly} | improve | differently | stale | traffic | holding | stuck | antsy | advice | crickets | thoughts | {would,should} {you,i} change | been sitting | take a look | no {offers,showings,bites,activity} | {should,can} i {change,do,fix}
+    | honest{,ly} | improve | differently | stale | traffic | holding | stuck | antsy | advice | crickets | thoughts | {would,should} {you,i} change | been sitting | take a look | no {offers,showings,bites,activity} | {should,can} i {change,do,fix} | i should {change,fix}
     | zero {offers,showings} | what gives | tell {the,my} seller{,s} | help me {get,sell,move} | {nobody,no one} {,is,has} {biting,looking,come,called}`,
   overpriced: `overpriced | over priced | underpriced | priced {right,correctly,well,too,ok} | price too high | is my {,list,asking} price | price my | be priced at
     | {should i,should we,time to,do i need to,do we need to} {reduce,cut,drop,lower} {,the,my} {,price} | {need,time for} a {price cut,price drop,reduction,price reduction} | {price,pricing} {review,check}`,

@@ -12,7 +12,7 @@ export const METRICS = keyed<Metric>({
   medianPrice: `${MIDDLE} ${SOLD} {price,prices,value,values,sp} | {home,property} {values,prices} | values`,
   medianPricePerSqft: `{median,med,typical} ${SOLD} price {per,a,/} {${SQFT},foot,ft}`,
   closedCount: `{number,#,count,no} of {,closed} {sales,closings,solds,homes sold} | {sales,sold,closed,closing,closings,closed sales} count{,s} | {sales,closing} {activity,pace} | total {sales,closings,sold} | pace of sales | turnover | units {sold,closed} | unit sales`,
-  monthsOfSupply: `{month,months,mos,mo} {,of,worth of} {supply,inventory,inv} | moi | msi | mos supply | good time to {sell,buy,list} | absorption {,rate} | {buyer,buyers,seller,sellers,balanced} market
+  monthsOfSupply: `{month,months,mos,mo} {,of,worth of} {supply,inventory,inv} | moi | msi | how many months | mos supply | good time to {sell,buy,list} | absorption {,rate} | {buyer,buyers,seller,sellers,balanced} market
     | {favor,favors,favoring} {buyers,sellers} | upper hand | the advantage | leverage | supply | {over,under}supplied | buyers or sellers | sellers or buyers | sell {off,through}`,
   medianDom: `how {long,fast,quick,quickly} | how many days | {days,time} {to,until} {sell,contract,pending} | {taking,take,takes} to sell | {sell,sells,selling,move,moves,moving} {,the} {faster,slower,fast,quickly,fastest,quickest,slowest} | {sitting,taking} longer
     | are {homes,houses,condos,listings,things} {,still} {sitting,lingering,flying}`,
@@ -27,7 +27,7 @@ export const METRICS = keyed<Metric>({
 
 /** Phrases that name a statistic only in a question about the market; elsewhere they sort or filter. */
 export const MEASURES = keyed<Metric>({
-  medianPricePerSqft: PRICE_PER_SQFT,
+  medianPricePerSqft: `${PRICE_PER_SQFT} | a square foot {go,cost,run}`,
   medianDom: DOM,
   inventory: 'inventory | inv',
   monthsOfSupply: 'mos',
@@ -58,7 +58,7 @@ export const GROUPS = keyed<GroupBy>({
 });
 
 export const LISTED = phrases(
-  `{,newly,just} listed | {hit,hits,hitting} {,the} {market,mls} | {came,come,coming,went,put} on {,the} {,market} | {went,gone} live | new {to,on} {,the} market | {whats,anything} new | list date | popped up`,
+  `{,newly,just} listed | {hit,hits,hitting} {,the} {market,mls} | {came,come,coming,went,put} on {,the} {,market} | {went,gone} live | new {to,on} {,the} market | {whats,anything} new | list date | popped up | {came,come,went} up for sale`,
 );
 
 export const ROLLING = table([

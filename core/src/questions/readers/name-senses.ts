@@ -60,6 +60,7 @@ function isMember(message: Message, span: Span, kind: NameKind) {
   const tokens = message.tokensOf(span);
   const isProper = tokens.every(({ proper }) => proper);
   const isCued = Boolean(message.before(span, MEMBER_LEAD) ?? message.after(span, MEMBER_TRAIL));
+  if (message.tokens[span.to - 1]?.raw === 'estate' && !isCued) return false;
   if (tokens.every(({ word }) => TRADE_WORDS.has(word))) return isProper && (isCued || tokens.length > 1);
   if (tokens.length > 1) return true;
 
