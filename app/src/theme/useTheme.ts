@@ -22,13 +22,15 @@ export function useChosenTheme(): Theme {
   return (chosen === 'system' ? system : chosen) === 'dark' ? DARK : LIGHT;
 }
 
-/** A hook for a style sheet that depends on the colors. Both sheets are built once. */
-export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
-  build: (colors: Colors) => Styles,
-) {
-  const light = StyleSheet.create(build(lightColors));
-  const dark = StyleSheet.create(build(darkColors));
-  return function useStyles() {
+/** A hook for something that depends on the colors. It is built once for light and once for dark. */
+export function themed<Built>(build: (colors: Colors) => Built) {
+  const light = build(lightColors);
+  const dark = build(darkColors);
+  return function useThemed() {
     return useTheme().dark ? dark : light;
   };
 }
+
+export const themedStyles = <Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (colors: Colors) => Styles,
+) => themed((colors) => StyleSheet.create(build(colors)));

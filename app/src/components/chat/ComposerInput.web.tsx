@@ -15,7 +15,8 @@ export function ComposerInput({ ref, onSend, ...props }: ComposerInputProps) {
   useLayoutEffect(() => {
     if (!input.current) return;
     input.current.style.height = 'auto';
-    input.current.style.height = `${input.current.scrollHeight}px`;
+    // Measuring lays out the whole page, and an empty input is one line high anyway.
+    if (props.value) input.current.style.height = `${input.current.scrollHeight}px`;
   }, [props.value]);
 
   const onKeyPress = (event: TextInputKeyPressEvent) => {

@@ -1,15 +1,17 @@
-import Markdown from '@ronradtke/react-native-markdown-display';
+import Markdown, { AstRenderer, renderRules } from '@ronradtke/react-native-markdown-display';
+import { getStyle } from '@ronradtke/react-native-markdown-display/dist/lib/view/createRenderer';
+import { Text } from 'react-native';
 import { Stack } from '@/components/ui';
-import { radius, size, space, themedStyles, typography } from '@/theme';
+import { type Colors, radius, size, space, themed, typography } from '@/theme';
 import { markdown } from '@/utils/markdown';
 
 /** While a reply streams, each paragraph is drawn on its own, so that new words redraw only the last one. */
 export function ReplyText({ text, streaming }: { text: string; streaming: boolean }) {
-  const styles = useStyles();
+  const renderer = useRenderer();
   return (
     <Stack gap="sm">
       {(streaming ? text.split('\n\n') : [text]).map((part, index) => (
-        <Markdown key={index} markdownit={markdown} style={styles}>
+        <Markdown key={index} markdownit={markdown} renderer={renderer}>
           {part}
         </Markdown>
       ))}
@@ -17,7 +19,10 @@ export function ReplyText({ text, streaming }: { text: string; streaming: boolea
   );
 }
 
-const useStyles = themedStyles((colors) => {
+// Given only styles, the library compiles all of its own anew for every paragraph that it draws.
+const useRenderer = themed((colors) => new AstRenderer(renderRules(Text), getStyle(true, stylesOf(colors))));
+
+function stylesOf(colors: Colors) {
   const heading = { ...typography.strong, marginTop: space.sm };
   const listMark = { marginLeft: space.xs, marginRight: space.sm };
   return {
@@ -46,5 +51,5 @@ const useStyles = themedStyles((colors) => {
     tr: { borderColor: colors.border },
     th: { ...typography.label, padding: space.sm },
     td: { padding: space.sm },
-  };
-});
+  } as const;
+}
