@@ -24,7 +24,7 @@ const CUES = {
   middle: 'median{,s} | typical{,ly} | med | usually',
   mean: 'average{,s} | avg',
   count:
-    'how many | number of | # {of,sold,closed,active} | count{,s} | tally | how much inventory | how much is {on,for,available,active}',
+    'how many | number of | # of | count{,s} | tally | how much inventory | how much is {on,for,available,active}',
   share: 'what {share,percent,percentage,fraction,portion,%} | {share,percent,percentage} of',
   price:
     'appreciat{ion,ed,ing} | price | priced | pricing | expensive | pricier | priciest | cheaper | cheapest | affordable',

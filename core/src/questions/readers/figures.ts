@@ -11,7 +11,7 @@ const SELL = '{sell,sells,selling,sold,go,goes,going,went,close,closing,trade,tr
 export const METRICS = keyed<Metric>({
   medianPrice: `${MIDDLE} ${SOLD} {price,prices,value,values,sp} | {home,property} {values,prices} | values`,
   medianPricePerSqft: `{median,med,typical} ${SOLD} price {per,a,/} {${SQFT},foot,ft}`,
-  closedCount: `{number,#,count,no} of {,closed} {sales,closings,solds,homes sold} | {sales,sold,closed,closing,closings,closed sales} count{,s} | {sales,closing} {activity,pace} | total {sales,closings,sold} | pace of sales | turnover | units {sold,closed} | unit sales`,
+  closedCount: `{number,#,count,no} of {,closed} {sales,closings,solds,homes sold} | {sales,sold,closed,closing,closings,closed sales} count{,s} | {sales,closing} {activity,pace} | total {sales,closings,sold} | # {sold,closed} | pace of sales | turnover | units {sold,closed} | unit sales`,
   monthsOfSupply: `{month,months,mos,mo} {,of,worth of} {supply,inventory,inv} | moi | msi | how many months | mos supply | good time to {sell,buy,list} | absorption {,rate} | {buyer,buyers,seller,sellers,balanced} market
     | {favor,favors,favoring} {buyers,sellers} | upper hand | the advantage | leverage | supply | {over,under}supplied | buyers or sellers | sellers or buyers | sell {off,through}`,
   medianDom: `how {long,fast,quick,quickly} | how many days | {days,time} {to,until} {sell,contract,pending} | {taking,take,takes} to sell | {sell,sells,selling,move,moves,moving} {,the} {faster,slower,fast,quickly,fastest,quickest,slowest} | {sitting,taking} longer
