@@ -19,6 +19,7 @@ describe('a story holds no criteria', () => {
     ['relocating from tulsa 3 bed millbrook', { beds: { gte: 3 }, city: ['Millbrook'] }],
     ['millbrook condos for my showing at four fifteen', { type: ['condo'], city: ['Millbrook'] }],
     ['She works in Millbrook and wants to live there', { city: ['Millbrook'] }],
+    ['They dropped their price, 2 beds', { reduced: true, beds: { gte: 2 } }],
     ['her budget went from 350 to 380', { price: { lte: 380_000 } }],
     [
       '72 Birch Ln was too dark, so what is in Millbrook under 400k',
@@ -88,6 +89,13 @@ it("does not take a town's real estate for the office of that name", () => {
 
 it('says that production is shown for one period', () => {
   expect(converse('my production vs last year').unread).toEqual(['last year']);
+});
+
+it.each([
+  ['is my office outselling Copperleaf', ['B1', 'B2']],
+  ['Renée Dubois asked about my listing, how much business does she do', ['M2']],
+])('shows those who are asked about: %s', (text, ids) => {
+  expect(converse(text).query.ids).toEqual(ids);
 });
 
 it('takes a subdivision for its namesake office among offices', () => {

@@ -29,7 +29,8 @@ function idsOf(turn: Turn, kind: Kind) {
   const mentions = clues.wishes.filter(({ feature }) => feature.field === role);
   const isSelf =
     kind === 'agents'
-      ? says(clues, 'myself', 'ownFigures') || isMine(clues)
+      ? says(clues, 'myself', 'ownFigures') ||
+        (isMine(clues) && (mentions.length === 0 || says(clues, 'compare')))
       : says(clues, 'myOffice', 'we', 'myself');
   const self = kind === 'agents' ? context.asker.memberId : context.asker.officeId;
   const named = [...(isSelf && self ? [self] : []), ...mentions.filter(isWanted).flatMap(valuesIn)];

@@ -17,7 +17,7 @@ const RECALLS = keyed({
   opposite: 'without {,1,it} | the opposite | which {,ones} dont',
   other: 'the other {,1}',
 });
-const PADDING = wordSet('oops whoops step last part filter change thing fine works cities areas');
+const PADDING = wordSet('whoops step last part filter change thing fine works cities areas');
 const LISTS = [...PLACE_FIELDS, 'type', 'status'] as const;
 
 /** Each list that the last change replaced, with its old values too. */

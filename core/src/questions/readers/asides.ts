@@ -9,7 +9,7 @@ const IDIOMS = phrases(`
   | {buyer,agent,talent} pool | pool of | {car,office} {ride,meeting} | sales meeting | team meeting | {at,in,from} the office | real estate
   | first time {,home} buyer{,s} | {high,low} priority | sold on {it,the idea} | {1st,2nd} home | {give me,wait,just} {a,1} {2nd,sec}
   | to land | close to closing | {easy,quick,fast} {1,question} | {1,1 more,1 last} {thing,question} | no {rush,worries,problem,idea,pressure,luck} | in the market for | single {mom,dad,mother,father,guy,woman,man,parent}
-  | not sure | too {few,many} | {worth,the} {a look,seeing,showing,a shot,trying} | {good,best} deal{,s} | big deal | deal with | if {not,any} | why not
+  | not sure | too {few,many} | {worth,the} {a look,seeing,showing,a shot,trying} | {good,best} deal{,s} | big deal | deal with | if {not,any} | why not | not a {penny,dime,dollar} more | wish list
   | {client,clients,buyer,buyers,friend,friends,investor,neighbor} of mine | pool {guy,man,company} | in view of | land {a,the,this} | hoa {president,board,meeting}
 `);
 

@@ -38,7 +38,7 @@ const CUES = {
   yearOverYear:
     'yoy | y/y | year {over,on} year | {a,1} year {ago,earlier} | {this,same} {time,period,month,quarter} {last year,a year ago}',
   compare:
-    'vs | v | versus | compar{e,ed,es,ing,ison} | against | side by side | stack{,s} up | head to head | measure up | next to | {better,worse,higher,lower,faster,slower,pricier} than',
+    'vs | v | versus | compar{e,ed,es,ing,ison} | against | side by side | stack{,s} up | head to head | measure up | out{sold,sell,sells,selling,produced,producing} | beat{,s,ing} | ahead of | next to | {better,worse,higher,lower,faster,slower,pricier} than',
   combined: 'combined | together',
   breakdown:
     'break{,down,s} | broken | broke | split | group{,ed} | level{,s} | rate | ratio | highest | lowest | tight | ask',
@@ -51,7 +51,7 @@ const CUES = {
   ranking: `top | best | rank{,s,ed,ing,ings} | leaderboard | lead{,s,ing,er,ers} | {#,number,no} 1 | most | biggest | largest | busiest | highest | bigger
     | dominat{e,es,ing,nt} | market share | owns | heavy | refer | i recruit | {killing,crushing} it | go to`,
   production:
-    'production | produc{e,ed,ing} | business | track record | market share | performance | gci | sides | deals | transactions | how much {business,did,has,have,does,volume,he,she,they}',
+    'production | produc{e,ed,ing} | business | out{sold,sell,sells,selling,produced,producing} | track record | market share | performance | gci | sides | deals | transactions | how much {business,did,has,have,does,volume,he,she,they}',
   sides:
     'sides | deal{,s} | transaction{,s} | unit{,s} | {most,by} {sales,closings,homes,houses,listings} | busiest | ends',
   dollars: 'dollar{,s} | $ | money',

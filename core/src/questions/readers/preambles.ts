@@ -41,7 +41,7 @@ const OF_CLIENTS = wordSet(
 /** Words by which a clause asks for something after all. */
 const ASKING = wordSet(`
   want wants need needs look looking see show pull find send list like prefer prefers interested curious wondering ask asked asks about
-  what whats how hows which with too also take watching only just no not any anything homes houses condos townhomes listings properties ones
+  who whos what whats how hows which with too also take watching only just no not any anything homes houses condos townhomes listings properties ones
 `);
 const TURNS = wordSet('so but');
 const SHOPPING = wordSet('want wants need needs looking show pull find anything available');
@@ -51,7 +51,8 @@ export function skipPreamble(message: Message) {
   const { tokens } = message;
   const isBreak = (at: number) => !message.sameClause(at - 1, at) || message.is(at, TURNS);
   const lastOfSearch = tokens.findLastIndex(({ word, number }) => number ?? SHOPPING.has(word));
-  const words = message.find(EVERYDAY);
+  // "Dropped the price" is more than its first word.
+  const words = message.find(EVERYDAY).filter(({ from, to }) => (message.at(FEATURES, from)?.to ?? 0) <= to);
   let from = 0;
   for (let to = 1; to <= lastOfSearch; to++) {
     if (!isBreak(to)) continue;

@@ -19,7 +19,7 @@ export const SMALL_WORDS = wordSet(`
   quick quickly real kind sort kinda else instead rather anyway btw asap fyi
   want wants wanted wanting need needs needed needing look looks looking see show give gimme find pull run check try tell say says said
   know think mean meant keep put take use bring send grab list search searching asked asking prefer prefers love loves
-  locate provide interested nah rn inclusive anymore shell hell
+  locate provide interested nah oops typo moment tighten rn inclusive anymore shell hell
   / - + # $ % ~
 `);
 
