@@ -19,7 +19,8 @@ export function useFollowReply(messages: Message[]) {
   const follow = () => {
     const list = ref.current;
     const top = list?.getLayout(index)?.y;
-    if (following.current && list && top !== undefined) list.scrollToOffset({ offset: top, animated: false });
+    if (following.current && list && top !== undefined)
+      list.scrollToOffset({ offset: top, animated: false, skipFirstItemOffset: false });
   };
 
   useEffect(() => {
