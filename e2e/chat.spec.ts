@@ -152,6 +152,7 @@ test('an unclear address offers its candidates as taps', async ({ page, chat, ag
   const candidates = page.getByRole('group', { name: 'Choose an address' }).getByRole('button');
   await expect(candidates.first()).toBeVisible();
   expect(await candidates.count()).toBeLessThanOrEqual(5);
+  await expect(chat.reply.getByText(/\d+ Larkspur Ln/)).toHaveCount(await candidates.count());
   await chat.answerTo(() => candidates.first().click());
   await expect(chat.cards).toHaveCount(1);
 });

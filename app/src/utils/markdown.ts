@@ -28,11 +28,10 @@ export function plainText(reply: string) {
   return pieces.join('').trim();
 }
 
-/** A reply without its numbered list of candidates, for where they are drawn as buttons. */
-export function withoutListed(reply: string, candidates: AddressCandidate[]) {
-  const listed = candidates.map(({ label }, index) => `${index + 1}. ${escapeMarkdown(label)}`);
-  return reply
-    .split('\n')
-    .filter((line) => !listed.includes(line))
-    .join('\n');
+/** A reply's words before and after its numbered list of candidates, for where those are drawn as buttons. */
+export function aroundListed(reply: string, candidates: AddressCandidate[]) {
+  const list = candidates.map(({ label }, index) => `${index + 1}. ${escapeMarkdown(label)}`).join('\n');
+  const start = list === '' ? -1 : reply.indexOf(list);
+  if (start === -1) return { before: reply, after: '' };
+  return { before: reply.slice(0, start).trim(), after: reply.slice(start + list.length).trim() };
 }

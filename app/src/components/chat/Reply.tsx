@@ -8,7 +8,7 @@ import { useOnline } from '@/stores/connectionStore';
 import { useReplyStore } from '@/stores/replyStore';
 import { useThreadStore } from '@/stores/threadStore';
 import { space } from '@/theme';
-import { withoutListed } from '@/utils/markdown';
+import { aroundListed } from '@/utils/markdown';
 import { CopyButton } from './CopyButton';
 import { ReadAs } from './ReadAs';
 import { ReplyText } from './ReplyText';
@@ -27,17 +27,13 @@ export const Reply = memo(function Reply({ message, latest }: Props) {
   const onAsk = useOnline() && !running ? (question: string) => ask(conversationId, question) : undefined;
   const retry = latest && onAsk ? { label: 'Retry', onPress: () => askAgain(message) } : undefined;
   const reason = latest && progress?.state === 'failed' ? ` ${progress.error.message}` : '';
+  const { before, after } = aroundListed(text, latest ? candidates : []);
 
   // The list reuses this component for other replies, so whatever has state is keyed by the message.
   return (
     <Stack testID={latest ? 'latest reply' : 'reply'} gap="md" style={styles.reply}>
       {readAs.length > 0 && <ReadAs key={`read as ${id}`} criteria={readAs} />}
-      {text !== '' && (
-        <ReplyText
-          text={latest ? withoutListed(text, candidates) : text}
-          streaming={status === 'streaming'}
-        />
-      )}
+      {before !== '' && <ReplyText text={before} streaming={status === 'streaming'} />}
       {cards.map((card, index) => (
         <CardView
           key={`${id} ${index}`}
@@ -60,6 +56,7 @@ export const Reply = memo(function Reply({ message, latest }: Props) {
           ))}
         </Stack>
       )}
+      {after !== '' && <ReplyText text={after} />}
       {latest && running ? (
         <Working />
       ) : status === 'done' ? (

@@ -6,7 +6,7 @@ import { type Colors, radius, size, space, themed, typography } from '@/theme';
 import { markdown } from '@/utils/markdown';
 
 /** While a reply streams, each paragraph is drawn on its own, so that new words redraw only the last one. */
-export function ReplyText({ text, streaming }: { text: string; streaming: boolean }) {
+export function ReplyText({ text, streaming }: { text: string; streaming?: boolean }) {
   const renderer = useRenderer();
   return (
     <Stack gap="sm">

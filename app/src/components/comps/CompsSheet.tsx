@@ -9,6 +9,8 @@ import { SaveFailure } from './SaveFailure';
 import { SubjectTab } from './SubjectTab';
 import type { CompSetEditor } from './useCompSet';
 
+const CITY_AND_ZIP = /,[^,]*$/;
+
 const TABS = [
   { value: 'comps', label: 'Comps' },
   { value: 'subject', label: 'Subject' },
@@ -34,7 +36,7 @@ export function CompsSheet({ editor, footer, onClose }: Props) {
 
   return (
     <Sheet
-      title={set.subjectAddress}
+      title={set.subjectAddress.replace(CITY_AND_ZIP, '')}
       page={tab}
       pinned={
         <Stack gap="md">

@@ -35,7 +35,7 @@ export function Screen({ title, leading, trailing, layout = 'page', banner, foot
           </ScrollView>
         )}
         {footer && layout !== 'fill' && <Divider />}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && <View style={[styles.footer, layout === 'form' && styles.form]}>{footer}</View>}
       </SafeAreaView>
     </KeyboardAvoidingView>
   );

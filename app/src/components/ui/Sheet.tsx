@@ -8,6 +8,7 @@ import { createContext, type ReactNode, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDismissKey } from '@/hooks/useDismissKey';
+import { useWideScreen } from '@/hooks/useWideScreen';
 import { radius, size, space, themedStyles } from '@/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -32,6 +33,7 @@ interface Props {
 export function Sheet({ title, pinned, page, footer, children, onClose }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const wide = useWideScreen();
   const sheet = useRef<BottomSheetModal>(null);
   const dismiss = () => sheet.current?.dismiss();
   useEffect(() => sheet.current?.present(), []);
@@ -48,6 +50,7 @@ export function Sheet({ title, pinned, page, footer, children, onClose }: Props)
       // Room for over-drag would let a browser scroll the whole sheet up to a focused control.
       enableOverDrag={false}
       overDragResistanceFactor={0}
+      style={wide && styles.besideSidebar}
       topInset={insets.top}
       stackBehavior="push"
       keyboardBlurBehavior="restore"
@@ -65,7 +68,7 @@ export function Sheet({ title, pinned, page, footer, children, onClose }: Props)
         >
           <View style={styles.handle} />
           <View style={styles.header}>
-            <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+            <Text role="heading" variant="heading" numberOfLines={1} style={styles.title}>
               {title}
             </Text>
             <IconButton icon="close" label="Close" onPress={dismiss} />
@@ -90,6 +93,7 @@ function Backdrop(props: BottomSheetBackdropProps) {
 }
 
 const useStyles = themedStyles((colors) => ({
+  besideSidebar: { marginLeft: size.sidebar },
   sheet: {
     flex: 1,
     width: '100%',

@@ -7,10 +7,16 @@ import { Icon, type IconName } from './Icon';
 import { Notice } from './Notice';
 import { Text } from './Text';
 
-export function Loading({ label = 'Loading' }: { label?: string }) {
+/** A spinner. A `label` says in words what a longer wait is for. */
+export function Loading({ label }: { label?: string }) {
   return (
     <View style={styles.state}>
-      <ActivityIndicator aria-label={label} color={useTheme().colors.accent} />
+      <ActivityIndicator aria-label={label ?? 'Loading'} color={useTheme().colors.accent} />
+      {label !== undefined && (
+        <Text aria-hidden variant="small" tone="secondary">
+          {label}
+        </Text>
+      )}
     </View>
   );
 }
