@@ -50,7 +50,7 @@ async function store(id: string, text: string) {
 
 // Reads and writes take turns, because each goes through the index.
 let last: Promise<unknown> = Promise.resolve();
-const inTurn = <Result>(task: () => Promise<Result>) => (last = last.then(task, task)) as Promise<Result>;
+const inTurn = <Result>(task: () => Promise<Result>) => (last = last.then(task, task));
 
 export const threadCache = {
   read: (id: string) => inTurn(() => read(id)),

@@ -1,5 +1,8 @@
 import { EmptyState } from '@/components/ui';
 import type { PdfFile } from '@/services/pdfFile.types';
+import { size } from '@/theme';
+
+const FRAME = { flex: 1, alignSelf: 'center', width: '100%', maxWidth: size.content, border: 0 };
 
 export function PdfViewer({ file }: { file: PdfFile }) {
   if (!navigator.pdfViewerEnabled) {
@@ -11,7 +14,5 @@ export function PdfViewer({ file }: { file: PdfFile }) {
       />
     );
   }
-  return (
-    <iframe title={file.fileName} src={`${file.uri}#toolbar=0&view=FitH`} style={{ flex: 1, border: 0 }} />
-  );
+  return <iframe title={file.fileName} src={`${file.uri}#toolbar=0&view=FitH`} style={FRAME} />;
 }
