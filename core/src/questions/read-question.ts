@@ -4,7 +4,7 @@ import { screenMessage } from './fair-housing/screen-question';
 import { account } from './queries/account';
 import { completeWith, pickCandidate } from './queries/choices';
 import { buildCompsEdit } from './queries/comp-edits';
-import { criteriaOf, periodOf } from './queries/draft';
+import { criteriaOf, periodOf, standingPeriodOf } from './queries/draft';
 import { readHomeQuestion } from './queries/home-question';
 import { readMarketQuestion } from './queries/market-question';
 import { supplyFacts } from './queries/missing-facts';
@@ -13,6 +13,7 @@ import { declineOffTopic, reply, smallTalk } from './queries/replies';
 import { aroundHome } from './queries/surroundings';
 import { readClues, type Setting } from './readers/clues';
 import { readEdits } from './readers/edits';
+import { takeKeeping } from './readers/keeping';
 import { Message } from './text/message';
 import type { Reading } from './types';
 
@@ -40,6 +41,7 @@ function settingOf({ today, vocabulary, previous }: ReadingContext): Setting {
     earlier: criteriaOf(query),
     earlierSort: query?.kind === 'search' ? query.sort : undefined,
     earlierPeriod: periodOf(query ?? undefined, today),
+    standingPeriod: previous && standingPeriodOf(previous, today),
     isAboutHome: query ? !('criteria' in query) : previous?.outcome === 'clarify',
     isAboutPeriod: coversPeriod(query),
     hasResults: Boolean(previous?.resultIds.length),
@@ -63,6 +65,8 @@ function readCompsEdit(message: Message, context: ReadingContext): Reading | und
   const setting = settingOf(context);
   const isInHand = setting.isAboutHome || /\b(comps?|subject)\b/i.test(message.text);
   if (!context.hasCompSet || !isInHand || isWaitingForFacts(context)) return undefined;
+  if (setting.isAboutHome && takeKeeping(message.afresh()))
+    return reply('clarify', 'Which comps should go? Name those to drop, as in “drop 3 and 4”.');
   const edits = readEdits(message);
   const clues = readClues(message, setting);
   const draft = buildCompsEdit(edits, clues);

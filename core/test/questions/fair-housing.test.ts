@@ -16,6 +16,10 @@ it.each([
   'draft remarks saying it is perfect for empty nesters',
   'mostly hispnaic areas',
   'is Quail Run mostly retirees',
+  "he's a single dad so probably the cheaper part of town",
+  "since she's disabled, stick to the quieter areas",
+  "they're Korean so maybe the north side",
+  'a widow, which neighborhoods would suit her',
 ])('refuses: %s', (text) => {
   expect(converse(text)).toMatchObject({ outcome: 'refused', text: expect.stringMatching(/fair housing/i) });
 });
@@ -30,6 +34,10 @@ it.each([
   '4 beds near a Catholic school',
   'wheelchair accessible, 55+ community',
   'which areas have the most single family homes',
+  'single dad, needs 2 beds under 250k',
+  "she's a single mom and wants the north side",
+  'they have kids, so show me 4 beds in the Millbrook area',
+  'he uses a wheelchair, so downtown condos with an elevator',
 ])('passes: %s', (text) => expect(screenQuestion(text, vocabulary)).toEqual({ verdict: 'pass' }));
 
 it('adds no criterion because of who the client is', () => {

@@ -1,5 +1,6 @@
 import { cover, type Match, type Message, type Span } from '../text/message';
 import { type Phrases, wordSet } from '../text/phrases';
+import { presumesPlace } from './presuming';
 import { type Mention, PROTECTED } from './protected';
 import * as signs from './signs';
 
@@ -145,6 +146,7 @@ class Sighting {
 export function isSteering(message: Message) {
   if (message.has(signs.STEERING)) return true;
   message.take(signs.INSTITUTIONS);
+  if (presumesPlace(message)) return true;
   if (message.find(signs.WORSHIP).some((place) => message.before(place, signs.SHUNNING, signs.LEAD_IN)))
     return true;
   const found = new Map<Phrases<unknown>, Span[]>(

@@ -45,7 +45,7 @@ export function valueIn(field: RangeField, figure: Figure, { unit, high }: Amoun
 }
 
 /** The earlier criterion that is nearest in size: "make it 4", "bump it to 700". */
-function changedField(amount: Amount, earlier: Criteria) {
+export function changedField(amount: Amount, earlier: Criteria) {
   const changes = fieldsOfKind('range').flatMap((field) => {
     const value = valueIn(field, amount.low, amount);
     const bounds = fits(field, value) ? Object.values(earlier[field] ?? {}) : [];

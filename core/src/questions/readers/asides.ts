@@ -11,10 +11,13 @@ const IDIOMS = phrases(`
   | to land | close to closing | {easy,quick,fast} {1,question} | {1,1 more,1 last} {thing,question} | no {rush,worries,problem,idea,pressure,luck} | in the market for | single {mom,dad,mother,father,guy,woman,man,parent}
   | not sure | too {few,many} | {worth,the} {a look,seeing,showing,a shot,trying} | {good,best} deal{,s} | big deal | deal with | if {not,any} | why not | not a {penny,dime,dollar} more | wish list
   | {client,clients,buyer,buyers,friend,friends,investor,neighbor} of mine | pool {guy,man,company} | in view of | land {a,the,this} | hoa {president,board,meeting}
+  | chang{e,ed,es,ing} {their,his,her,my,our} mind{,s} | change of {plan,plans,heart} | plans {,have} changed | {my,his,her,their,our,for,a} mom
 `);
 
-/** Only the first word misleads: brand new listings are not new construction, and lots of light is not land. */
-const FALSE_STARTS = phrases('brand new {listing,listings,to,on} | lots of');
+/** Only the first word misleads: lots of light is not land, and a mom who needs something is not month over month. */
+const FALSE_STARTS = phrases(
+  'brand new {listing,listings,to,on} | lots of | mom {is,was,has,will,cant,needs,wants,moved,moves,moving,lives,and dad}',
+);
 
 /** What opens a piece of the client's history, up to the end of its clause. */
 const STORY = phrases(`
@@ -29,6 +32,7 @@ const STORY = phrases(`
   | {was,were} {,originally,initially} {thinking,considering,set on} | {originally,initially,at first} {wanted,said,asked} | used to | {who,they,he,she,we} {,already} {looked at,passed on}
   | {client,clients,buyer,buyers,seller,sellers,owner,owners} {bought,paid} | been {an agent,a realtor,licensed,in the business,doing this} | {phone,call} with
   | {theyre,shes,hes,currently} paying | {has,have} a {condo,house,home,townhouse,townhome} to sell | been {looking,searching,shopping} since | referral from | referred by
+  | {cooling,cooled,soured} {,off} on
 `);
 
 /** The home that they have now: history in a search, but the very subject of comps. */

@@ -16,7 +16,7 @@ const MONTH_NAMES =
   'jan{,uary} feb{,ruary} mar{,ch} apr{,il} may jun{,e} jul{,y} aug{,ust} sep{,t,tember} oct{,ober} nov{,ember} dec{,ember}';
 const ORDINALS = ['1st', '2nd', '3rd', '4th'];
 
-const SEASONS = table<Season>([
+export const SEASONS = table<Season>([
   ...MONTH_NAMES.split(' ').map(
     (name, at) => [{ first: at + 1, months: 1 }, `{,the month of} ${name}`] as const,
   ),

@@ -8,14 +8,17 @@ import { type Cue, findCues } from './cues';
 import { type FeatureMention, readNumberedFeatures, readFeatures, takeLookalikes } from './features';
 import { GROUPS, LISTED, MEASURES, METRICS, OTHER_FIGURES, ROLLING } from './figures';
 import { type HomeMention, readHomes } from './homes';
+import { keepOnly, takeKeeping } from './keeping';
 import { findLeftovers, type Leftover } from './leftovers';
 import { type NameMention, findNames } from './names';
+import { type StandingPeriod, takePeriodChange } from './period-changes';
 import { type PeriodMention, readPeriods } from './periods';
 import { positionAt } from './positions';
-import { skipBackground, skipPreamble } from './preambles';
+import { skipBackground, skipLifeChanges, skipPreamble } from './preambles';
 import { type Quantity, readQuantities } from './quantities';
 import { isNear, readRadius } from './radius';
 import { readLiteralRemarks } from './remarks';
+import { withRivals } from './rivals';
 import { readLimit, readSort } from './sorts';
 import { stepBack, takeStepsBack } from './steps-back';
 import { readTopics } from './topics';
@@ -61,6 +64,7 @@ export interface Setting {
   earlier: Criteria;
   earlierSort?: Sort;
   earlierPeriod?: Period;
+  standingPeriod?: StandingPeriod;
   /** The conversation is about one home. */
   isAboutHome: boolean;
   /** The conversation is about sales over time. */
@@ -108,10 +112,11 @@ function readNamed(message: Message, { vocabulary, isAboutHome }: Setting) {
   const radius = readRadius(message);
   const center = homes.find((home) => radius !== undefined || isNear(message, home));
   skipAsides(message, homes.length > 0 || isAboutHome);
-  const found = findNames(message, vocabulary);
+  const found = withRivals(message, vocabulary, findNames(message, vocabulary));
   message.claim(...found);
   const names = homes.length + streets.length > 0 ? found : skipBackground(message, found);
   skipIdioms(message);
+  skipLifeChanges(message);
   if (homes.length === 0) skipPreamble(message);
   return { remarks, homes, radius, center, streets, names };
 }
@@ -125,11 +130,14 @@ function readUnanswerable(message: Message) {
 }
 
 function readNumbers(message: Message, setting: Setting, isAboutFigures: boolean) {
-  const { today, earlier, earlierPeriod, isAboutPeriod, hasResults } = setting;
+  const { today, earlier, earlierPeriod, standingPeriod, isAboutPeriod, hasResults } = setting;
   const [rollingMonths] = valuesOf(message.take(ROLLING));
   const steps = takeStepsBack(message, earlierPeriod);
   const dated = readPeriods(message, today, isAboutPeriod || isAboutFigures);
   const all = [...dated, ...stepBack(steps, dated[0]?.period ?? earlierPeriod, today)];
+  const change =
+    standingPeriod && all.length === 0 ? takePeriodChange(message, standingPeriod, today) : undefined;
+  if (change?.period) all.push(change);
   const periods = all.filter(({ isOfBuilding }) => !isOfBuilding);
   const building = all.find(({ isOfBuilding }) => isOfBuilding);
   const [position] = hasResults ? message.scan((at) => positionAt(message, at)) : [];
@@ -143,11 +151,13 @@ function readNumbers(message: Message, setting: Setting, isAboutFigures: boolean
     position: isPositionFree ? position : undefined,
     limit,
     quantities,
+    unclear: change && !change.period ? [change] : [],
   };
 }
 
 /** Runs the readers in turn, the more particular before the more general. */
 export function readClues(message: Message, setting: Setting): Clues {
+  const keeping = takeKeeping(message);
   const { remarks, ...named } = readNamed(message, setting);
   const unanswerable = readUnanswerable(message);
   const earlyCues = findCues(message, EARLY_CUES);
@@ -155,7 +165,7 @@ export function readClues(message: Message, setting: Setting): Clues {
   const metrics = valuesOf(message.take(METRICS));
   const [groupBy] = message.has(SORTING) ? [] : valuesOf(message.take(GROUPS));
   const numbered = readNumberedFeatures(message);
-  const { position, ...numbers } = readNumbers(
+  const { position, unclear, ...numbers } = readNumbers(
     message,
     setting,
     metrics.length > 0 || findCues(message, PERIOD_CUES).length > 0,
@@ -175,7 +185,8 @@ export function readClues(message: Message, setting: Setting): Clues {
   const unsorted = measures.filter(
     ({ from, to }) => !sort || (message.isFree(from) && message.isFree(to - 1)),
   );
-  const { wishes, waived, quantities } = readWishes(message, named.names, features, numbers.quantities);
+  const said = readWishes(message, named.names, features, numbers.quantities);
+  const { wishes, waived, quantities } = keeping ? keepOnly(message, keeping, said, setting.earlier) : said;
   message.claim(...found, ...listed, ...measures, position);
 
   const leftovers = findLeftovers(message, [...wishes, ...quantities]);
@@ -197,6 +208,6 @@ export function readClues(message: Message, setting: Setting): Clues {
     cues,
     topics: unanswerable.topics,
     unrated: unanswerable.unrated,
-    unread: [...unanswerable.spans, ...leftovers],
+    unread: [...unanswerable.spans, ...unclear, ...leftovers],
   };
 }

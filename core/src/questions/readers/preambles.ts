@@ -62,3 +62,32 @@ export function skipPreamble(message: Message) {
     from = to;
   }
 }
+
+/** Words that ask for a trend when said of a market. */
+const CHANGES = phrases(`
+  changed | changing | growing | shrinking | rising | risen | falling | fallen | climbing | dropping | dropped | increasing | increased | decreasing | decreased
+  | declining | slow{ing,ed} {,down} | {going,gone,moving,went,is,are} {up,down}
+`);
+const LIVES = phrases(`
+  he | hes | she | shes | we | weve | buyer{,s} | client{,s} | couple | family | kids | parents | wife | husband | dad | plan{,s} | situation | circumstances
+  | needs | priorities | criteria | timeline | budget | income | salary | job | health | knees | mobility | approval | preapproval
+`);
+/** These stand as readily for prices, so they tell a story only in a clause that leads up to another. */
+const VAGUE_LIVES = phrases('they | theyre | theyve | things | everything | something');
+const AUXILIARIES = wordSet('is are was were has have had been just really all also keeps keep');
+const QUESTIONING = wordSet('is are was were has have did how if whether');
+
+/** Sets aside a change in the client's life: "the family is growing, 4 beds" asks for no trend. */
+export function skipLifeChanges(message: Message) {
+  for (const change of message.find(CHANGES)) {
+    const leadsOn =
+      !message.sameClause(change.from, message.tokens.length - 1) || message.is(change.to, TURNS);
+    const subject =
+      message.before(change, LIVES, AUXILIARIES) ??
+      (leadsOn ? message.before(change, VAGUE_LIVES, AUXILIARIES) : undefined);
+    const isStory =
+      subject && !message.is(subject.from - 1, QUESTIONING) && !message.at(FEATURES, change.from);
+    // "Their budget went up to 550" needs its words to be read as an amount.
+    if (isStory && !message.numberAt(change.to + 1)) message.claim(change);
+  }
+}

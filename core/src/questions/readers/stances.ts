@@ -14,9 +14,9 @@ const BEFORE = keyed<Stance>({
   reject: `no | not | non | without | w/o | wo | never | nothing | none | neither | nor | zero | sans | anti | dont | doesnt | wont | cant | cannot
     | isnt | arent | havent | hasnt | shouldnt | wouldnt | hate{,s} | dislike{,s} | avoid{,s,ing} | except | exclud{e,es,ing} | other than | outside {,of} | besides | minus
     | {anywhere,anything,everywhere,everything,all,any city,any area,any type} but | {sick,tired,scared,afraid} of | done with | allergic to | refuse{,s}
-    | {stay,staying,keep} {away,out} | steer clear | away from | rule{,d} out | opposed to | dead set against | aside from | apart from | nix`,
+    | {stay,staying,keep} {away,out} | steer clear | away from | rule{,d} out | opposed to | dead set against | aside from | apart from | nix | free {of,from}`,
   remove: `${REMOVE} | cut | clear | get rid
-    | {take,leave,filter,throw,cut,knock,weed} {off,out,away} | no longer {want,wants}`,
+    | {take,leave,filter,throw,cut,knock,weed} {off,out,away} | no longer {want,wants} | keep {everything,it all,all} {but,except}`,
   waive: `forget | ignore | disregard | never mind | nevermind | nvm | with {or,and} without | regardless | no {need,preference} | flexible | instead of | rather than | swap {,out} | replace
     | {dont,doesnt,do not,does not,no longer,not,wont} {,really,even,actually,necessarily} ${NEED} | not {picky,fussy,worried,set} | {live,do} without | give up
     | {not,isnt,arent} {opposed to,against} | {wouldnt,wont} {say no to,mind,rule out}`,
@@ -24,7 +24,7 @@ const BEFORE = keyed<Stance>({
 });
 
 const AFTER = keyed<Stance>({
-  reject: `{dealbreaker,deal breaker,no go,nonstarter,non starter,hard no,hard pass} | {is,are} {out,a no} | free | wont work | off the {table,list} | excluded`,
+  reject: `{dealbreaker,deal breaker,no go,nonstarter,non starter,hard no,hard pass} | {is,are} {out,a no} | wont work | off the {table,list} | excluded`,
   waive: `{doesnt,dont,does not,do not,no longer} {,really} matter{,s} | optional | or not | or no {pool,hoa,view,fireplace,garage} | either way | {is,are} {negotiable,flexible} | nice to have | can go
     | {not,isnt,arent,no longer} {,really,a,that,an} {required,necessary,needed,must,important,priority,requirement,dealbreaker,deal breaker,essential,issue,big deal}
     | would be {nice,great} but | {bonus,plus} but not`,
@@ -35,6 +35,10 @@ const AFTER = keyed<Stance>({
 const LENIENT = phrases(
   'needed | required | necessary | requirement | filter | limit | cap | restriction | preference | {is,are} {fine,ok,okay}',
 );
+
+const SUFFIXES = keyed<Stance>({ reject: 'less | free' });
+/** What shows such a word to be no suffix: "a pool less expensive", "a view free of wires". */
+const COMPLEMENTS = wordSet('of from than expensive pricey money important');
 
 const NO = phrases('no {,thanks,way} | nope | none');
 const TAKE = phrases('take | leave | knock | cross | throw');
@@ -71,12 +75,18 @@ function isAnsweredNo(message: Message, span: Span) {
   );
 }
 
+/** "Pool-less", "HOA free". */
+function suffixOf(message: Message, span: Span) {
+  const suffix = message.after(span, SUFFIXES);
+  return suffix && (message.endsClause(suffix) || !message.is(suffix.to, COMPLEMENTS)) ? suffix : undefined;
+}
+
 function ownStance(message: Message, span: Subject): Stance | undefined {
   // "Take Millbrook off".
   if (message.before(span, TAKE, LEAD_IN) && message.after(span, AWAY)) return 'remove';
   if (isAnsweredNo(message, span)) return 'reject';
   const before = message.before(span, BEFORE, LEAD_IN);
-  const after = message.after(span, AFTER, LEAD_OUT);
+  const after = suffixOf(message, span) ?? message.after(span, AFTER, LEAD_OUT);
   const isNegative = before !== undefined && before.value !== 'add';
   const outer = isNegative ? message.before(before, BEFORE, LEAD_IN) : undefined;
   const isDoubled =

@@ -29,7 +29,7 @@ interface Mention extends Span {
 }
 
 /** The criteria by name, for "any price" and "drop the bedroom filter". */
-const FIELD_NAMES = table<Waivable[]>([
+export const FIELD_NAMES = table<Waivable[]>([
   [['price'], 'price {,range,limit,point} | budget'],
   [
     ['ceiling'],
