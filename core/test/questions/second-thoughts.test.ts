@@ -56,6 +56,7 @@ describe('a surname that is also a word', () => {
 
   it.each([
     ['Park vs Avery', ['Park', 'M1']],
+    ['compare park to dubois', ['Park', 'M2']],
     ['dubois versus stone this year', ['M2', 'Stone']],
     ['who sold more, Price or Dubois', ['M5', 'M2']],
     ['Stone and Price side by side', ['Stone', 'M5']],

@@ -1,13 +1,17 @@
 import { standardWord } from '../names/spellings';
 import { namesOfKind, type Vocabulary } from '../names/vocabulary';
 import { inOrder, lengthOf, type Message, spanAt } from '../text/message';
-import { phrases, TRADE_WORDS, wordSet } from '../text/phrases';
+import { type Phrases, phrases, wordSet } from '../text/phrases';
 import { isSmallTalk, SMALL_WORDS } from '../text/small-words';
 import { SEASONS } from './calendar';
 import { type Cue, findCues } from './cues';
+import { FEATURES } from './features';
+import { MEASURES, METRICS } from './figures';
 import type { NameMention } from './names';
 
 const OF_RIVALRY = new Set<Cue>(['compare', 'production', 'who']);
+/** What a word in lower case more likely is: "Avery, land only". */
+const OTHER_SENSES: Phrases<unknown>[] = [FEATURES, METRICS, MEASURES];
 const OPPOSING = wordSet('vs v versus against');
 const LINKS = phrases(`
   vs | v | versus | against | and | or | with | to | than | compare{,s,d} {to,with,against} | stack{,s} up {to,against} | out{sold,sell,sells} | beat{,s} | ahead of
@@ -19,7 +23,9 @@ function bearersAt(message: Message, at: number, vocabulary: Vocabulary, mention
   const taken = mentions.find(({ from, to }) => from <= at && at < to);
   if (taken && (lengthOf(taken) > 1 || taken.kind === 'agent' || taken.kind === 'city')) return undefined;
   const isOpposed = message.is(at - 1, OPPOSING) || message.is(at + 1, OPPOSING);
-  const isPlainWord = raw === word && (isSmallTalk(word) || (TRADE_WORDS.has(word) && !isOpposed));
+  const isPlainWord =
+    raw === word &&
+    (isSmallTalk(word) || (!isOpposed && OTHER_SENSES.some((sense) => message.at(sense, at))));
   if (SMALL_WORDS.has(word) || isPlainWord || message.at(SEASONS, at)) return undefined;
   const names = namesOfKind(vocabulary.meanings.get(standardWord(word)), 'agent');
   return names.length > 0 ? { ...spanAt(at), kind: 'agent' as const, names, taken } : undefined;
