@@ -126,6 +126,7 @@ export const ListingSummary = Listing.pick({
   bathsTotal: true,
   livingSqft: true,
   yearBuilt: true,
+  listAgentId: true,
 }).extend({ photoUrl: text });
 export type ListingSummary = z.infer<typeof ListingSummary>;
 

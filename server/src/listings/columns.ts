@@ -40,5 +40,6 @@ export const summaryColumns = (today: Day) =>
     bathsTotal: listings.bathsTotal,
     livingSqft: listings.livingSqft,
     yearBuilt: listings.yearBuilt,
+    listAgentId: listings.listAgentId,
     photoUrl: sql<string | null>`${listings.photoUrls}[1]`,
   }) satisfies Record<keyof ListingSummary, unknown>;

@@ -21,7 +21,10 @@ test("my listings are the agent's own and co-listed ones, by status", async () =
       aListing({ listingKey: 'active', listAgentId: 'A1' }),
     ],
   });
-  expect(keysOf((await agent.get('/my-listings?status=pending')).body)).toEqual(['mine', 'shared']);
+  expect((await agent.get('/my-listings?status=pending')).body.items).toMatchObject([
+    { listingKey: 'mine', listAgentId: 'A1' },
+    { listingKey: 'shared', listAgentId: 'A2' },
+  ]);
   expect((await agent.get('/my-listings?status=sold')).status).toBe(400);
 });
 

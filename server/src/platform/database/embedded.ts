@@ -76,11 +76,7 @@ async function findHost(dataDir: string) {
   }
 }
 
-async function host(
-  dataDir: string,
-  role: 'server' | 'command',
-  lock: FileHandle,
-): Promise<Embedded> {
+async function host(dataDir: string, role: 'server' | 'command', lock: FileHandle): Promise<Embedded> {
   // Not in the data folder, whose path may be longer than a socket's can be.
   const socketFolder = await mkdtemp(join(tmpdir(), 'mls-assistant-'));
   const workerData: EmbeddedOptions = {
