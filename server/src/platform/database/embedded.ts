@@ -44,10 +44,14 @@ const addressFile = (dataDir: string) => join(dataDir, 'database.address');
 export async function openEmbedded(dataDir: string, role: 'server' | 'command'): Promise<Embedded> {
   await mkdir(dataDir, { recursive: true, mode: 0o700 });
   const lock = await open(join(dataDir, 'database.lock'), 'a');
-  for (const deadline = Date.now() + PATIENCE_MS; Date.now() < deadline; await sleep(RETRY_MS)) {
+  const deadline = Date.now() + PATIENCE_MS;
+  while (Date.now() < deadline) {
     if (tryLock(lock.fd)) return host(dataDir, role, lock);
     const socketFolder = await findHost(dataDir);
-    if (!socketFolder) continue;
+    if (!socketFolder) {
+      await sleep(RETRY_MS);
+      continue;
+    }
     await lock.close();
     if (role === 'server') throw inUse(dataDir);
     const nothing = () => Promise.resolve();
