@@ -18,7 +18,7 @@ export function NearbyTab({ editor, onOpenListing }: TabProps) {
         {competition.map((listing) => (
           <ListingRow
             key={listing.listingKey}
-            listing={{ ...listing, originalListPrice: null }}
+            listing={{ ...listing, originalListPrice: null, listAgentId: null }}
             note={distanceText(listing)}
             onOpen={onOpenListing}
           />
