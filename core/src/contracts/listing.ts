@@ -26,7 +26,7 @@ const amount = z.number().nullable();
 const flag = z.boolean().nullable();
 const day = Day.nullable();
 
-/** The spec's ListingSnapshot. Unknown is null, never 0 or a guess. */
+/** A listing as the MLS last gave it. Unknown is null, never 0 or a guess. */
 export const Listing = z.object({
   mlsId: z.string(),
   listingKey: z.string(),
